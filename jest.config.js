@@ -1,0 +1,47 @@
+const ESM_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@formatjs',
+  '@kingstinct',
+  'lottie-react-native',
+  'lucide-react-native',
+  'nanoid',
+  'three',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/scripts', '<rootDir>/plugins'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
+    'node_modules/@react-native/babel-preset/',
+    'node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
+};
+
+/** Code that imports no React Native behaves the same on both platforms, so it runs once. */
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testMatch: ['<rootDir>/{src/domain,scripts,plugins}/**/*.test.ts'],
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  resolver: 'react-native-worklets/jest/resolver',
+  // Metro resolves this package's src directory; its CommonJS build breaks worklet closures.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
+}));
+
+module.exports = { projects: [nodeProject, ...platformProjects], testTimeout: 60_000 };
