@@ -1,0 +1,24 @@
+import asyncio
+
+from alembic import context
+from sqlalchemy import Connection
+
+from formcue.config.database import create_database_engine
+from formcue.config.settings import Settings
+from formcue.shared.models import Base
+
+
+def run_migrations(connection: Connection) -> None:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+async def migrate_database() -> None:
+    engine = create_database_engine(Settings().database_url)
+    async with engine.connect() as connection:
+        await connection.run_sync(run_migrations)
+    await engine.dispose()
+
+
+asyncio.run(migrate_database())
