@@ -1,0 +1,38 @@
+import { MET_VALUES, PLACEMENTS } from '../constants';
+import { BENT_KNEES, createRangeRule, createTempoRule, TORSO_LEAN } from '../formRules';
+import { TORSO_ABOVE_HIPS } from '../postures';
+import { defineExercise } from '../types';
+
+export const sideLunge = defineExercise({
+  id: 'side-lunge',
+  category: 'legs',
+  equipment: 'none',
+  primaryMuscles: ['quadriceps', 'glutes', 'adductors'],
+  secondaryMuscles: ['hamstrings', 'abductors'],
+  beta: true,
+  proOnly: true,
+  metValue: MET_VALUES.moderateCalisthenics,
+  placement: PLACEMENTS.standingFront,
+  mode: 'reps',
+  tracking: {
+    keyJoint: 'knee',
+    signal: 'minKneeAngle',
+    startDegrees: 135,
+    targetDegrees: 125,
+    minExcursionDegrees: 30,
+    posture: [TORSO_ABOVE_HIPS],
+    movement: [],
+  },
+  formRules: [
+    createRangeRule('squat-depth', 'hip'),
+    {
+      ...BENT_KNEES,
+      messageId: 'bent-trailing-leg',
+      metric: { measurement: 'maxKneeAngle', statistic: 'peak' },
+      tolerance: 140,
+      views: ['front'],
+    },
+    { ...TORSO_LEAN, tolerance: 58, limit: 80 },
+    createTempoRule(0.8, 'knee'),
+  ],
+});

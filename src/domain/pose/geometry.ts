@@ -1,0 +1,35 @@
+import { clampValue } from '../math';
+import type { Vector3 } from './types';
+
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
+
+export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
+}
+
+export function calculateMidpoint(a: Vector3, b: Vector3): Vector3 {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2, z: (a.z + b.z) / 2 };
+}
+
+export function calculateDotProduct(a: Vector3, b: Vector3): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+export function calculateLength(vector: Vector3): number {
+  return Math.sqrt(calculateDotProduct(vector, vector));
+}
+
+export function calculateDistance(a: Vector3, b: Vector3): number {
+  return calculateLength(subtractVectors(a, b));
+}
+
+/** Returns the unsigned angle in degrees, or NaN when either vector has zero length. */
+export function calculateAngleBetween(a: Vector3, b: Vector3): number {
+  const cosine = calculateDotProduct(a, b) / (calculateLength(a) * calculateLength(b));
+  return Math.acos(clampValue(cosine, -1, 1)) * DEGREES_PER_RADIAN;
+}
+
+/** Returns the angle at `vertex` in degrees. A straight joint is 180. */
+export function calculateJointAngle(start: Vector3, vertex: Vector3, end: Vector3): number {
+  return calculateAngleBetween(subtractVectors(start, vertex), subtractVectors(end, vertex));
+}

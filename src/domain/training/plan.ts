@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { EXERCISE_IDS } from '../exercises/catalogue';
+
+export const plannedSetSchema = z.object({
+  exerciseId: z.enum(EXERCISE_IDS),
+  targetReps: z.int().positive().optional(),
+  targetSeconds: z.int().positive().optional(),
+  restSec: z.int().nonnegative(),
+});
+
+export const routineSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  items: z.array(plannedSetSchema),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export const routineTombstoneSchema = routineSchema.pick({ id: true, updatedAt: true });
+
+export const enrollmentSchema = z.object({
+  programId: z.string(),
+  /** Index of the next day to train. It equals the program's day count once the program is finished. */
+  currentDay: z.int().nonnegative(),
+  difficultyFactor: z.number().min(0.7).max(1.3),
+  startedAt: z.iso.datetime(),
+});
+
+/** What the workout player runs. A plan with neither `program` nor `routineName` is a free workout. */
+export const workoutPlanSchema = z.object({
+  items: z.array(plannedSetSchema),
+  program: z.object({ programId: z.string(), dayIndex: z.int() }).optional(),
+  routineName: z.string().optional(),
+});
+
+export type PlannedSet = z.infer<typeof plannedSetSchema>;
+export type Routine = z.infer<typeof routineSchema>;
+export type Enrollment = z.infer<typeof enrollmentSchema>;
+export type WorkoutPlan = z.infer<typeof workoutPlanSchema>;
