@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.formcue';
+const BACKGROUND_COLOR = '#0A0E13';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS URL in a release build, got ${apiUrl}`);
+}
+
+const config: ExpoConfig = {
+  name: 'Formcue',
+  slug: 'formcue',
+  scheme: 'formcue',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/images/icon.png',
+  backgroundColor: BACKGROUND_COLOR,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSCameraUsageDescription:
+        'Formcue uses the camera to count your reps and check your form. Video never leaves your phone.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/icon-foreground.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.RECORD_AUDIO'],
+  },
+  plugins: [
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/icon-foreground.png', imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
+    'expo-asset',
+    'expo-font',
+    './plugins/withAsyncStorageSize',
+  ],
+};
+
+export default config;

@@ -1,0 +1,29 @@
+import { del, get, keys, set } from 'idb-keyval';
+
+import type { KeyValueStorage } from '../src/services/storage';
+import type { Services } from '../src/services/types';
+import { exposeToTests } from './exposeToTests';
+import { createBrowserCameraSetServices } from './camera/createBrowserCameraSetServices';
+import { createFakeServices } from './fakes/createFakeServices';
+
+/** AsyncStorage's browser build uses localStorage, whose 5 MB cannot hold ten years of history. */
+const indexedDbStorage: KeyValueStorage = {
+  getAllKeys: () => keys<string>(),
+  getItem: async (key) => (await get<string>(key)) ?? null,
+  setItem: set,
+  removeItem: del,
+};
+
+/** react-native-web ignores `thumbColor` while a switch is on. */
+const SWITCH_THUMB_STYLE = '<style>div:has(+ input[role="switch"]) { background: white !important; }</style>';
+
+export function createBrowserServices(): Services {
+  document.head.insertAdjacentHTML('beforeend', SWITCH_THUMB_STYLE);
+  const services = {
+    ...createFakeServices(),
+    ...createBrowserCameraSetServices(),
+    storage: indexedDbStorage,
+  };
+  exposeToTests({ services });
+  return services;
+}

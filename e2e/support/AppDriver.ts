@@ -1,0 +1,67 @@
+import path from 'node:path';
+
+import { test, type Page } from '@playwright/test';
+
+const ANIMATION_SETTLE_MS = 900;
+
+/** Drives the browser preview through the global that dev/exposeToTests.ts defines. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly themeId?: string,
+  ) {}
+
+  /** Loads `url` with whatever storage holds, as a cold start does. */
+  async launchApp(url = '/') {
+    await this.page.goto(url);
+    await this.page.addStyleTag({
+      content: '[data-testid="dev-panel-button"] { display: none !important; }',
+    });
+    await this.page.getByTestId('dev-panel-button').waitFor({ state: 'attached' });
+    if (this.themeId)
+      await this.page.evaluate((theme) => formcue.useSettingsStore.saveState({ theme }), this.themeId);
+  }
+
+  /** Launches the app and waits for its tabs. */
+  async openApp(url = '/') {
+    await this.launchApp(url);
+    await this.page.waitForFunction(() => formcue.navigationRef.isReady());
+  }
+
+  async navigateTo(routeName: string, params?: object) {
+    await this.page.evaluate(
+      ([name, values]) => formcue.navigationRef.navigate(name, values),
+      [routeName, params],
+    );
+  }
+
+  async openDevPanel() {
+    await this.page.getByTestId('dev-panel-button').dispatchEvent('click');
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  translateKey(key: string, options?: object): Promise<string> {
+    return this.page.evaluate(([name, values]) => formcue.i18next.t(name, values), [key, options]);
+  }
+
+  /** Presses a button by its translation key, so that a scene runs in every language. */
+  async pressButton(key: string, options?: object) {
+    await this.getButton(await this.translateKey(key, options))
+      .last()
+      .click();
+  }
+
+  getSessions() {
+    return this.page.evaluate(() => formcue.history.useHistoryStore.getState().sessions);
+  }
+
+  async saveScreenshot(name: string) {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.page.screenshot({
+      path: path.join(process.env.SCREENSHOT_DIRECTORY, test.info().project.name, `${name}.png`),
+    });
+  }
+}

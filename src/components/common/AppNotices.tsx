@@ -1,0 +1,69 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStorageStatusStore } from '../../store/persistence/storageStatusStore';
+import { hideToast, useToastStore } from '../../store/toastStore';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
+import { Notice } from './Notice';
+
+const TOAST_DURATION_MS = 6000;
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 88;
+
+/** Shows storage problems and the current toast above every screen. */
+export function AppNotices(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  const hasFailedWrite = useStorageStatusStore((status) => status.hasFailedWrite);
+  const readProblem = useStorageStatusStore((status) => Object.values(status.readProblemsByKey).at(0));
+  const [isReadProblemDismissed, setIsReadProblemDismissed] = useState(false);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runToastAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View pointerEvents="box-none" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      {hasFailedWrite && (
+        <Notice icon={TriangleAlert} color="error" message={t('common:storage.writeFailed')} />
+      )}
+      {readProblem && !isReadProblemDismissed && (
+        <Notice
+          icon={TriangleAlert}
+          color="warning"
+          message={t(`common:storage.${readProblem}`)}
+          action={{ label: t('common:actions.close'), onPress: () => setIsReadProblemDismissed(true) }}
+        />
+      )}
+      {toast && (
+        <Notice
+          message={toast.message}
+          action={toast.action && { label: toast.action.label, onPress: runToastAction }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+});

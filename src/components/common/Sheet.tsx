@@ -1,0 +1,80 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useTheme';
+import { AppText } from './AppText';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** iOS presents one modal at a time, so a flow with several steps changes the content of one sheet. */
+export function Sheet({ isOpen, title, message, onClose, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Pressable
+          role="button"
+          accessibilityLabel={t('common:actions.close')}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.column}>
+          <View pointerEvents="box-none" style={styles.fill}>
+            <BottomSheet
+              accessible={false}
+              enablePanDownToClose
+              topInset={insets.top + spacing.lg}
+              onClose={onClose}
+              backgroundStyle={styles.background}
+              handleIndicatorStyle={styles.handle}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                  {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: '#00000099' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  background: {
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, backgroundColor: colors.textSecondary },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,5 @@
+import type { ExerciseId } from '../../domain/exercises/catalogue';
+
+export type TrainingParams = {
+  ManualLog: { exerciseId?: ExerciseId } | undefined;
+};

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { TrainingParams } from './params/trainingParams';
+import type { WorkoutParams } from './params/workoutParams';
+
+export type TabName = 'Exercises';
+export type TabParams = Record<TabName, undefined>;
+
+export type FeatureParams = TrainingParams & WorkoutParams;
+export type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+export interface RouteDefinition<Props> {
+  component: ComponentType<Props>;
+  /** The deep link path. The screen validates parameters that arrive through it. */
+  path?: string;
+  options?: NativeStackNavigationOptions;
+}
+
+export type RouteTable<Params> = {
+  [Name in keyof Params & keyof RootParams]: RouteDefinition<RootScreenProps<Name>>;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+/** `corrupt` values move to a quarantine key. The other two stay in place and are never overwritten. */
+export type ReadProblem = 'corrupt' | 'newerVersion' | 'readFailed';
+
+interface StorageStatus {
+  hasFailedWrite: boolean;
+  readProblemsByKey: Record<string, ReadProblem>;
+}
+
+export const useStorageStatusStore = create<StorageStatus>(() => ({
+  hasFailedWrite: false,
+  readProblemsByKey: {},
+}));
+
+export function reportReadProblem(key: string, problem: ReadProblem): void {
+  useStorageStatusStore.setState((status) => ({
+    readProblemsByKey: { ...status.readProblemsByKey, [key]: problem },
+  }));
+}
