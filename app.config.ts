@@ -43,6 +43,29 @@ const config: ExpoConfig = {
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     'expo-asset',
     'expo-font',
+    'expo-notifications',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-video',
+    [
+      'expo-sensors',
+      {
+        motionPermission:
+          'Formcue uses motion to correct for a tilted phone and to pause counting while the phone moves.',
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-media-library',
+      {
+        granularPermissions: [],
+        savePhotosPermission: 'Formcue adds the set videos that you choose to save to your photo library.',
+      },
+    ],
     './plugins/withAsyncStorageSize',
   ],
 };

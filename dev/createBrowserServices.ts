@@ -2,9 +2,13 @@ import { del, get, keys, set } from 'idb-keyval';
 
 import type { KeyValueStorage } from '../src/services/storage';
 import type { Services } from '../src/services/types';
-import { exposeToTests } from './exposeToTests';
+import { createBrowserAccountServices } from './account/createBrowserAccountServices';
 import { createBrowserCameraSetServices } from './camera/createBrowserCameraSetServices';
-import { createFakeServices } from './fakes/createFakeServices';
+import { createBrowserIntegrationServices } from './integration/createBrowserIntegrationServices';
+import { createBrowserProServices } from './pro/createBrowserProServices';
+import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
+import { exposeToTests } from './exposeToTests';
+import { FakeSystemSettings } from './fakes/FakeSystemSettings';
 
 /** AsyncStorage's browser build uses localStorage, whose 5 MB cannot hold ten years of history. */
 const indexedDbStorage: KeyValueStorage = {
@@ -20,8 +24,12 @@ const SWITCH_THUMB_STYLE = '<style>div:has(+ input[role="switch"]) { background:
 export function createBrowserServices(): Services {
   document.head.insertAdjacentHTML('beforeend', SWITCH_THUMB_STYLE);
   const services = {
-    ...createFakeServices(),
+    systemSettings: new FakeSystemSettings(),
+    ...createBrowserAccountServices(),
     ...createBrowserCameraSetServices(),
+    ...createBrowserIntegrationServices(),
+    ...createBrowserProServices(),
+    ...createBrowserSharingServices(),
     storage: indexedDbStorage,
   };
   exposeToTests({ services });

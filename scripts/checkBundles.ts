@@ -5,10 +5,14 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 
-execFileSync('npx', ['expo', 'export', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.formcue.example' },
-});
+execFileSync(
+  'npx',
+  ['expo', 'export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+  {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.formcue.example' },
+  },
+);
 
 for (const platform of ['ios', 'android']) {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);

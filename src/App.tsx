@@ -3,6 +3,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AccountProvider } from './components/account/AccountProvider';
+import { AppEffects } from './components/AppEffects';
 import { AppNotices } from './components/common/AppNotices';
 import { CrashMessage } from './components/common/CrashMessage';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
@@ -38,7 +40,10 @@ export function App({ services, children }: AppProps): ReactElement | null {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ErrorBoundary renderFallback={(retryRender) => <CrashMessage onRetry={retryRender} />}>
-            <RootNavigator />
+            <AccountProvider>
+              <AppEffects />
+              <RootNavigator />
+            </AccountProvider>
           </ErrorBoundary>
           <AppNotices />
           {children}

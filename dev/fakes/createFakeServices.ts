@@ -1,13 +1,25 @@
+import { createAccountFakes, type AccountFakes } from '../account/createAccountFakes';
 import { createCameraSetFakes, type CameraSetFakes } from '../camera/createCameraSetFakes';
+import { createIntegrationFakes, type IntegrationFakes } from '../integration/createIntegrationFakes';
+import { createProFakes, type ProFakes } from '../pro/createProFakes';
+import { createSharingFakes, type SharingFakes } from '../sharing/createSharingFakes';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
-export interface FakeServices extends CameraSetFakes {
+export interface FakeServices extends AccountFakes, CameraSetFakes, IntegrationFakes, ProFakes, SharingFakes {
   storage: FakeStorage;
   systemSettings: FakeSystemSettings;
 }
 
 /** Returns in-memory services that need neither a phone nor a browser. */
 export function createFakeServices(): FakeServices {
-  return { storage: new FakeStorage(), systemSettings: new FakeSystemSettings(), ...createCameraSetFakes() };
+  return {
+    storage: new FakeStorage(),
+    systemSettings: new FakeSystemSettings(),
+    ...createAccountFakes(),
+    ...createCameraSetFakes(),
+    ...createIntegrationFakes(),
+    ...createProFakes(),
+    ...createSharingFakes(),
+  };
 }

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../src/components/common/IconButton';
 import { Sheet } from '../../src/components/common/Sheet';
+import { AccountControls } from './AccountControls';
+import { BillingControls } from './BillingControls';
 import { CameraControls } from './CameraControls';
+import { HistoryControls } from './HistoryControls';
 
 export function DevPanel(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -19,6 +22,9 @@ export function DevPanel(): ReactElement {
       />
       <Sheet isOpen={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
         <CameraControls />
+        <BillingControls />
+        <HistoryControls />
+        <AccountControls />
       </Sheet>
     </>
   );

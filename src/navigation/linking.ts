@@ -10,7 +10,15 @@ export const linking: LinkingOptions<RootParams> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Exercises: 'exercises' } },
+      Tabs: {
+        screens: {
+          Home: '',
+          Exercises: 'exercises',
+          Programs: 'programs',
+          Progress: 'progress',
+          Social: 'social',
+        },
+      },
       ...Object.fromEntries(ROUTE_ENTRIES.flatMap(([name, { path }]) => (path ? [[name, path]] : []))),
     },
   },

@@ -2,13 +2,22 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { ExerciseParams } from './params/exerciseParams';
+import type { ProgressParams } from './params/progressParams';
+import type { SettingsParams } from './params/settingsParams';
+import type { SocialParams } from './params/socialParams';
 import type { TrainingParams } from './params/trainingParams';
 import type { WorkoutParams } from './params/workoutParams';
 
-export type TabName = 'Exercises';
+export type TabName = 'Home' | 'Exercises' | 'Programs' | 'Progress' | 'Social';
 export type TabParams = Record<TabName, undefined>;
 
-export type FeatureParams = TrainingParams & WorkoutParams;
+export type FeatureParams = ExerciseParams &
+  ProgressParams &
+  SettingsParams &
+  SocialParams &
+  TrainingParams &
+  WorkoutParams;
 export type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -2,12 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
 import type { Services } from '../services/types';
+import { createAccountServices } from './createAccountServices';
 import { createCameraSetServices } from './createCameraSetServices';
+import { createIntegrationServices } from './createIntegrationServices';
+import { createProServices } from './createProServices';
+import { createSharingServices } from './createSharingServices';
 
 export function createNativeServices(): Services {
   return {
     storage: AsyncStorage,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
+    ...createAccountServices(),
     ...createCameraSetServices(),
+    ...createIntegrationServices(),
+    ...createProServices(),
+    ...createSharingServices(),
   };
 }

@@ -1,8 +1,19 @@
 import type { FeatureParams, RouteDefinition, RouteTable } from '../types';
+import { EXERCISE_ROUTES } from './exerciseRoutes';
+import { PROGRESS_ROUTES } from './progressRoutes';
+import { SETTINGS_ROUTES } from './settingsRoutes';
+import { SOCIAL_ROUTES } from './socialRoutes';
 import { TRAINING_ROUTES } from './trainingRoutes';
 import { WORKOUT_ROUTES } from './workoutRoutes';
 
-const ROUTES: RouteTable<FeatureParams> = { ...TRAINING_ROUTES, ...WORKOUT_ROUTES };
+const ROUTES: RouteTable<FeatureParams> = {
+  ...EXERCISE_ROUTES,
+  ...PROGRESS_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...SOCIAL_ROUTES,
+  ...TRAINING_ROUTES,
+  ...WORKOUT_ROUTES,
+};
 
 /** `RouteTable` has already checked each component against its parameters. */
 export const ROUTE_ENTRIES = Object.entries(ROUTES) as [keyof FeatureParams, RouteDefinition<object>][];

@@ -1,0 +1,5 @@
+export type AccountFakes = object;
+
+export function createAccountFakes(): AccountFakes {
+  return {};
+}

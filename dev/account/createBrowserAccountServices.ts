@@ -1,0 +1,5 @@
+import { createAccountFakes, type AccountFakes } from './createAccountFakes';
+
+export function createBrowserAccountServices(): AccountFakes {
+  return createAccountFakes();
+}

@@ -1,0 +1,5 @@
+import { createIntegrationFakes, type IntegrationFakes } from './createIntegrationFakes';
+
+export function createBrowserIntegrationServices(): IntegrationFakes {
+  return createIntegrationFakes();
+}

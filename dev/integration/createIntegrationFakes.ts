@@ -1,0 +1,5 @@
+export type IntegrationFakes = object;
+
+export function createIntegrationFakes(): IntegrationFakes {
+  return {};
+}

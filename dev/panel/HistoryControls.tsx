@@ -1,0 +1,3 @@
+export function HistoryControls(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { createProFakes, type ProFakes } from './createProFakes';
+
+export function createBrowserProServices(): ProFakes {
+  return createProFakes();
+}

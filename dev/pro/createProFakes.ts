@@ -1,0 +1,5 @@
+export type ProFakes = object;
+
+export function createProFakes(): ProFakes {
+  return {};
+}

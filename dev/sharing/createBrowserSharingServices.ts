@@ -1,0 +1,5 @@
+import { createSharingFakes, type SharingFakes } from './createSharingFakes';
+
+export function createBrowserSharingServices(): SharingFakes {
+  return createSharingFakes();
+}

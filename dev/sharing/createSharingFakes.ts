@@ -1,0 +1,5 @@
+export type SharingFakes = object;
+
+export function createSharingFakes(): SharingFakes {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type ExerciseParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SocialParams = Record<never, never>;

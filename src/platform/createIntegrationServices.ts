@@ -1,0 +1,5 @@
+import type { IntegrationServices } from '../services/integrationServices';
+
+export function createIntegrationServices(): IntegrationServices {
+  return {};
+}

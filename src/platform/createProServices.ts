@@ -1,0 +1,5 @@
+import type { ProServices } from '../services/proServices';
+
+export function createProServices(): ProServices {
+  return {};
+}
