@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { snapshotSchema, type Snapshot } from './snapshot';
+
+const SNAPSHOT_FORMAT = 'formcue-snapshot';
+/** Raise this with any change that an older app would reject or drop, such as a new field or exercise id. */
+const SNAPSHOT_SCHEMA_VERSION = 1;
+
+/** The server's limit for a backup. Imports have the same one. */
+export const MAX_SNAPSHOT_MEGABYTES = 50;
+export const MAX_SNAPSHOT_BYTES = MAX_SNAPSHOT_MEGABYTES * 1024 * 1024;
+
+const headerSchema = z.object({ format: z.literal(SNAPSHOT_FORMAT), schemaVersion: z.int().positive() });
+
+export type SnapshotProblem = 'notSnapshot' | 'corrupt' | 'newerVersion' | 'tooLarge';
+
+export class SnapshotError extends Error {
+  constructor(readonly problem: SnapshotProblem) {
+    super(`Snapshot cannot be read, problem=${problem}`);
+  }
+}
+
+export function serializeSnapshot(snapshot: Snapshot): string {
+  return JSON.stringify({ format: SNAPSHOT_FORMAT, schemaVersion: SNAPSHOT_SCHEMA_VERSION, ...snapshot });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // `trim` also removes the byte order mark that Windows editors add.
+    return JSON.parse(text.trim());
+  } catch {
+    throw new SnapshotError(text.includes(SNAPSHOT_FORMAT) ? 'corrupt' : 'notSnapshot');
+  }
+}
+
+/** Throws `SnapshotError` unless the whole of `text` is valid, so that nothing is applied in part. */
+export function parseSnapshot(text: string): Snapshot {
+  const json = parseJson(text);
+  const header = headerSchema.safeParse(json);
+  if (!header.success) throw new SnapshotError('notSnapshot');
+  if (header.data.schemaVersion > SNAPSHOT_SCHEMA_VERSION) throw new SnapshotError('newerVersion');
+  const snapshot = snapshotSchema.safeParse(json);
+  if (!snapshot.success) throw new SnapshotError('corrupt');
+  return snapshot.data;
+}
