@@ -19,12 +19,23 @@ export const routineSchema = z.object({
 
 export const routineTombstoneSchema = routineSchema.pick({ id: true, updatedAt: true });
 
+/** A change of the difficulty factor, with the two-session averages that caused it. */
+const adjustmentSchema = z.object({
+  direction: z.enum(['up', 'down']),
+  completion: z.number(),
+  formScore: z.number().nullable(),
+});
+
 export const enrollmentSchema = z.object({
   programId: z.string(),
   /** Index of the next day to train. It equals the program's day count once the program is finished. */
   currentDay: z.int().nonnegative(),
   difficultyFactor: z.number().min(0.7).max(1.3),
   startedAt: z.iso.datetime(),
+  /** The session that was recorded last. */
+  lastSessionId: z.string().optional(),
+  /** Set when the session `lastSessionId` changed `difficultyFactor`. */
+  lastAdjustment: adjustmentSchema.optional(),
 });
 
 /** What the workout player runs. A plan with neither `program` nor `routineName` is a free workout. */
@@ -36,5 +47,6 @@ export const workoutPlanSchema = z.object({
 
 export type PlannedSet = z.infer<typeof plannedSetSchema>;
 export type Routine = z.infer<typeof routineSchema>;
+export type DifficultyAdjustment = z.infer<typeof adjustmentSchema>;
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 export type WorkoutPlan = z.infer<typeof workoutPlanSchema>;
