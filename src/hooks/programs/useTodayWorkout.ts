@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { selectTodayWorkout, type TodayWorkout } from '../../domain/training/enrollment';
 import { useEnrollmentStore } from '../../store/enrollmentStore';
 import { useHistoryStore } from '../../store/historyStore';
-import { useToday } from '../progress/useToday';
+import { useToday } from '../useToday';
 
 /** Returns the next day of the enrolled program, or null when there is none. */
 export function useTodayWorkout(): TodayWorkout | null {
