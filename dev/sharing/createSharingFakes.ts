@@ -1,5 +1,29 @@
-export type SharingFakes = object;
+import type { Sharing, SharingServices, TextFile } from '../../src/services/sharingServices';
+
+export class FakeSharing implements Sharing {
+  readonly sharedFiles: TextFile[] = [];
+  readonly sharedImageUris: string[] = [];
+  rejectsSharing = false;
+
+  async shareTextFile(file: TextFile): Promise<void> {
+    if (this.rejectsSharing) throw new Error(`Sharing failed, fileName=${file.fileName}`);
+    this.sharedFiles.push(file);
+  }
+
+  async shareImage(uri: string): Promise<void> {
+    if (this.rejectsSharing) throw new Error('Sharing an image failed');
+    this.sharedImageUris.push(uri);
+  }
+}
+
+export interface SharingFakes extends SharingServices {
+  sharing: FakeSharing;
+}
 
 export function createSharingFakes(): SharingFakes {
-  return {};
+  let captureCount = 0;
+  return {
+    sharing: new FakeSharing(),
+    viewCapture: { captureView: async () => `file:///cache/capture-${captureCount++}.png` },
+  };
 }

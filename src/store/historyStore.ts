@@ -1,79 +1,74 @@
-import { z } from 'zod';
 import { create } from 'zustand';
 
 import { createUpdatedAt } from '../domain/dates';
-import {
-  sessionSchema,
-  sessionTombstoneSchema,
-  type Session,
-  type SessionTombstone,
-} from '../domain/training/session';
-import { getStorage, registerStoreLoader } from './persistence/hydration';
+import { convertToEpochDay } from '../domain/progress/calendar';
+import { listActiveDays } from '../domain/progress/sessions';
+import { calculateStreak, type Streak } from '../domain/progress/streak';
+import { sessionSchema, sessionTombstoneSchema, type Session } from '../domain/training/session';
+import { HistoryRepository, type HistoryLoadStatus } from './persistence/HistoryRepository';
+import { registerStoreLoader } from './persistence/hydration';
+import type { History } from './persistence/MonthlyHistory';
 
-/** History has one key per month, because Android cannot read a value over about 2 MB. */
-const MONTH_KEY_PREFIX = 'history/';
+export type { History };
 
-const historySchema = z.object({
-  sessions: z.array(sessionSchema),
-  tombstones: z.array(sessionTombstoneSchema),
-});
-
-export type History = z.infer<typeof historySchema>;
-
-/** `sessions` is ordered oldest first. */
+/**
+ * `sessions` is ordered oldest first. At launch it holds at least the latest three months; the others
+ * load in the background. Only the functions of this module may change it.
+ */
 export const useHistoryStore = create<History>(() => ({ sessions: [], tombstones: [] }));
 
-function sortSessions(sessions: Session[]): Session[] {
-  return sessions.sort((a, b) => (a.startedAt + a.id < b.startedAt + b.id ? -1 : 1));
-}
+export const useHistoryLoadStore = create<HistoryLoadStatus>(() => ({
+  isComplete: false,
+  unloadedActiveDays: [],
+}));
 
-function getMonthKey({ localDate }: SessionTombstone): string {
-  return MONTH_KEY_PREFIX + localDate.slice(0, 7);
-}
+let activeRepository: HistoryRepository | null = null;
 
 registerStoreLoader('history', async (storage) => {
-  const keys = await storage.listKeys(MONTH_KEY_PREFIX);
-  const months = await Promise.all(keys.map((key) => storage.readValue(key, historySchema)));
-  useHistoryStore.setState({
-    sessions: sortSessions(months.flatMap((month) => month?.sessions ?? [])),
-    tombstones: months.flatMap((month) => month?.tombstones ?? []),
+  activeRepository?.closeRepository();
+  activeRepository = new HistoryRepository(storage, (history, status) => {
+    useHistoryStore.setState(history);
+    useHistoryLoadStore.setState(status, true);
   });
+  await activeRepository.initialLoad;
 });
 
-function writeMonth(key: string): Promise<void> {
-  const { sessions, tombstones } = useHistoryStore.getState();
-  const isInMonth = (record: SessionTombstone): boolean => getMonthKey(record) === key;
-  return getStorage().writeValue(key, {
-    sessions: sessions.filter(isInMonth),
-    tombstones: tombstones.filter(isInMonth),
-  });
+function getRepository(): HistoryRepository {
+  if (!activeRepository) throw new Error('History must be accessed after hydrateStores');
+  return activeRepository;
 }
 
-/** Replaces the records that have the ids in `changes`, and resolves when their months are stored. */
-export async function applyHistoryChanges(changes: History): Promise<void> {
-  const { sessions, tombstones } = useHistoryStore.getState();
-  const newRecords = [...changes.sessions, ...changes.tombstones];
-  const changedIds = new Set(newRecords.map(({ id }) => id));
-  const replacedRecords = [...sessions, ...tombstones].filter(({ id }) => changedIds.has(id));
-  useHistoryStore.setState({
-    sessions: sortSessions([...sessions.filter(({ id }) => !changedIds.has(id)), ...changes.sessions]),
-    tombstones: [...tombstones.filter(({ id }) => !changedIds.has(id)), ...changes.tombstones],
-  });
-  // A session that moves to another month is written there before it is removed from the old one.
-  for (const key of new Set([...newRecords, ...replacedRecords].map(getMonthKey))) await writeMonth(key);
+/** Resolves when `useHistoryStore` holds every readable month. */
+export function waitForFullHistory(): Promise<void> {
+  return getRepository().fullLoad;
+}
+
+export function useIsHistoryComplete(): boolean {
+  return useHistoryLoadStore((status) => status.isComplete);
+}
+
+/** Returns the streak on the date `today`. It includes the months that are still loading. */
+export function getStreak(today: string): Streak {
+  const { unloadedActiveDays } = useHistoryLoadStore.getState();
+  const activeDays = unloadedActiveDays.concat(listActiveDays(useHistoryStore.getState().sessions));
+  return calculateStreak(activeDays, convertToEpochDay(today));
+}
+
+/** Replaces the records that have the ids in `changes` at once, and resolves when they are stored. */
+export function applyHistoryChanges({ sessions, tombstones }: History): Promise<void> {
+  return getRepository().saveRecords([...sessions, ...sessionTombstoneSchema.array().parse(tombstones)]);
+}
+
+function createNextUpdatedAt(id: string): string {
+  return createUpdatedAt(Date.now(), getRepository().findRecord(id)?.updatedAt);
 }
 
 /** Adds, edits or restores the session with this id. */
 export function saveSession(session: Omit<Session, 'updatedAt'>): Promise<void> {
-  const { sessions, tombstones } = useHistoryStore.getState();
-  const previousRecord = [...sessions, ...tombstones].find(({ id }) => id === session.id);
-  const updatedAt = createUpdatedAt(Date.now(), previousRecord?.updatedAt);
-  return applyHistoryChanges({ sessions: [sessionSchema.parse({ ...session, updatedAt })], tombstones: [] });
+  const updatedAt = createNextUpdatedAt(session.id);
+  return getRepository().saveRecords([sessionSchema.parse({ ...session, updatedAt })]);
 }
 
-export function deleteSession({ id, localDate, updatedAt }: Session): Promise<void> {
-  return applyHistoryChanges({
-    sessions: [],
-    tombstones: [{ id, localDate, updatedAt: createUpdatedAt(Date.now(), updatedAt) }],
-  });
+export function deleteSession({ id, localDate }: Session): Promise<void> {
+  return getRepository().saveRecords([{ id, localDate, updatedAt: createNextUpdatedAt(id) }]);
 }

@@ -8,6 +8,10 @@ export const STORAGE_SCHEMA_VERSION = 1;
 
 const envelopeSchema = z.object({ schemaVersion: z.int(), data: z.unknown() });
 
+function encodeValue(data: unknown): string {
+  return JSON.stringify({ schemaVersion: STORAGE_SCHEMA_VERSION, data });
+}
+
 function decodeValue<Value>(
   text: string,
   schema: z.ZodType<Value>,
@@ -25,6 +29,7 @@ function decodeValue<Value>(
 /** Stores validated JSON with a schema version, and never destroys a value that it cannot read. */
 export class VersionedStorage {
   private readonly readOnlyKeys = new Set<string>();
+  private isErasing = false;
   readonly writeQueue = new WriteQueue((hasFailedWrite) =>
     useStorageStatusStore.setState({ hasFailedWrite }),
   );
@@ -54,19 +59,46 @@ export class VersionedStorage {
 
   /** Resolves once `data` is stored. A failure is shown to the user and retried. */
   writeValue(key: string, data: unknown): Promise<void> {
-    return this.writeQueue.enqueueWrite(key, async () => {
+    return this.enqueueWrite(key, async () => {
       if (this.readOnlyKeys.has(key))
         throw new Error(`key=${key} holds a value that this version cannot read`);
-      await this.storage.setItem(key, JSON.stringify({ schemaVersion: STORAGE_SCHEMA_VERSION, data }));
+      await this.storage.setItem(key, encodeValue(data));
     });
   }
 
-  /** Removes every key, including quarantined values, and drops pending writes. */
+  /** Reads a rebuildable value. An unreadable one counts as missing and is not reported. */
+  async readCache<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
+    const text = await this.storage.getItem(key).catch(() => null);
+    if (text === null) return null;
+    const result = decodeValue(text, schema);
+    return 'value' in result ? result.value : null;
+  }
+
+  /** Writes a rebuildable value. A failure loses nothing, so it is neither shown nor retried. */
+  writeCache(key: string, data: unknown): Promise<void> {
+    return this.enqueueWrite(key, () => this.storage.setItem(key, encodeValue(data)).catch(() => undefined));
+  }
+
+  /** Resolves once the value is removed. A failure is shown to the user and retried. */
+  removeCache(key: string): Promise<void> {
+    return this.enqueueWrite(key, () => this.storage.removeItem(key));
+  }
+
+  /** Removes every key, including quarantined values, and drops pending and concurrent writes. */
   async eraseAllValues(): Promise<void> {
-    this.writeQueue.cancelWrites();
-    await this.writeQueue.flushWrites();
-    await Promise.all((await this.storage.getAllKeys()).map((key) => this.storage.removeItem(key)));
-    this.readOnlyKeys.clear();
+    this.isErasing = true;
+    try {
+      this.writeQueue.cancelWrites();
+      await this.writeQueue.flushWrites();
+      await Promise.all((await this.storage.getAllKeys()).map((key) => this.storage.removeItem(key)));
+      this.readOnlyKeys.clear();
+    } finally {
+      this.isErasing = false;
+    }
+  }
+
+  private enqueueWrite(key: string, performWrite: () => Promise<void>): Promise<void> {
+    return this.isErasing ? Promise.resolve() : this.writeQueue.enqueueWrite(key, performWrite);
   }
 
   private async quarantineValue(key: string, text: string): Promise<void> {
