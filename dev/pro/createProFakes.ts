@@ -1,5 +1,16 @@
-export type ProFakes = object;
+import { FakeAppIcons, FakeBackgroundPhotos } from './fakeAppearance';
+import { FakeBilling } from './FakeBilling';
+
+export interface ProFakes {
+  billing: FakeBilling;
+  appIcons: FakeAppIcons;
+  backgroundPhotos: FakeBackgroundPhotos;
+}
 
 export function createProFakes(): ProFakes {
-  return {};
+  return {
+    billing: new FakeBilling(),
+    appIcons: new FakeAppIcons(),
+    backgroundPhotos: new FakeBackgroundPhotos(),
+  };
 }

@@ -1,1 +1,8 @@
-export type ProServices = object;
+import type { AppIcons, BackgroundPhotos } from './appearance';
+import type { Billing } from './billing';
+
+export interface ProServices {
+  billing: Billing;
+  appIcons: AppIcons;
+  backgroundPhotos: BackgroundPhotos;
+}

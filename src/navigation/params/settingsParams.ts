@@ -1,1 +1,4 @@
-export type SettingsParams = Record<never, never>;
+export type SettingsParams = {
+  Settings: undefined;
+  Paywall: undefined;
+};

@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CheckoutRequest } from '../../hooks/pro/useCheckout';
+import { Notice } from '../common/Notice';
+
+const NOTICE_STYLES = {
+  pending: { icon: Hourglass, color: 'proAccent' },
+  denied: { icon: CircleAlert, color: 'error' },
+  notFound: { icon: SearchX, color: 'textSecondary' },
+  unreachable: { icon: WifiOff, color: 'warning' },
+} as const;
+
+interface CheckoutNoticeProps {
+  status: CheckoutRequest['status'];
+  onRetry(): void;
+}
+
+/** Explains a purchase or restore that did not unlock Pro. */
+export function CheckoutNotice({ status, onRetry }: CheckoutNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (status === 'running' || status === 'granted' || status === 'cancelled') return null;
+  return (
+    <Notice
+      {...NOTICE_STYLES[status]}
+      message={t(`pro:checkout.${status}`)}
+      action={status === 'unreachable' ? { label: t('common:actions.retry'), onPress: onRetry } : undefined}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenServerPage } from '../../hooks/settings/useOpenServerPage';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+
+const LEGAL_PAGES = ['privacy', 'terms'] as const;
+
+export function PaywallTerms(): ReactElement {
+  const { t } = useTranslation();
+  const openServerPage = useOpenServerPage();
+  return (
+    <View>
+      <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
+        {t('pro:paywall.renewalTerms')}
+      </AppText>
+      <View style={styles.links}>
+        {LEGAL_PAGES.map((page) => (
+          <Button
+            key={page}
+            role="link"
+            variant="text"
+            isCompact
+            label={t(`settings:about.${page}`)}
+            onPress={() => openServerPage(page)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

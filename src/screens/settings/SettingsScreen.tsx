@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/common/Screen';
+import { CameraSettings } from '../../components/settings/CameraSettings';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings:title')} navigationButton="back">
+      <CameraSettings />
+    </Screen>
+  );
+}
