@@ -1,0 +1,81 @@
+import { findFormRule, type ExerciseId } from '../exercises/catalogue';
+import type { FaultId } from '../exercises/faults';
+import type { FormRule } from '../exercises/types';
+import { calculateSum } from '../math';
+import type { Vector3 } from '../pose/types';
+import { locateDumbbells } from './locateDumbbells';
+import { MOVEMENTS } from './movementCatalogue';
+import { mirrorPosture } from './posture';
+import { LANDMARK_POINTS, locateBodyPoint } from './readPose';
+import { BONE_SIDES, createSkeletonPose, type SkeletonPose } from './skeleton';
+import { solvePosture } from './solver/solvePosture';
+import { createTimeline, type Timeline } from './timeline';
+import type { CameraAngle, DemonstrationFrame, DumbbellGrip, Keyframe, Prop } from './types';
+
+/** Scales one rep until its moving time is halfway between the tolerance and the limit of `tempoRule`. */
+function applyTempoMistake(keyframes: Keyframe[], tempoRule: FormRule): Keyframe[] {
+  const movingSeconds = calculateSum(keyframes.map((keyframe) => keyframe.moveSeconds));
+  const scale = (tempoRule.tolerance + tempoRule.limit) / 2 / movingSeconds;
+  return keyframes.map(({ pauseSeconds = 0, moveSeconds, ...keyframe }) => ({
+    ...keyframe,
+    pauseSeconds: pauseSeconds * scale,
+    moveSeconds: moveSeconds * scale,
+  }));
+}
+
+function appendOtherSide(keyframes: Keyframe[]): Keyframe[] {
+  return [
+    ...keyframes,
+    ...keyframes.map((keyframe) => ({ ...keyframe, posture: mirrorPosture(keyframe.posture) })),
+  ];
+}
+
+/** A mistake whose rule names a side is always shown on the figure's right. */
+function locateMarkers(pose: SkeletonPose, rule: FormRule): Vector3[] {
+  const sides = rule.namesSide ? (['R'] as const) : BONE_SIDES;
+  return sides.map((side) => locateBodyPoint(pose, LANDMARK_POINTS[rule.landmark], side));
+}
+
+/** One exercise as a loop. It shows the mistake `faultId` if the exercise has that rule, or else correct form. */
+export class Demonstration {
+  readonly durationSeconds: number;
+  /** The time to show in a still image. */
+  readonly posterSeconds: number;
+  /** 2 when the loop has a rep on each side. */
+  readonly repsPerLoop: number;
+  readonly camera: CameraAngle;
+  readonly props: readonly Prop[];
+  private readonly dumbbellGrip?: DumbbellGrip;
+  private readonly rule?: FormRule;
+  private readonly timeline: Timeline;
+  private readonly pose = createSkeletonPose();
+
+  constructor(exerciseId: ExerciseId, faultId?: FaultId) {
+    const movement = MOVEMENTS[exerciseId];
+    this.rule = faultId && findFormRule(exerciseId, faultId);
+    let keyframes = movement.createKeyframes(this.rule?.faultId);
+    if (this.rule?.metric === 'durationSeconds') keyframes = applyTempoMistake(keyframes, this.rule);
+    if (movement.alternatesSides) keyframes = appendOtherSide(keyframes);
+
+    this.timeline = createTimeline(keyframes);
+    this.durationSeconds = this.timeline.durationSeconds;
+    this.posterSeconds = this.timeline.posterSeconds;
+    this.repsPerLoop = movement.alternatesSides ? 2 : 1;
+    this.camera = movement.camera;
+    this.props = movement.props ?? [];
+    this.dumbbellGrip = movement.dumbbells;
+  }
+
+  /** `seconds` wraps around the loop. The next call overwrites the returned `pose`. */
+  solveFrame(seconds: number): DemonstrationFrame {
+    const { durationSeconds, dumbbellGrip, pose, rule, timeline } = this;
+    const loopSeconds = seconds - Math.floor(seconds / durationSeconds) * durationSeconds;
+    solvePosture(timeline.getPosture(loopSeconds), pose);
+    return {
+      pose,
+      effort: timeline.getEffort(loopSeconds),
+      dumbbells: dumbbellGrip ? locateDumbbells(pose, dumbbellGrip) : [],
+      markers: rule ? locateMarkers(pose, rule) : [],
+    };
+  }
+}
