@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.formcue';
+const SCHEME = 'formcue';
 const BACKGROUND_COLOR = '#0A0E13';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -8,13 +9,29 @@ if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS URL in a release build, got ${apiUrl}`);
 }
 
+/** Returns the images that scripts/generateIcons.ts renders for the icon `name`. */
+function createIconConfig(name: string): { name: string; ios: string; android: Record<string, string> } {
+  const basePath = `./assets/images/icon-${name.toLowerCase()}`;
+  return {
+    name,
+    ios: `${basePath}.png`,
+    android: {
+      foregroundImage: `${basePath}-foreground.png`,
+      monochromeImage: `${basePath}-foreground.png`,
+      backgroundImage: `${basePath}-background.png`,
+    },
+  };
+}
+
+const primaryIcon = createIconConfig('Midnight');
+
 const config: ExpoConfig = {
   name: 'Formcue',
   slug: 'formcue',
-  scheme: 'formcue',
+  scheme: SCHEME,
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  icon: './assets/images/icon.png',
+  icon: primaryIcon.ios,
   backgroundColor: BACKGROUND_COLOR,
   userInterfaceStyle: 'automatic',
   ios: {
@@ -27,10 +44,9 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    adaptiveIcon: {
-      foregroundImage: './assets/images/icon-foreground.png',
-      backgroundColor: BACKGROUND_COLOR,
-    },
+    adaptiveIcon: primaryIcon.android,
+    // An alternate icon's activity alias copies these filters, but not the one that `scheme` adds.
+    intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] }],
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.RECORD_AUDIO'],
   },
@@ -38,7 +54,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',
-      { image: './assets/images/icon-foreground.png', imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
+      { image: primaryIcon.android.foregroundImage, imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
     ],
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     'expo-asset',
@@ -66,6 +82,14 @@ const config: ExpoConfig = {
         savePhotosPermission: 'Formcue adds the set videos that you choose to save to your photo library.',
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        microphonePermission: false,
+        photosPermission: 'Formcue shows the photo that you choose as its background.',
+      },
+    ],
+    ['expo-alternate-app-icons', ['Daylight', 'Cobalt', 'Ember', 'Gold'].map(createIconConfig)],
     './plugins/withAsyncStorageSize',
   ],
 };

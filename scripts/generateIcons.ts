@@ -1,31 +1,48 @@
-/** Renders the app icon and its transparent foreground, which the splash screen also uses. */
-import { chromium } from '@playwright/test';
+/** Renders each app icon: one opaque image for iOS, and two adaptive layers for Android. */
+import sharp, { type Sharp } from 'sharp';
 
+import { APP_ICON_IDS, APP_ICONS, type AppIconId } from '../src/theme/appIcons';
 import { LOGO } from '../src/theme/logo';
-import { THEMES } from '../src/theme/themes';
-import { getChromiumLaunchOptions } from './chromium';
 
-const { colors } = THEMES.midnight;
+const ICON_SIZE = 1024;
+const IOS_LOGO_SIZE = 760;
+/** A launcher can crop all but the central 61% of an adaptive icon. */
+const ANDROID_LOGO_SIZE = 520;
 
-function createIconHtml(logoSize: number, background: string): string {
-  return `<body style="margin:0;height:100vh;display:grid;place-items:center;background:${background}">
-    <svg width="${logoSize}" viewBox="0 0 100 100" fill="none" stroke-linecap="round" stroke-linejoin="round">
-      <path d="${LOGO.limbsPath}" stroke="${colors.textPrimary}" stroke-width="${LOGO.limbsWidth}"/>
-      <path d="${LOGO.arcPath}" stroke="${colors.accent}" stroke-width="${LOGO.arcWidth}"/>
-      <circle cx="${LOGO.joint.cx}" cy="${LOGO.joint.cy}" r="${LOGO.joint.r}" fill="${colors.accent}"/>
-    </svg></body>`;
+function drawBackground(iconId: AppIconId): string {
+  const [topColor, bottomColor] = APP_ICONS[iconId].gradient;
+  return `<linearGradient id="fill" x2="0" y2="1">
+      <stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/>
+    </linearGradient>
+    <rect width="100%" height="100%" fill="url(#fill)"/>`;
+}
+
+function drawLogo(iconId: AppIconId, size: number): string {
+  const { textPrimary, accent } = APP_ICONS[iconId].logoColors;
+  const offset = (ICON_SIZE - size) / 2;
+  return `<g transform="translate(${offset} ${offset}) scale(${size / 100})"
+      fill="none" stroke-linecap="round" stroke-linejoin="round">
+      <path d="${LOGO.limbsPath}" stroke="${textPrimary}" stroke-width="${LOGO.limbsWidth}"/>
+      <path d="${LOGO.arcPath}" stroke="${accent}" stroke-width="${LOGO.arcWidth}"/>
+      <circle cx="${LOGO.joint.cx}" cy="${LOGO.joint.cy}" r="${LOGO.joint.r}" fill="${accent}"/>
+    </g>`;
+}
+
+function renderSvg(shapes: string): Sharp {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${ICON_SIZE}" height="${ICON_SIZE}">${shapes}</svg>`;
+  return sharp(Buffer.from(svg));
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
-  await page.setContent(
-    createIconHtml(760, `linear-gradient(${colors.surfaceElevated}, ${colors.background})`),
-  );
-  await page.screenshot({ path: 'assets/images/icon.png' });
-  await page.setContent(createIconHtml(520, 'transparent'));
-  await page.screenshot({ path: 'assets/images/icon-foreground.png', omitBackground: true });
-  await browser.close();
+  for (const iconId of APP_ICON_IDS) {
+    const basePath = `assets/images/icon-${iconId}`;
+    // The App Store rejects an icon with an alpha channel.
+    await renderSvg(drawBackground(iconId) + drawLogo(iconId, IOS_LOGO_SIZE))
+      .removeAlpha()
+      .toFile(`${basePath}.png`);
+    await renderSvg(drawLogo(iconId, ANDROID_LOGO_SIZE)).toFile(`${basePath}-foreground.png`);
+    await renderSvg(drawBackground(iconId)).toFile(`${basePath}-background.png`);
+  }
 }
 
 void main();

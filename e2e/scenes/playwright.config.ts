@@ -12,6 +12,9 @@ export default {
   projects: [
     { name: 'phone-dark', use: { viewport: PHONE } },
     { name: 'phone-light', use: { viewport: PHONE, themeId: 'daylight' } },
+    { name: 'phone-cobalt', use: { viewport: PHONE, themeId: 'cobalt' } },
+    { name: 'phone-ember', use: { viewport: PHONE, themeId: 'ember' } },
+    { name: 'phone-sage', use: { viewport: PHONE, themeId: 'sage' } },
     { name: 'small-phone', use: { viewport: SMALL_PHONE } },
     { name: 'tablet-dark', use: { viewport: TABLET } },
     { name: 'tablet-light', use: { viewport: PORTRAIT_TABLET, themeId: 'daylight' } },

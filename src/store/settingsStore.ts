@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LANGUAGES } from '../i18n/languages';
+import { BUILT_IN_BACKGROUND_IDS } from '../theme/backgrounds';
 import { THEME_IDS } from '../theme/themes';
 import { createPersistedStore } from './persistence/createPersistedStore';
 
@@ -11,6 +12,9 @@ const settingsSchema = z.object({
   cameraPosition: z.enum(['front', 'back']),
   language: z.enum(['system', ...LANGUAGES]),
   theme: z.enum(['system', ...THEME_IDS]),
+  background: z.enum(['none', 'photo', ...BUILT_IN_BACKGROUND_IDS]),
+  /** The user's own photo. It is kept while another background is selected. */
+  photoFileName: z.string().nullable(),
 });
 
 /** Preferences of this device. They are not synced. */
@@ -21,4 +25,6 @@ export const useSettingsStore = createPersistedStore('settings', settingsSchema,
   cameraPosition: 'front',
   language: 'system',
   theme: 'midnight',
+  background: 'none',
+  photoFileName: null,
 });

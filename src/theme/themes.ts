@@ -17,15 +17,17 @@ export type ColorName = keyof ThemeColors;
 
 export interface Theme {
   isDark: boolean;
+  proOnly: boolean;
   colors: ThemeColors;
 }
 
-export const THEME_IDS = ['midnight', 'daylight'] as const;
+export const THEME_IDS = ['midnight', 'daylight', 'cobalt', 'ember', 'sage'] as const;
 export type ThemeId = (typeof THEME_IDS)[number];
 
 export const THEMES: Record<ThemeId, Theme> = {
   midnight: {
     isDark: true,
+    proOnly: false,
     colors: {
       background: '#0A0E13',
       surface: '#12171F',
@@ -43,6 +45,7 @@ export const THEMES: Record<ThemeId, Theme> = {
   },
   daylight: {
     isDark: false,
+    proOnly: false,
     colors: {
       background: '#FFFFFF',
       surface: '#F8FAFC',
@@ -52,10 +55,64 @@ export const THEMES: Record<ThemeId, Theme> = {
       textSecondary: '#475569',
       accent: '#0369A1',
       textOnAccent: '#FFFFFF',
-      success: '#15803D',
-      warning: '#B45309',
+      success: '#137036',
+      warning: '#9F4708',
       error: '#B91C1C',
       proAccent: '#7A6308',
+    },
+  },
+  cobalt: {
+    isDark: true,
+    proOnly: true,
+    colors: {
+      background: '#060D24',
+      surface: '#0D1838',
+      surfaceElevated: '#15234D',
+      border: '#FFFFFF1A',
+      textPrimary: '#F2F5FF',
+      textSecondary: '#A3B1D9',
+      accent: '#709BFF',
+      textOnAccent: '#060D24',
+      success: '#22C55E',
+      warning: '#F59E0B',
+      error: '#F87171',
+      proAccent: '#D4AF37',
+    },
+  },
+  ember: {
+    isDark: true,
+    proOnly: true,
+    colors: {
+      background: '#120B09',
+      surface: '#1C1310',
+      surfaceElevated: '#271A16',
+      border: '#FFFFFF14',
+      textPrimary: '#FBF3EE',
+      textSecondary: '#BFA99E',
+      accent: '#FF8A4C',
+      textOnAccent: '#1A0C05',
+      success: '#4ADE80',
+      warning: '#FACC15',
+      error: '#FB7185',
+      proAccent: '#D4AF37',
+    },
+  },
+  sage: {
+    isDark: false,
+    proOnly: true,
+    colors: {
+      background: '#F5F4EC',
+      surface: '#FDFCF7',
+      surfaceElevated: '#ECEEE2',
+      border: '#DADDCD',
+      textPrimary: '#16211A',
+      textSecondary: '#4A5A4E',
+      accent: '#1F6152',
+      textOnAccent: '#FFFFFF',
+      success: '#2F6B12',
+      warning: '#92440A',
+      error: '#AE1C1C',
+      proAccent: '#705A06',
     },
   },
 };

@@ -1,12 +1,15 @@
 import { useColorScheme, type StyleSheet } from 'react-native';
 
 import { useSettingsStore } from '../store/settingsStore';
+import { THEMES_OVER_IMAGE } from './backgrounds';
 import { THEMES, type Theme } from './themes';
 
 export function useTheme(): Theme {
-  const themeId = useSettingsStore((settings) => settings.theme);
   const systemThemeId = useColorScheme() === 'light' ? 'daylight' : 'midnight';
-  return THEMES[themeId === 'system' ? systemThemeId : themeId];
+  return useSettingsStore(({ theme, background }) => {
+    const themes = background === 'none' ? THEMES : THEMES_OVER_IMAGE;
+    return themes[theme === 'system' ? systemThemeId : theme];
+  });
 }
 
 /** Returns a hook that gives the styles for the current theme, built once per theme. */
