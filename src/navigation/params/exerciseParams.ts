@@ -1,1 +1,7 @@
-export type ExerciseParams = Record<never, never>;
+import type { ExerciseId } from '../../domain/exercises/catalogue';
+import type { FaultId } from '../../domain/exercises/faults';
+
+export type ExerciseParams = {
+  ExerciseDetail: { exerciseId: ExerciseId; faultId?: FaultId };
+  FormCorrection: { exerciseId: ExerciseId; faultId: FaultId };
+};
