@@ -3,8 +3,10 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-from formcue.config.database import create_database_engine
-from formcue.config.settings import Settings
+import formcue.main
+import formcue.modules.moderation.models  # noqa: F401
+from formcue.config.database import JOB_TIMEOUT_SECONDS, create_database_engine
+from formcue.config.settings import DatabaseSettings
 from formcue.shared.models import Base
 
 
@@ -15,7 +17,7 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database() -> None:
-    engine = create_database_engine(Settings().database_url)
+    engine = create_database_engine(DatabaseSettings().database_url, JOB_TIMEOUT_SECONDS)
     async with engine.connect() as connection:
         await connection.run_sync(run_migrations)
     await engine.dispose()

@@ -1,0 +1,40 @@
+"""SQL helpers.
+
+Frequent reads are module-level statements with bound parameters, because SQLAlchemy takes longer to build
+them than PostgreSQL takes to run them.
+"""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import BindParameter, Integer, Uuid, bindparam, inspect
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from formcue.shared.models import Base
+from formcue.shared.pagination import PageRequest
+
+CALLER_ID: BindParameter[UUID] = bindparam("caller_id", type_=Uuid())
+OFFSET = bindparam("offset", type_=Integer())
+FETCH_COUNT = bindparam("fetch_count", type_=Integer())
+
+
+def bind_page(caller_id: UUID, page_request: PageRequest) -> dict[str, object]:
+    """Returns the values of CALLER_ID, OFFSET and FETCH_COUNT."""
+    return {"caller_id": caller_id, "offset": page_request.offset, "fetch_count": page_request.fetch_count}
+
+
+async def upsert_rows(
+    db_session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Inserts rows, replacing those with the same primary key."""
+    if not rows:
+        return
+    mapper = inspect(model)
+    statement = insert(model)
+    new_values = {
+        column: statement.excluded[column.name] for column in mapper.columns if not column.primary_key
+    }
+    await db_session.execute(
+        statement.on_conflict_do_update(index_elements=mapper.primary_key, set_=new_values), rows
+    )
