@@ -4,10 +4,10 @@ import { createUpdatedAt } from '../domain/dates';
 import { convertToEpochDay } from '../domain/progress/calendar';
 import { listActiveDays } from '../domain/progress/sessions';
 import { calculateStreak, type Streak } from '../domain/progress/streak';
-import { sessionSchema, sessionTombstoneSchema, type Session } from '../domain/training/session';
+import { sessionSchema, type Session } from '../domain/training/session';
 import { HistoryRepository, type HistoryLoadStatus } from './persistence/HistoryRepository';
 import { registerStoreLoader } from './persistence/hydration';
-import type { History } from './persistence/MonthlyHistory';
+import { listRecords, type History } from './persistence/MonthlyHistory';
 
 export type { History };
 
@@ -54,9 +54,12 @@ export function getStreak(today: string): Streak {
   return calculateStreak(activeDays, convertToEpochDay(today));
 }
 
-/** Replaces the records that have the ids in `changes` at once, and resolves when they are stored. */
-export function applyHistoryChanges({ sessions, tombstones }: History): Promise<void> {
-  return getRepository().saveRecords([...sessions, ...sessionTombstoneSchema.array().parse(tombstones)]);
+/**
+ * Replaces the records that have the ids in `changes` at once, and resolves when they are stored.
+ * The records in `removedIds` are dropped without leaving a tombstone.
+ */
+export function applyHistoryChanges(changes: History, removedIds: readonly string[] = []): Promise<void> {
+  return getRepository().saveRecords(listRecords(changes), removedIds);
 }
 
 function createNextUpdatedAt(id: string): string {

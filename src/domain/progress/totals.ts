@@ -68,3 +68,8 @@ export function calculateDailyTotals(
     ...calculateTotals(sessionsByDate.get(date) ?? []),
   }));
 }
+
+/** Returns whole minutes. A `durationSeconds` above 0 gives at least 1. */
+export function convertToMinutes(durationSeconds: number): number {
+  return durationSeconds > 0 ? Math.max(1, Math.round(durationSeconds / 60)) : 0;
+}

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Streak } from '../../domain/progress/streak';
 import { getStreak, useHistoryLoadStore, useHistoryStore } from '../../store/historyStore';
-import { useToday } from './useToday';
+import { useToday } from '../useToday';
 
 export function useStreak(): Streak {
   const sessions = useHistoryStore((history) => history.sessions);

@@ -1,1 +1,3 @@
-export type ProgressParams = Record<never, never>;
+export type ProgressParams = {
+  SessionDetail: { sessionId: string };
+};

@@ -23,7 +23,7 @@ export interface HistoryLoadStatus {
 export class HistoryRepository {
   private readonly monthlyHistory = new MonthlyHistory();
   private readonly activityIndex: ActivityIndex;
-  /** Previous versions of moved records. Each stays in its stored month until the new version is stored. */
+  /** Records that have left their month. Each stays in storage until its new version, if any, is stored. */
   private readonly supersededRecords = new Set<HistoryRecord>();
   private history = createHistory([]);
   private status: HistoryLoadStatus = { isComplete: false, unloadedActiveDays: [] };
@@ -48,9 +48,10 @@ export class HistoryRepository {
     return this.monthlyHistory.findRecord(id);
   }
 
-  /** Publishes `records` at once, and resolves when they are stored. */
-  async saveRecords(records: readonly HistoryRecord[]): Promise<void> {
+  /** Removes `removedIds` and upserts `records` at once, and resolves when both changes are stored. */
+  async saveRecords(records: readonly HistoryRecord[], removedIds: readonly string[] = []): Promise<void> {
     this.pendingChangeCount += 1;
+    for (const record of this.monthlyHistory.removeRecords(removedIds)) this.supersededRecords.add(record);
     this.upsertRecords(records);
     this.publishHistory();
     // A write replaces a whole month, so it must not precede the read of that month.

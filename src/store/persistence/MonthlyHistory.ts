@@ -65,11 +65,23 @@ export class MonthlyHistory {
         movedRecords.push(previousRecord);
       this.recordsById.set(record.id, record);
     }
-    for (const [month, changedRecords] of groupItems([...records, ...movedRecords], getRecordMonth)) {
-      const candidates = new Set([...listRecords(this.getMonthHistory(month)), ...changedRecords]);
+    this.updateMonths([...records, ...movedRecords]);
+    return movedRecords;
+  }
+
+  /** Returns the records that were removed. */
+  removeRecords(ids: readonly string[]): HistoryRecord[] {
+    const removedRecords = ids.flatMap((id) => this.findRecord(id) ?? []);
+    for (const id of ids) this.recordsById.delete(id);
+    this.updateMonths(removedRecords);
+    return removedRecords;
+  }
+
+  private updateMonths(changedRecords: readonly HistoryRecord[]): void {
+    for (const [month, records] of groupItems(changedRecords, getRecordMonth)) {
+      const candidates = new Set([...listRecords(this.getMonthHistory(month)), ...records]);
       const currentRecords = [...candidates].filter((record) => this.findRecord(record.id) === record);
       this.historiesByMonth.set(month, createHistory(currentRecords));
     }
-    return movedRecords;
   }
 }

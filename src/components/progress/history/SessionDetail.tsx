@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateTotals, convertToMinutes } from '../../../domain/progress/totals';
+import type { Session } from '../../../domain/training/session';
+import { convertFromKg } from '../../../domain/training/weight';
+import { useWeightUnit } from '../../../hooks/progress/useWeightUnit';
+import { getScoreColorName } from '../../../theme/scoreColor';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+import { Section } from '../../common/Section';
+import { MuscleMap } from '../MuscleMap';
+import { SessionExercises } from '../SessionExercises';
+import { StatGrid } from '../StatGrid';
+
+export function SessionDetail({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const unit = useWeightUnit();
+  const { reps, volumeKg, formScore } = calculateTotals([session]);
+  const stats = [
+    { label: t('progress:totals.minutes'), value: convertToMinutes(session.durationSeconds) },
+    { label: t('progress:totals.calories'), value: session.calories },
+    { label: t('common:labels.formScore'), value: formScore, color: getScoreColorName(formScore ?? 0) },
+    { label: t('common:labels.reps'), value: reps > 0 ? reps : null },
+    {
+      label: t('progress:totals.volume', { unit: t(`common:units.${unit}`) }),
+      value: volumeKg > 0 ? convertFromKg(volumeKg, unit) : null,
+    },
+    { label: t('progress:totals.heartRate'), value: session.avgHeartRate ?? null },
+  ];
+  return (
+    <>
+      <Card>
+        <StatGrid stats={stats} />
+      </Card>
+      {session.note !== undefined && (
+        <Section title={t('progress:session.note')}>
+          <Card>
+            <AppText selectable>{session.note}</AppText>
+          </Card>
+        </Section>
+      )}
+      <Section title={t('progress:session.exercises')}>
+        <SessionExercises session={session} />
+      </Section>
+      <Section title={t('progress:session.muscles')}>
+        <Card>
+          <MuscleMap sets={session.sets} />
+        </Card>
+      </Section>
+    </>
+  );
+}
