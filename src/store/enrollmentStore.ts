@@ -9,7 +9,7 @@ import { createPersistedStore } from './persistence/createPersistedStore';
 
 const enrollmentStateSchema = z.object({
   enrollment: enrollmentSchema.nullable(),
-  /** Null until the first change, so that a new device never wins a merge. */
+  /** Null until a day is trained, so that a new device's quiz result never replaces a backup's program. */
   updatedAt: z.iso.datetime().nullable(),
 });
 
@@ -25,12 +25,9 @@ function saveEnrollment(enrollment: Enrollment | null): Promise<void> {
 
 /** Starts `programId` from its first day, replacing any enrollment. */
 export function enrollInProgram(programId: string): Promise<void> {
-  return saveEnrollment({
-    programId,
-    currentDay: 0,
-    difficultyFactor: 1,
-    startedAt: new Date().toISOString(),
-  });
+  const enrollment = { programId, currentDay: 0, difficultyFactor: 1, startedAt: new Date().toISOString() };
+  const isNewDevice = useEnrollmentStore.getState().updatedAt === null;
+  return isNewDevice ? useEnrollmentStore.saveState({ enrollment }) : saveEnrollment(enrollment);
 }
 
 export function leaveProgram(): Promise<void> {

@@ -1,5 +1,7 @@
 import { getExercise, type ExerciseId } from '../exercises/catalogue';
+import type { NumberLimits } from '../input/parseNumber';
 import { calculateSum } from '../math';
+import { REP_LIMITS, SECOND_LIMITS } from './limits';
 import type { PlannedSet } from './plan';
 
 const SECONDS_PER_REP = 3;
@@ -10,6 +12,11 @@ const TRANSITION_SECONDS = 15;
 export interface SetGroup {
   plannedSet: PlannedSet;
   setCount: number;
+}
+
+/** Returns the limits of one set: seconds for a hold and reps for any other exercise. */
+export function getAmountLimits(exerciseId: ExerciseId): NumberLimits {
+  return getExercise(exerciseId).mode === 'hold' ? SECOND_LIMITS : REP_LIMITS;
 }
 
 /** `target` is seconds for a hold and reps for any other exercise. */

@@ -22,7 +22,7 @@ const PROGRAM_LEVELS_BY_ANSWER = {
   advanced: { ideal: 4, max: 5 },
 };
 
-const PENALTIES = { secondaryGoal: 2, perLevel: 3, perUnusedDay: 2, unusedDumbbells: 3 };
+const PENALTIES = { secondaryGoal: 6, perLevel: 3, perUnusedDay: 4, unusedDumbbells: 3 };
 
 function isEligible(program: Program, answers: QuizAnswers): boolean {
   return (

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import { fontFamilies, MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** One of several number fields in a row. It is too narrow for its error, which `NumberCellErrors` shows. */
+export function NumberCell({ errorMessage, ...fieldProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <TextField
+      selectTextOnFocus
+      returnKeyType="done"
+      maxFontSizeMultiplier={1.3}
+      accessibilityHint={errorMessage}
+      containerStyle={styles.container}
+      style={[styles.input, errorMessage !== undefined && styles.invalid]}
+      {...fieldProps}
+    />
+  );
+}
+
+interface NumberCellErrorsProps {
+  messages: (string | undefined)[];
+  style?: StyleProp<TextStyle>;
+}
+
+export function NumberCellErrors({ messages, style }: NumberCellErrorsProps): ReactElement | null {
+  const distinctMessages = [...new Set(messages.filter(Boolean))];
+  if (distinctMessages.length === 0) return null;
+  return (
+    <AppText role="alert" variant="label" color="error" style={style}>
+      {distinctMessages.join('\n')}
+    </AppText>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  container: { flex: 1 },
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    borderRadius: radius.small,
+    fontFamily: fontFamilies.semibold,
+    textAlign: 'center',
+  },
+  invalid: { borderColor: colors.error },
+}));
