@@ -67,27 +67,38 @@ export interface PostureCondition {
 
 export interface MovementCondition extends PostureCondition {
   statistic: Statistic;
+  /** Skips the condition when its landmarks are out of view, as the legs are in an upper-body shot. */
+  isOptional?: boolean;
 }
 
 interface Tracking {
   keyJoint: JointName;
   /** Conditions that hold on every frame of the exercise, starting with the start posture. */
   posture: readonly PostureCondition[];
+  /** Conditions on a whole rep, or on one second of a hold, that separate it from other movements. */
+  movement: readonly MovementCondition[];
 }
 
 export interface RepTracking extends Tracking {
   /** The angle that is counted, in degrees. */
   signal: MeasurementId;
-  /** Counts left and right separately, and as one rep when they move together. */
-  countsEachSide?: boolean;
+  /** How `signal` changes on the way from the start position to the target. */
+  direction: 'increasing' | 'decreasing';
+  /**
+   * `each-side` counts left and right separately, and as one rep when they move together.
+   * `either-end` lets the first full rep decide which end is the start position.
+   */
+  pattern?: 'each-side' | 'either-end';
+  /** Nobody repeats the movement faster than this. */
+  minRepIntervalMs: number;
   /** A rep starts at or beyond this angle. */
   startDegrees: number;
   /** A rep reaches at least this angle, whatever the person's own start angle. */
   targetDegrees: number;
   /** A rep also travels at least this far from the person's own start angle. */
   minExcursionDegrees: number;
-  /** Conditions on a whole cycle that separate this exercise from other movements. */
-  movement: readonly MovementCondition[];
+  /** Scales the required range for a view from which the model underestimates this movement. */
+  rangeFactorByView?: Partial<Record<CameraView, number>>;
 }
 
 export interface HoldTracking extends Tracking {

@@ -19,6 +19,15 @@ export function calculateLength(vector: Vector3): number {
   return Math.sqrt(calculateDotProduct(vector, vector));
 }
 
+export function normalizeVector(vector: Vector3): Vector3 {
+  const length = calculateLength(vector);
+  return { x: vector.x / length, y: vector.y / length, z: vector.z / length };
+}
+
+export function calculateCrossProduct(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
 export function calculateDistance(a: Vector3, b: Vector3): number {
   return calculateLength(subtractVectors(a, b));
 }

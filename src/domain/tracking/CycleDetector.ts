@@ -2,93 +2,103 @@ import type { RepTracking } from '../exercises/types';
 import type { BodySide } from '../pose/types';
 import type { BodyFrame } from './bodyFrame';
 import { MEASUREMENTS } from './measurements';
+import { MedianFilter, type DepthSample } from './MedianFilter';
+import { RepThresholds } from './RepThresholds';
 import type { Segment } from './segment';
 
 /** One movement away from the start position and back. */
 export interface Cycle extends Segment {
   startMs: number;
+  /** When the movement reversed. */
+  turnMs: number;
   endMs: number;
   durationSeconds: number;
   rangeDegrees: number;
   rangeMargin: number;
 }
 
-/** `depth` is the counted angle, negated where needed so that it rises toward the target. */
-interface DepthSample {
-  depth: number;
-  body: BodyFrame;
-}
-
-/** A cycle ends when this fraction of its excursion has been reversed. */
-export const RETURN_FRACTION = 0.6;
-/** Movement under this fraction of `minExcursionDegrees` is not an attempt. */
-const ATTEMPT_FRACTION = 0.6;
-/** The user is still at rest within this fraction of `minExcursionDegrees`. */
-const REST_FRACTION = 0.15;
-/** The share of a whole cycle's duration between leaving rest and the return threshold. */
-const OBSERVED_DURATION_FRACTION = 0.7;
-const CYCLE_TIMEOUT_MS = 20_000;
+/** Frames within this fraction of the excursion from either end represent that end. */
+const END_ZONE_FRACTION = 0.15;
+/** The share of a sinusoidal cycle's duration between leaving the start zone and the return threshold. */
+const OBSERVED_DURATION_FRACTION = 0.65;
+/** The start angle is the extreme of this much time before the movement. */
+const REST_WINDOW_MS = 3000;
+const CYCLE_TIMEOUT_MS = 25_000;
 
 /** Finds cycles in one side's signal, relative to the person's own start angle. */
 export class CycleDetector {
-  private readonly direction: number;
-  private start: DepthSample | null = null;
-  private peak: DepthSample | null = null;
-  private frames: BodyFrame[] = [];
+  readonly thresholds: RepThresholds;
+  private readonly spikeFilter: MedianFilter;
+  private samples: DepthSample[] = [];
+  private attempt: { start: DepthSample; peak: DepthSample } | null = null;
   rangeProgress = 0;
 
   constructor(private readonly tracking: RepTracking) {
-    this.direction = Math.sign(tracking.targetDegrees - tracking.startDegrees);
+    this.thresholds = new RepThresholds(tracking);
+    this.spikeFilter = new MedianFilter(tracking.minRepIntervalMs / 3);
   }
 
   get isMidCycle(): boolean {
-    return this.peak !== null;
+    return this.attempt !== null;
   }
 
   discardCycle(): void {
-    this.start = null;
-    this.peak = null;
-    this.frames = [];
+    this.samples = [];
+    this.attempt = null;
     this.rangeProgress = 0;
   }
 
   processFrame(body: BodyFrame, side: BodySide): Cycle | null {
-    const { signal, minExcursionDegrees, startDegrees, targetDegrees } = this.tracking;
-    const sample = { depth: this.direction * MEASUREMENTS[signal].calculateValue(body, side), body };
-    if (this.start && body.timestampMs - this.frames[0].timestampMs > CYCLE_TIMEOUT_MS) this.discardCycle();
-    if (!this.start || (!this.peak && sample.depth < this.start.depth)) this.start = sample;
+    const { thresholds } = this;
+    const depth = thresholds.convertToDepth(MEASUREMENTS[this.tracking.signal].calculateValue(body, side));
+    const sample = this.spikeFilter.filterSample({ depth, body });
+    this.addSample(sample);
 
-    const start = this.start;
+    const start = this.attempt?.start ?? this.samples.reduce((a, b) => (b.depth <= a.depth ? b : a));
     const excursion = sample.depth - start.depth;
-    const targetDepth = Math.max(this.direction * targetDegrees, start.depth + minExcursionDegrees);
-    this.rangeProgress = Math.max(0, excursion / (targetDepth - start.depth));
-    if (!this.peak && excursion <= REST_FRACTION * minExcursionDegrees) this.frames = [];
-    this.frames.push(body);
+    this.rangeProgress = Math.max(0, excursion / thresholds.getRequiredExcursion(start));
 
-    if (!this.peak) {
-      const isAttempt = excursion >= ATTEMPT_FRACTION * minExcursionDegrees;
-      if (isAttempt && start.depth <= this.direction * startDegrees) this.peak = sample;
+    const isNewPeak = this.attempt
+      ? sample.depth > this.attempt.peak.depth
+      : thresholds.isAttempt(start, excursion);
+    if (isNewPeak) this.attempt = { start, peak: sample };
+    if (!this.attempt || sample.depth > thresholds.getReturnDepth(start.depth, this.attempt.peak.depth))
       return null;
-    }
-    if (sample.depth > this.peak.depth) this.peak = sample;
-    const rangeDegrees = this.peak.depth - start.depth;
-    if (excursion > (1 - RETURN_FRACTION) * rangeDegrees) return null;
 
-    const startMs = this.frames[0].timestampMs;
-    const cycle = {
-      side,
-      frames: this.frames,
-      startFrame: start.body,
-      peakFrame: this.peak.body,
-      startMs,
-      endMs: body.timestampMs,
-      durationSeconds: (body.timestampMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
-      rangeDegrees,
-      rangeMargin: this.peak.depth - targetDepth,
-    };
-    this.start = sample;
-    this.peak = null;
-    this.frames = [body];
+    const cycle = this.createCycle(start, this.attempt.peak, side, body.timestampMs);
+    this.samples = [sample];
+    this.attempt = null;
     return cycle;
+  }
+
+  private addSample(sample: DepthSample): void {
+    const getAgeMs = ({ body }: DepthSample): number => sample.body.timestampMs - body.timestampMs;
+    if (this.attempt && getAgeMs(this.attempt.start) > CYCLE_TIMEOUT_MS) this.discardCycle();
+    if (!this.attempt) this.samples = this.samples.filter((recent) => getAgeMs(recent) <= REST_WINDOW_MS);
+    this.samples.push(sample);
+  }
+
+  private createCycle(start: DepthSample, peak: DepthSample, side: BodySide, endMs: number): Cycle {
+    const rangeDegrees = peak.depth - start.depth;
+    const selectFramesNear = (end: DepthSample, samples: DepthSample[]): BodyFrame[] =>
+      samples
+        .filter(({ depth }) => Math.abs(depth - end.depth) <= END_ZONE_FRACTION * rangeDegrees)
+        .map(({ body }) => body);
+
+    const samples = this.samples.slice(this.samples.indexOf(start));
+    const startFrames = selectFramesNear(start, samples.slice(0, samples.indexOf(peak)));
+    const startMs = startFrames[startFrames.length - 1].timestampMs;
+    return {
+      side,
+      frames: samples.map(({ body }) => body).filter((body) => body.timestampMs >= startMs),
+      startFrames,
+      peakFrames: selectFramesNear(peak, samples),
+      startMs,
+      turnMs: peak.body.timestampMs,
+      endMs,
+      durationSeconds: (endMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
+      rangeDegrees,
+      rangeMargin: rangeDegrees - this.thresholds.getRequiredExcursion(start),
+    };
   }
 }

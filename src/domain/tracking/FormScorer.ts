@@ -7,6 +7,8 @@ import type { Fault } from './types';
 
 /** A smaller penalty lowers the score but is not reported to the user. */
 const MIN_REPORTED_PENALTY = 4;
+/** A fault that costs the set's score less than this is not a top fix. */
+const MIN_MEAN_PENALTY = 1;
 const MAX_TOP_FAULT_COUNT = 3;
 
 /** Scores each segment as 100 minus its weighted deviations, and averages the set. */
@@ -36,6 +38,7 @@ export class FormScorer {
 
   getTopFaultIds(): FaultId[] {
     return [...this.penaltyByFaultId]
+      .filter(([, penalty]) => penalty / this.segmentCount >= MIN_MEAN_PENALTY)
       .sort(([, a], [, b]) => b - a)
       .slice(0, MAX_TOP_FAULT_COUNT)
       .map(([faultId]) => faultId);

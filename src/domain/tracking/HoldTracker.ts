@@ -2,15 +2,22 @@ import type { HoldTracking } from '../exercises/types';
 import type { BodySide } from '../pose/types';
 import type { BodyFrame } from './bodyFrame';
 import { HoldTimer } from './HoldTimer';
-import { matchesPosture, type Segment } from './segment';
+import { matchesMovement, matchesPosture, type Segment } from './segment';
 import type { SetEvent } from './types';
 
 const SEGMENT_DURATION_MS = 1000;
 
+/** Returns null until `frames` span a whole segment. */
+function createSegment(frames: BodyFrame[], side: BodySide): Segment | null {
+  const durationMs = frames.length === 0 ? 0 : frames[frames.length - 1].timestampMs - frames[0].timestampMs;
+  return durationMs < SEGMENT_DURATION_MS ? null : { side, frames, startFrames: frames, peakFrames: frames };
+}
+
 /** Times a hold, and divides the time in its posture into segments for scoring. */
 export class HoldTracker {
   private readonly timer = new HoldTimer();
-  private frames: BodyFrame[] = [];
+  private scoringFrames: BodyFrame[] = [];
+  private entryFrames: BodyFrame[] = [];
   isActive = false;
 
   constructor(private readonly tracking: HoldTracking) {}
@@ -28,33 +35,38 @@ export class HoldTracker {
     side: BodySide,
     timestampMs: number,
   ): { events: SetEvent[]; segment: Segment | null } {
-    const isInPosture = body !== null && matchesPosture(body, side, this.tracking.posture);
-    this.isActive = isInPosture && matchesPosture(body, side, this.tracking.tolerance);
-    if (!isInPosture) this.frames = [];
-    return {
-      events: this.advanceTimer(timestampMs),
-      segment: isInPosture ? this.collectSegment(body, side) : null,
-    };
-  }
+    const bodyInPosture = body && matchesPosture(body, side, this.tracking.posture) ? body : null;
+    this.isActive = bodyInPosture !== null && matchesPosture(bodyInPosture, side, this.tracking.tolerance);
 
-  private advanceTimer(timestampMs: number): SetEvent[] {
     const wasRunning = this.timer.isRunning;
     const previousSeconds = Math.floor(this.holdSeconds);
-    this.timer.updateTime(timestampMs, this.isActive);
+    if (wasRunning) this.timer.updateTime(timestampMs, this.isActive);
+    else this.startTimerWhenSteady(this.isActive ? body : null, side);
 
     const events: SetEvent[] = [];
     const holdSeconds = Math.floor(this.holdSeconds);
-    if (this.timer.isRunning !== wasRunning)
-      events.push({ type: 'hold-state', isRunning: this.timer.isRunning });
+    if (this.timer.isRunning !== wasRunning) events.push({ type: 'hold-state', isRunning: !wasRunning });
     if (holdSeconds > previousSeconds) events.push({ type: 'hold-tick', holdSeconds });
-    return events;
+    return { events, segment: this.collectScoringSegment(bodyInPosture, side) };
   }
 
-  private collectSegment(body: BodyFrame, side: BodySide): Segment | null {
-    const frames = this.frames;
-    frames.push(body);
-    if (body.timestampMs - frames[0].timestampMs < SEGMENT_DURATION_MS) return null;
-    this.frames = [];
-    return { side, frames, startFrame: frames[0], peakFrame: frames[Math.floor(frames.length / 2)] };
+  /** Passing through the pose is not a hold. After one steady second, that second is credited. */
+  private startTimerWhenSteady(body: BodyFrame | null, side: BodySide): void {
+    this.entryFrames = body ? [...this.entryFrames, body] : [];
+    const segment = createSegment(this.entryFrames, side);
+    if (!segment) return;
+    if (matchesMovement(segment, this.tracking.movement)) {
+      for (const frame of this.entryFrames.splice(0)) this.timer.updateTime(frame.timestampMs, true);
+    } else {
+      this.entryFrames.shift();
+    }
+  }
+
+  private collectScoringSegment(body: BodyFrame | null, side: BodySide): Segment | null {
+    this.scoringFrames = body ? [...this.scoringFrames, body] : [];
+    const segment = createSegment(this.scoringFrames, side);
+    if (!segment) return null;
+    this.scoringFrames = [];
+    return matchesMovement(segment, this.tracking.movement) ? segment : null;
   }
 }

@@ -86,7 +86,7 @@ export class SetTracker {
   }
 
   private trackReps(counter: RepCounter): SetEvent[] {
-    const cycle = counter.processFrame(this.body, this.visibilityMonitor.side);
+    const cycle = counter.processFrame(this.body, this.visibilityMonitor.side, this.elapsedMs);
     return cycle ? this.recordRep(cycle) : [];
   }
 

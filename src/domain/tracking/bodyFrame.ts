@@ -1,4 +1,4 @@
-import { calculateLength, calculateMidpoint, subtractVectors } from '../pose/geometry';
+import { calculateMidpoint, normalizeVector, subtractVectors } from '../pose/geometry';
 import { alignWithGravity, LEVEL_GRAVITY, removeCameraRoll } from '../pose/gravity';
 import { LANDMARK_INDEX, type LandmarkName } from '../pose/landmarks';
 import type { BodySide, ImageLandmark, Pose, PoseFrame, Vector3 } from '../pose/types';
@@ -31,13 +31,19 @@ export function getVisibility(body: BodyFrame, name: LandmarkName, side: BodySid
   return body.landmarks[LANDMARK_INDEX[name][side]].visibility;
 }
 
-export function classifyCameraView(worldLandmarks: Vector3[]): CameraView {
+/** Returns the unit vector from the torso's right side to its left. */
+export function calculateLateralAxis(worldPoints: Vector3[]): Vector3 {
   const { shoulder, hip } = LANDMARK_INDEX;
-  const lateralAxis = subtractVectors(
-    calculateMidpoint(worldLandmarks[shoulder.left], worldLandmarks[hip.left]),
-    calculateMidpoint(worldLandmarks[shoulder.right], worldLandmarks[hip.right]),
+  return normalizeVector(
+    subtractVectors(
+      calculateMidpoint(worldPoints[shoulder.left], worldPoints[hip.left]),
+      calculateMidpoint(worldPoints[shoulder.right], worldPoints[hip.right]),
+    ),
   );
-  const sine = Math.abs(lateralAxis.z) / calculateLength(lateralAxis);
+}
+
+export function classifyCameraView(worldLandmarks: Vector3[]): CameraView {
+  const sine = Math.abs(calculateLateralAxis(worldLandmarks).z);
   if (sine <= MAX_FRONT_VIEW_SINE) return 'front';
   return sine >= MIN_SIDE_VIEW_SINE ? 'side' : 'oblique';
 }

@@ -2,24 +2,15 @@ import type { FormMetric, FormRule } from '../exercises/types';
 import { clampValue } from '../math';
 import { BODY_SIDES } from '../pose/landmarks';
 import type { BodySide } from '../pose/types';
-import { getVisibility, MIN_VISIBILITY, type BodyFrame } from './bodyFrame';
 import type { Cycle } from './CycleDetector';
-import { MEASUREMENTS, type Measurement } from './measurements';
+import { readVisibleMeasurement } from './measurements';
 import { calculateStatistic, type Segment } from './segment';
 import type { Fault } from './types';
 
-function isMeasurable(measurement: Measurement, body: BodyFrame, side: BodySide): boolean {
-  const sides = measurement.usesBothSides ? BODY_SIDES : [side];
-  return sides.every((requiredSide) =>
-    measurement.landmarks.every((name) => getVisibility(body, name, requiredSide) >= MIN_VISIBILITY),
-  );
-}
-
 function calculateMetric(segment: Segment | Cycle, metric: FormMetric, side: BodySide): number {
   if (typeof metric === 'string') return 'rangeMargin' in segment ? segment[metric] : NaN;
-  const measurement = MEASUREMENTS[metric.measurement];
   return calculateStatistic(segment, metric.statistic, (body) =>
-    isMeasurable(measurement, body, side) ? measurement.calculateValue(body, side) : NaN,
+    readVisibleMeasurement(metric.measurement, body, side),
   );
 }
 

@@ -1,110 +1,93 @@
+import { BODY_SIDES } from '../pose/landmarks';
+import type { BodySide } from '../pose/types';
+import { getVisibility, MIN_VISIBILITY, type BodyFrame } from './bodyFrame';
 import {
-  calculateAngleBetween,
-  calculateDistance,
-  calculateJointAngle,
-  subtractVectors,
-} from '../pose/geometry';
-import {
-  getOppositeSide,
-  JOINT_LANDMARKS,
-  LANDMARK_INDEX,
-  type JointName,
-  type LandmarkName,
-} from '../pose/landmarks';
-import type { BodySide, Vector3 } from '../pose/types';
-import { getCenterPoint, type BodyFrame } from './bodyFrame';
+  ARM_IMAGE_HEIGHT,
+  CHEST_DIRECTION,
+  combineSides,
+  createAnkleSeparation,
+  createHeight,
+  createHipDeviation,
+  createInclination,
+  createJointAngle,
+  createOffset,
+  createWidthRatio,
+  selectSmallest,
+  SIGNED_TORSO_LEAN,
+  type Measurement,
+} from './measurementFactories';
 
-export interface Measurement {
-  /** Landmarks that must be visible before a form rule may use the value. */
-  landmarks: readonly LandmarkName[];
-  usesBothSides?: boolean;
-  calculateValue(body: BodyFrame, side: BodySide): number;
-}
+const kneeAngle = createJointAngle('knee');
+const hipAngle = createJointAngle('hip');
+const elbowAngle = createJointAngle('elbow');
+const shoulderAngle = createJointAngle('shoulder');
+const thighInclination = createInclination('knee', 'hip');
 
-type PointSource = 'worldPoints' | 'imagePoints';
+const calculateDeficit = (own: number, opposite: number): number => opposite - own;
+const calculateDifference = (own: number, opposite: number): number => Math.abs(opposite - own);
 
-const UP: Vector3 = { x: 0, y: -1, z: 0 };
-
-function createJointAngle(joint: JointName): Measurement {
-  const landmarks = JOINT_LANDMARKS[joint];
-  return {
-    landmarks,
-    calculateValue(body, side) {
-      const [start, vertex, end] = landmarks.map((name) => body.worldPoints[LANDMARK_INDEX[name][side]]);
-      return calculateJointAngle(start, vertex, end);
-    },
-  };
-}
-
-/** Degrees between straight up and the segment from `base` to `tip`. */
-function createInclination(base: LandmarkName, tip: LandmarkName, source: PointSource): Measurement {
-  return {
-    landmarks: [base, tip],
-    calculateValue(body, side) {
-      const points = body[source];
-      return calculateAngleBetween(
-        subtractVectors(points[LANDMARK_INDEX[tip][side]], points[LANDMARK_INDEX[base][side]]),
-        UP,
-      );
-    },
-  };
-}
-
-function createWidthRatio(numerator: LandmarkName, denominator: LandmarkName): Measurement {
-  const calculateWidth = (body: BodyFrame, name: LandmarkName): number =>
-    calculateDistance(
-      body.imagePoints[LANDMARK_INDEX[name].left],
-      body.imagePoints[LANDMARK_INDEX[name].right],
-    );
-  return {
-    landmarks: [numerator, denominator],
-    usesBothSides: true,
-    calculateValue: (body) => calculateWidth(body, numerator) / calculateWidth(body, denominator),
-  };
-}
-
-/** Degrees of bend in the line from the shoulder through the hip to `support`. Positive when the hip sags. */
-function createHipDeviation(support: LandmarkName): Measurement {
-  const landmarks = ['shoulder', 'hip', support] as const;
-  return {
-    landmarks,
-    calculateValue(body) {
-      const [shoulder, hip, end] = landmarks.map((name) => getCenterPoint(body.imagePoints, name));
-      const lineY = shoulder.y + ((end.y - shoulder.y) * (hip.x - shoulder.x)) / (end.x - shoulder.x);
-      return Math.sign(hip.y - lineY) * (180 - calculateJointAngle(shoulder, hip, end));
-    },
-  };
-}
-
-function combineSides(
-  measurement: Measurement,
-  combineValues: (own: number, opposite: number) => number,
-): Measurement {
-  return {
-    landmarks: measurement.landmarks,
-    usesBothSides: true,
-    calculateValue: (body, side) =>
-      combineValues(
-        measurement.calculateValue(body, side),
-        measurement.calculateValue(body, getOppositeSide(side)),
-      ),
-  };
-}
-
+/** Everything that a signal, a posture condition or a form rule can read from one frame. */
 export const MEASUREMENTS = {
-  kneeAngle: createJointAngle('knee'),
-  hipAngle: createJointAngle('hip'),
-  elbowAngle: createJointAngle('elbow'),
-  shoulderAngle: createJointAngle('shoulder'),
-  minKneeAngle: combineSides(createJointAngle('knee'), Math.min),
-  maxKneeAngle: combineSides(createJointAngle('knee'), Math.max),
-  shoulderAsymmetry: combineSides(createJointAngle('shoulder'), (own, opposite) => opposite - own),
-  torsoInclination: createInclination('hip', 'shoulder', 'worldPoints'),
+  // Joint angles in degrees. A straight joint is 180.
+  kneeAngle,
+  hipAngle,
+  elbowAngle,
+  shoulderAngle,
+  minKneeAngle: combineSides(kneeAngle, Math.min),
+  maxKneeAngle: combineSides(kneeAngle, Math.max),
+  meanKneeAngle: combineSides(kneeAngle, (own, opposite) => (own + opposite) / 2),
+  // World landmarks understate a bent elbow. The image angle is reliable when the straight arm is vertical.
+  apparentElbowAngle: selectSmallest(elbowAngle, createJointAngle('elbow', 'imagePoints')),
+
+  // Differences between the sides, in degrees.
+  shoulderAsymmetry: combineSides(shoulderAngle, calculateDeficit),
+  hipAsymmetry: combineSides(hipAngle, calculateDeficit),
+  kneeDifference: combineSides(kneeAngle, calculateDifference),
+  thighDifference: combineSides(thighInclination, calculateDifference),
+
+  // Degrees from each segment's direction in a person who stands with the arms down.
+  torsoInclination: createInclination('hip', 'shoulder'),
   imageTorsoInclination: createInclination('hip', 'shoulder', 'imagePoints'),
+  bodyInclination: createInclination('ankle', 'shoulder'),
+  headInclination: createInclination('hip', 'ear'),
+  thighInclination,
+  maxThighInclination: combineSides(thighInclination, Math.max),
+  legInclination: createInclination('ankle', 'hip'),
+  upperArmElevation: createInclination('elbow', 'shoulder'),
+  forearmElevation: createInclination('wrist', 'elbow'),
+  armElevation: createInclination('wrist', 'shoulder'),
+
+  // Distances in torso lengths.
+  hipHeight: combineSides(createHeight('hip', 'ankle'), Math.max),
+  wristHeight: createHeight('wrist', 'ankle'),
+  wristAboveShoulder: createHeight('wrist', 'shoulder'),
+  supportHeight: combineSides(createHeight('shoulder', 'elbow'), Math.max),
+  elbowForwardOffset: createOffset('elbow', 'shoulder', 'forward'),
+  stanceWidth: createAnkleSeparation('lateral'),
+  strideLength: createAnkleSeparation('forward'),
+
+  // Ratios of image widths.
   kneeToAnkleWidth: createWidthRatio('knee', 'ankle'),
   ankleToShoulderWidth: createWidthRatio('ankle', 'shoulder'),
+
   hipDeviation: createHipDeviation('ankle'),
   kneelingHipDeviation: createHipDeviation('knee'),
+  signedTorsoLean: SIGNED_TORSO_LEAN,
+  chestDirection: CHEST_DIRECTION,
+  armImageHeight: ARM_IMAGE_HEIGHT,
 } satisfies Record<string, Measurement>;
 
 export type MeasurementId = keyof typeof MEASUREMENTS;
+
+/** Returns NaN when the camera cannot see a landmark that the measurement needs. */
+export function readVisibleMeasurement(
+  measurementId: MeasurementId,
+  body: BodyFrame,
+  side: BodySide,
+): number {
+  const { landmarks, usesBothSides, calculateValue } = MEASUREMENTS[measurementId];
+  const isVisible = (usesBothSides ? BODY_SIDES : [side]).every((requiredSide) =>
+    landmarks.every((name) => getVisibility(body, name, requiredSide) >= MIN_VISIBILITY),
+  );
+  return isVisible ? calculateValue(body, side) : NaN;
+}

@@ -2,35 +2,47 @@ import type { MovementCondition, PostureCondition, Statistic } from '../exercise
 import { calculatePercentile } from '../math';
 import type { BodySide } from '../pose/types';
 import type { BodyFrame } from './bodyFrame';
-import { MEASUREMENTS } from './measurements';
+import { MEASUREMENTS, readVisibleMeasurement } from './measurements';
 
 /** The frames of one rep, or of one second of a hold. */
 export interface Segment {
   side: BodySide;
   frames: BodyFrame[];
-  startFrame: BodyFrame;
-  peakFrame: BodyFrame;
+  startFrames: BodyFrame[];
+  peakFrames: BodyFrame[];
 }
 
 /** Minimum and maximum are percentiles, so that one misplaced landmark does not decide them. */
 const OUTLIER_FRACTION = 0.1;
 
-/** Returns NaN when `readValue` gives NaN for the frames that `statistic` needs. */
+/** Returns NaN when `readValue` gives NaN for most of the frames that `statistic` needs. */
 export function calculateStatistic(
   segment: Segment,
   statistic: Statistic,
   readValue: (body: BodyFrame) => number,
 ): number {
-  if (statistic === 'start') return readValue(segment.startFrame);
-  if (statistic === 'peak') return readValue(segment.peakFrame);
-  if (statistic === 'change') return readValue(segment.peakFrame) - readValue(segment.startFrame);
+  function readPercentile(frames: BodyFrame[], fraction = 0.5): number {
+    const values = frames.map(readValue).filter(Number.isFinite);
+    return values.length < frames.length / 2 ? NaN : calculatePercentile(values, fraction);
+  }
 
-  const values = segment.frames.map(readValue).filter(Number.isFinite);
-  if (values.length < segment.frames.length / 2) return NaN;
-  if (statistic === 'median') return calculatePercentile(values, 0.5);
-  const min = calculatePercentile(values, OUTLIER_FRACTION);
-  const max = calculatePercentile(values, 1 - OUTLIER_FRACTION);
-  return { min, max, range: max - min }[statistic];
+  const { frames, startFrames, peakFrames } = segment;
+  switch (statistic) {
+    case 'start':
+      return readPercentile(startFrames);
+    case 'peak':
+      return readPercentile(peakFrames);
+    case 'change':
+      return readPercentile(peakFrames) - readPercentile(startFrames);
+    case 'min':
+      return readPercentile(frames, OUTLIER_FRACTION);
+    case 'median':
+      return readPercentile(frames);
+    case 'max':
+      return readPercentile(frames, 1 - OUTLIER_FRACTION);
+    case 'range':
+      return readPercentile(frames, 1 - OUTLIER_FRACTION) - readPercentile(frames, OUTLIER_FRACTION);
+  }
 }
 
 function isWithinLimits(value: number, { min = -Infinity, max = Infinity }: PostureCondition): boolean {
@@ -49,10 +61,12 @@ export function matchesPosture(
 
 export function matchesMovement(segment: Segment, conditions: readonly MovementCondition[]): boolean {
   return conditions.every((condition) => {
-    const measurement = MEASUREMENTS[condition.measurement];
-    const value = calculateStatistic(segment, condition.statistic, (body) =>
-      measurement.calculateValue(body, segment.side),
+    const { measurement, statistic, isOptional } = condition;
+    const value = calculateStatistic(segment, statistic, (body) =>
+      isOptional
+        ? readVisibleMeasurement(measurement, body, segment.side)
+        : MEASUREMENTS[measurement].calculateValue(body, segment.side),
     );
-    return isWithinLimits(value, condition);
+    return isWithinLimits(value, condition) || (isOptional && Number.isNaN(value));
   });
 }

@@ -1,5 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, HIP_LOCKOUT, HIP_SAG } from '../formRules';
+import { STARTS_STANDING } from '../postures';
 import { defineExercise } from '../types';
 
 export const burpee = defineExercise({
@@ -15,12 +16,19 @@ export const burpee = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'hip',
-    signal: 'torsoInclination',
-    startDegrees: 40,
-    targetDegrees: 70,
-    minExcursionDegrees: 45,
+    signal: 'bodyInclination',
+    direction: 'increasing',
+    startDegrees: 35,
+    targetDegrees: 60,
+    minExcursionDegrees: 35,
+    minRepIntervalMs: 1200,
     posture: [],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      { measurement: 'wristHeight', statistic: 'min', max: 0.5 },
+      { measurement: 'hipHeight', statistic: 'min', max: 1.1 },
+      { measurement: 'chestDirection', statistic: 'peak', min: 120 },
+    ],
   },
   formRules: [
     createRangeRule('burpee-depth', 'ankle'),

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { ARM_ASYMMETRY, createRangeRule, createTempoRule } from '../formRules';
-import { TORSO_HORIZONTAL } from '../postures';
+import { FACE_UP, FOREARMS_UP, TORSO_STEADY } from '../postures';
 import { defineExercise } from '../types';
 
 export const chestPress = defineExercise({
@@ -17,11 +17,14 @@ export const chestPress = defineExercise({
   tracking: {
     keyJoint: 'elbow',
     signal: 'elbowAngle',
+    direction: 'increasing',
+    pattern: 'either-end',
     startDegrees: 115,
-    targetDegrees: 130,
-    minExcursionDegrees: 35,
-    posture: [TORSO_HORIZONTAL],
-    movement: [],
+    targetDegrees: 128,
+    minExcursionDegrees: 30,
+    minRepIntervalMs: 800,
+    posture: [FACE_UP, FOREARMS_UP],
+    movement: [TORSO_STEADY, { measurement: 'torsoInclination', statistic: 'median', min: 30 }],
   },
-  formRules: [createRangeRule('press-height', 'elbow'), ARM_ASYMMETRY, createTempoRule(0.8, 'elbow')],
+  formRules: [createRangeRule('press-height', 'elbow'), ARM_ASYMMETRY, createTempoRule(1.1, 'elbow')],
 });

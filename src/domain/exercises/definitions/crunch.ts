@@ -15,12 +15,18 @@ export const crunch = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'hip',
-    signal: 'torsoInclination',
-    startDegrees: 82,
-    targetDegrees: 80,
-    minExcursionDegrees: 10,
+    signal: 'headInclination',
+    direction: 'decreasing',
+    startDegrees: 70,
+    targetDegrees: 90,
+    minExcursionDegrees: 9,
+    minRepIntervalMs: 700,
     posture: [],
-    movement: [],
+    movement: [
+      { measurement: 'chestDirection', statistic: 'start', max: 60 },
+      { measurement: 'thighInclination', statistic: 'median', min: 100 },
+      { measurement: 'thighInclination', statistic: 'change', min: -15, max: 15 },
+    ],
   },
   formRules: [
     createRangeRule('crunch-height', 'shoulder'),
@@ -34,6 +40,6 @@ export const crunch = defineExercise({
       weight: 20,
       views: PROFILE_VIEWS,
     },
-    createTempoRule(0.6, 'shoulder'),
+    createTempoRule(0.9, 'shoulder'),
   ],
 });

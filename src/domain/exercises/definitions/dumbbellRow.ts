@@ -1,5 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, PROFILE_VIEWS, TORSO_SWING } from '../formRules';
+import { ARMS_RISE, HIPS_LEVEL, TORSO_STEADY } from '../postures';
 import { defineExercise } from '../types';
 
 export const dumbbellRow = defineExercise({
@@ -15,13 +16,22 @@ export const dumbbellRow = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'elbow',
-    signal: 'elbowAngle',
-    countsEachSide: true,
-    startDegrees: 130,
-    targetDegrees: 128,
-    minExcursionDegrees: 25,
-    posture: [],
-    movement: [],
+    signal: 'apparentElbowAngle',
+    direction: 'decreasing',
+    pattern: 'each-side',
+    startDegrees: 120,
+    targetDegrees: 125,
+    minExcursionDegrees: 30,
+    minRepIntervalMs: 700,
+    posture: [{ measurement: 'wristAboveShoulder', max: 0 }],
+    movement: [
+      TORSO_STEADY,
+      { measurement: 'chestDirection', statistic: 'median', min: 108 },
+      { measurement: 'hipHeight', statistic: 'median', min: 0.5 },
+      ARMS_RISE,
+      HIPS_LEVEL,
+      { measurement: 'elbowForwardOffset', statistic: 'change', max: 0.1 },
+    ],
   },
   formRules: [
     createRangeRule('row-height', 'elbow'),
@@ -36,6 +46,6 @@ export const dumbbellRow = defineExercise({
       views: PROFILE_VIEWS,
     },
     { ...TORSO_SWING, tolerance: 16, limit: 35 },
-    createTempoRule(0.7, 'elbow'),
+    createTempoRule(0.9, 'elbow'),
   ],
 });

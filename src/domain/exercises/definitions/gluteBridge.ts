@@ -17,11 +17,17 @@ export const gluteBridge = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'hipAngle',
-    startDegrees: 150,
-    targetDegrees: 152,
+    direction: 'increasing',
+    startDegrees: 156,
+    targetDegrees: 150,
     minExcursionDegrees: 20,
+    minRepIntervalMs: 800,
     posture: [TORSO_HORIZONTAL],
-    movement: [],
+    movement: [
+      { measurement: 'chestDirection', statistic: 'median', max: 70 },
+      { measurement: 'torsoInclination', statistic: 'change', min: -8 },
+      { measurement: 'hipHeight', statistic: 'peak', min: 0 },
+    ],
   },
-  formRules: [createRangeRule('bridge-height', 'hip'), FEET_TOO_FAR, createTempoRule(0.8, 'hip')],
+  formRules: [createRangeRule('bridge-height', 'hip'), FEET_TOO_FAR, createTempoRule(1.1, 'hip')],
 });

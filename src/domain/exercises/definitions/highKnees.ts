@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { BACKWARD_LEAN, createRangeRule, SLOW_TEMPO } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { STARTS_STANDING, TORSO_UPRIGHT } from '../postures';
 import { defineExercise } from '../types';
 
 export const highKnees = defineExercise({
@@ -17,12 +17,20 @@ export const highKnees = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'hipAngle',
-    countsEachSide: true,
+    direction: 'decreasing',
+    pattern: 'each-side',
     startDegrees: 140,
-    targetDegrees: 125,
+    targetDegrees: 122,
     minExcursionDegrees: 35,
+    minRepIntervalMs: 200,
     posture: [TORSO_UPRIGHT],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      { measurement: 'hipAsymmetry', statistic: 'peak', min: 20 },
+      { measurement: 'maxKneeAngle', statistic: 'peak', min: 125 },
+      { measurement: 'stanceWidth', statistic: 'peak', max: 1.1 },
+      { measurement: 'hipHeight', statistic: 'change', min: -0.4 },
+    ],
   },
   formRules: [createRangeRule('knee-height', 'knee'), BACKWARD_LEAN, SLOW_TEMPO],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { ALL_VIEWS, BENT_ELBOWS, createRangeRule, createTempoRule } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { ARMS_RISE, FEET_PLANTED, HIPS_LEVEL, TORSO_STEADY, TORSO_UPRIGHT } from '../postures';
 import { defineExercise } from '../types';
 
 export const lateralRaise = defineExercise({
@@ -16,13 +16,23 @@ export const lateralRaise = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'shoulder',
-    signal: 'shoulderAngle',
-    countsEachSide: true,
-    startDegrees: 55,
-    targetDegrees: 65,
-    minExcursionDegrees: 30,
+    signal: 'upperArmElevation',
+    direction: 'increasing',
+    pattern: 'each-side',
+    startDegrees: 60,
+    targetDegrees: 68,
+    minExcursionDegrees: 28,
+    minRepIntervalMs: 800,
+    rangeFactorByView: { side: 0.6 },
     posture: [TORSO_UPRIGHT],
-    movement: [],
+    movement: [
+      TORSO_STEADY,
+      { measurement: 'elbowAngle', statistic: 'change', min: -45 },
+      HIPS_LEVEL,
+      FEET_PLANTED,
+      ARMS_RISE,
+      { measurement: 'forearmElevation', statistic: 'peak', min: 55 },
+    ],
   },
   formRules: [
     createRangeRule('raise-height', 'elbow'),
@@ -37,6 +47,6 @@ export const lateralRaise = defineExercise({
       views: ALL_VIEWS,
     },
     BENT_ELBOWS,
-    createTempoRule(0.8, 'shoulder'),
+    createTempoRule(1, 'shoulder'),
   ],
 });

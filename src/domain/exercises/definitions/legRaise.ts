@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { BENT_KNEES, createRangeRule, createTempoRule } from '../formRules';
-import { TORSO_HORIZONTAL } from '../postures';
+import { FACE_UP, TORSO_STEADY } from '../postures';
 import { defineExercise } from '../types';
 
 export const legRaise = defineExercise({
@@ -17,11 +17,13 @@ export const legRaise = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'hipAngle',
-    startDegrees: 135,
+    direction: 'decreasing',
+    startDegrees: 125,
     targetDegrees: 120,
     minExcursionDegrees: 35,
-    posture: [TORSO_HORIZONTAL],
-    movement: [],
+    minRepIntervalMs: 900,
+    posture: [FACE_UP],
+    movement: [TORSO_STEADY, { measurement: 'legInclination', statistic: 'change', min: 15 }],
   },
-  formRules: [createRangeRule('leg-raise-height', 'ankle'), BENT_KNEES, createTempoRule(0.8, 'hip')],
+  formRules: [createRangeRule('leg-raise-height', 'ankle'), BENT_KNEES, createTempoRule(1.2, 'hip')],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, TORSO_LEAN } from '../formRules';
-import { TORSO_ABOVE_HIPS } from '../postures';
+import { STARTS_STANDING, TORSO_ABOVE_HIPS } from '../postures';
 import { defineExercise } from '../types';
 
 export const lunge = defineExercise({
@@ -16,16 +16,24 @@ export const lunge = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'knee',
-    signal: 'minKneeAngle',
+    signal: 'meanKneeAngle',
+    direction: 'decreasing',
     startDegrees: 125,
-    targetDegrees: 115,
-    minExcursionDegrees: 35,
+    targetDegrees: 121,
+    minExcursionDegrees: 30,
+    minRepIntervalMs: 600,
     posture: [TORSO_ABOVE_HIPS],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      { measurement: 'hipHeight', statistic: 'change', max: -0.14 },
+      { measurement: 'maxThighInclination', statistic: 'peak', min: 36 },
+      { measurement: 'thighDifference', statistic: 'max', min: 13 },
+      { measurement: 'maxKneeAngle', statistic: 'peak', max: 150 },
+    ],
   },
   formRules: [
     createRangeRule('lunge-depth', 'knee'),
-    { ...TORSO_LEAN, tolerance: 28, limit: 55 },
-    createTempoRule(0.8, 'knee'),
+    { ...TORSO_LEAN, tolerance: 25, limit: 48 },
+    createTempoRule(1.2, 'knee'),
   ],
 });

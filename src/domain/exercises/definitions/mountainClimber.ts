@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, HIP_PIKE, SLOW_TEMPO } from '../formRules';
-import { TORSO_HORIZONTAL } from '../postures';
+import { FACE_DOWN, HANDS_ON_FLOOR, TORSO_HORIZONTAL, TORSO_STEADY } from '../postures';
 import { defineExercise } from '../types';
 
 export const mountainClimber = defineExercise({
@@ -17,12 +17,14 @@ export const mountainClimber = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'hipAngle',
-    countsEachSide: true,
-    startDegrees: 120,
-    targetDegrees: 105,
-    minExcursionDegrees: 35,
-    posture: [TORSO_HORIZONTAL],
-    movement: [],
+    direction: 'decreasing',
+    pattern: 'each-side',
+    startDegrees: 105,
+    targetDegrees: 118,
+    minExcursionDegrees: 25,
+    minRepIntervalMs: 200,
+    posture: [FACE_DOWN, HANDS_ON_FLOOR, TORSO_HORIZONTAL],
+    movement: [TORSO_STEADY],
   },
   formRules: [
     createRangeRule('knee-drive', 'knee'),

@@ -16,8 +16,19 @@ export const plank = defineExercise({
   mode: 'hold',
   tracking: {
     keyJoint: 'hip',
-    posture: [TORSO_HORIZONTAL],
-    tolerance: [{ measurement: 'hipDeviation', min: -40, max: 12 }],
+    posture: [
+      TORSO_HORIZONTAL,
+      { measurement: 'chestDirection', min: 125 },
+      { measurement: 'supportHeight', min: 0.2 },
+    ],
+    movement: [
+      { measurement: 'elbowAngle', statistic: 'range', max: 20 },
+      { measurement: 'kneeAngle', statistic: 'range', max: 25 },
+    ],
+    tolerance: [
+      { measurement: 'hipDeviation', min: -40, max: 12 },
+      { measurement: 'kneeAngle', min: 130 },
+    ],
   },
   formRules: [HIP_SAG, HIP_PIKE],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, ELBOW_LOCKOUT, TORSO_SWING } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { ARMS_RISE, FOREARMS_UP, TORSO_UPRIGHT } from '../postures';
 import { defineExercise } from '../types';
 
 export const pullUp = defineExercise({
@@ -16,17 +16,19 @@ export const pullUp = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'elbow',
-    signal: 'elbowAngle',
-    startDegrees: 120,
-    targetDegrees: 100,
+    signal: 'apparentElbowAngle',
+    direction: 'decreasing',
+    startDegrees: 115,
+    targetDegrees: 108,
     minExcursionDegrees: 40,
-    posture: [TORSO_UPRIGHT],
-    movement: [],
+    minRepIntervalMs: 800,
+    posture: [TORSO_UPRIGHT, FOREARMS_UP],
+    movement: [ARMS_RISE, { measurement: 'upperArmElevation', statistic: 'change', max: -15 }],
   },
   formRules: [
     createRangeRule('pull-up-height', 'elbow'),
     ELBOW_LOCKOUT,
     { ...TORSO_SWING, tolerance: 20, limit: 40 },
-    createTempoRule(0.8, 'elbow'),
+    createTempoRule(1.2, 'elbow'),
   ],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, ELBOW_LOCKOUT, HIP_PIKE, HIP_SAG } from '../formRules';
-import { TORSO_HORIZONTAL } from '../postures';
+import { FACE_DOWN, HANDS_ON_FLOOR } from '../postures';
 import { defineExercise } from '../types';
 
 export const pushUp = defineExercise({
@@ -16,12 +16,29 @@ export const pushUp = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'elbow',
-    signal: 'elbowAngle',
-    startDegrees: 120,
-    targetDegrees: 115,
+    signal: 'apparentElbowAngle',
+    direction: 'decreasing',
+    startDegrees: 115,
+    targetDegrees: 116,
     minExcursionDegrees: 30,
-    posture: [TORSO_HORIZONTAL],
-    movement: [],
+    minRepIntervalMs: 500,
+    rangeFactorByView: { front: 1.15 },
+    posture: [FACE_DOWN, HANDS_ON_FLOOR],
+    movement: [
+      { measurement: 'hipAngle', statistic: 'peak', min: 105 },
+      { measurement: 'upperArmElevation', statistic: 'change', min: 8 },
+    ],
   },
-  formRules: [createRangeRule('push-up-depth', 'elbow'), HIP_SAG, HIP_PIKE, ELBOW_LOCKOUT],
+  formRules: [
+    createRangeRule('push-up-depth', 'elbow'),
+    {
+      ...HIP_SAG,
+      metric: { measurement: 'hipDeviation', statistic: 'max' },
+      tolerance: 11,
+      limit: 28,
+      views: ['side'],
+    },
+    HIP_PIKE,
+    ELBOW_LOCKOUT,
+  ],
 });

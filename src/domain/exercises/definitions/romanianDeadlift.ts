@@ -1,5 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { BENT_KNEES, createRangeRule, createTempoRule, HIP_LOCKOUT } from '../formRules';
+import { STARTS_STANDING } from '../postures';
 import { defineExercise } from '../types';
 
 export const romanianDeadlift = defineExercise({
@@ -16,16 +17,23 @@ export const romanianDeadlift = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'hipAngle',
-    startDegrees: 130,
+    direction: 'decreasing',
+    startDegrees: 125,
     targetDegrees: 115,
-    minExcursionDegrees: 40,
+    minExcursionDegrees: 35,
+    minRepIntervalMs: 900,
     posture: [],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      { measurement: 'torsoInclination', statistic: 'change', min: 20 },
+      { measurement: 'kneeDifference', statistic: 'peak', max: 35 },
+      { measurement: 'thighInclination', statistic: 'peak', max: 58 },
+    ],
   },
   formRules: [
     createRangeRule('hinge-depth', 'hip'),
     { ...BENT_KNEES, tolerance: 125 },
     HIP_LOCKOUT,
-    createTempoRule(0.8, 'hip'),
+    createTempoRule(1.3, 'hip'),
   ],
 });

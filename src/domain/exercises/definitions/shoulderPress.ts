@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { ARM_ASYMMETRY, BACKWARD_LEAN, createRangeRule, createTempoRule } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { ARMS_RISE, FOREARMS_UP, TORSO_UPRIGHT } from '../postures';
 import { defineExercise } from '../types';
 
 export const shoulderPress = defineExercise({
@@ -16,17 +16,20 @@ export const shoulderPress = defineExercise({
   mode: 'reps',
   tracking: {
     keyJoint: 'elbow',
-    signal: 'elbowAngle',
-    startDegrees: 115,
-    targetDegrees: 130,
-    minExcursionDegrees: 35,
-    posture: [TORSO_UPRIGHT],
-    movement: [],
+    signal: 'upperArmElevation',
+    direction: 'increasing',
+    pattern: 'either-end',
+    startDegrees: 110,
+    targetDegrees: 118,
+    minExcursionDegrees: 30,
+    minRepIntervalMs: 800,
+    posture: [TORSO_UPRIGHT, FOREARMS_UP],
+    movement: [ARMS_RISE, { measurement: 'elbowAngle', statistic: 'change', min: 12 }],
   },
   formRules: [
     createRangeRule('press-height', 'elbow'),
     ARM_ASYMMETRY,
     BACKWARD_LEAN,
-    createTempoRule(0.8, 'elbow'),
+    createTempoRule(1.1, 'elbow'),
   ],
 });

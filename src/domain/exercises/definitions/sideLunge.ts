@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { BENT_KNEES, createRangeRule, createTempoRule, TORSO_LEAN } from '../formRules';
-import { TORSO_ABOVE_HIPS } from '../postures';
+import { HIPS_DESCEND, STARTS_STANDING, TORSO_ABOVE_HIPS } from '../postures';
 import { defineExercise } from '../types';
 
 export const sideLunge = defineExercise({
@@ -17,11 +17,19 @@ export const sideLunge = defineExercise({
   tracking: {
     keyJoint: 'knee',
     signal: 'minKneeAngle',
+    direction: 'decreasing',
     startDegrees: 135,
-    targetDegrees: 125,
+    targetDegrees: 128,
     minExcursionDegrees: 30,
+    minRepIntervalMs: 800,
     posture: [TORSO_ABOVE_HIPS],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      HIPS_DESCEND,
+      { measurement: 'kneeDifference', statistic: 'peak', min: 15 },
+      { measurement: 'stanceWidth', statistic: 'peak', min: 1 },
+      { measurement: 'strideLength', statistic: 'peak', max: 0.9 },
+    ],
   },
   formRules: [
     createRangeRule('squat-depth', 'hip'),
@@ -33,6 +41,6 @@ export const sideLunge = defineExercise({
       views: ['front'],
     },
     { ...TORSO_LEAN, tolerance: 58, limit: 80 },
-    createTempoRule(0.8, 'knee'),
+    createTempoRule(1.2, 'knee'),
   ],
 });

@@ -16,11 +16,16 @@ export const sitUp = defineExercise({
   tracking: {
     keyJoint: 'hip',
     signal: 'torsoInclination',
-    startDegrees: 65,
-    targetDegrees: 50,
+    direction: 'decreasing',
+    startDegrees: 60,
+    targetDegrees: 65,
     minExcursionDegrees: 35,
+    minRepIntervalMs: 700,
     posture: [],
-    movement: [],
+    movement: [
+      { measurement: 'chestDirection', statistic: 'start', max: 72 },
+      { measurement: 'thighInclination', statistic: 'median', min: 80 },
+    ],
   },
-  formRules: [createRangeRule('sit-up-height', 'shoulder'), FEET_TOO_FAR, createTempoRule(0.8, 'hip')],
+  formRules: [createRangeRule('sit-up-height', 'shoulder'), FEET_TOO_FAR, createTempoRule(1, 'hip')],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, KNEE_VALGUS, TORSO_LEAN } from '../formRules';
-import { TORSO_ABOVE_HIPS } from '../postures';
+import { HIPS_DESCEND, STARTS_STANDING, TORSO_ABOVE_HIPS } from '../postures';
 import { defineExercise } from '../types';
 
 export const squat = defineExercise({
@@ -17,11 +17,21 @@ export const squat = defineExercise({
   tracking: {
     keyJoint: 'knee',
     signal: 'kneeAngle',
+    direction: 'decreasing',
     startDegrees: 135,
     targetDegrees: 110,
-    minExcursionDegrees: 45,
+    minExcursionDegrees: 40,
+    minRepIntervalMs: 700,
+    rangeFactorByView: { front: 0.88 },
     posture: [TORSO_ABOVE_HIPS],
-    movement: [],
+    movement: [
+      STARTS_STANDING,
+      HIPS_DESCEND,
+      { measurement: 'maxThighInclination', statistic: 'peak', min: 36 },
+      { measurement: 'thighDifference', statistic: 'median', max: 45 },
+      { measurement: 'kneeDifference', statistic: 'median', max: 42 },
+      { measurement: 'strideLength', statistic: 'peak', max: 0.8 },
+    ],
   },
   formRules: [
     createRangeRule('squat-depth', 'hip'),
@@ -37,6 +47,6 @@ export const squat = defineExercise({
       weight: 25,
       views: ['front'],
     },
-    createTempoRule(0.8, 'knee'),
+    createTempoRule(1.1, 'knee'),
   ],
 });

@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, ELBOW_LOCKOUT, PROFILE_VIEWS } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { ARMS_DESCEND } from '../postures';
 import { defineExercise } from '../types';
 
 export const tricepsDip = defineExercise({
@@ -17,11 +17,16 @@ export const tricepsDip = defineExercise({
   tracking: {
     keyJoint: 'elbow',
     signal: 'elbowAngle',
-    startDegrees: 125,
-    targetDegrees: 120,
+    direction: 'decreasing',
+    startDegrees: 120,
+    targetDegrees: 118,
     minExcursionDegrees: 30,
-    posture: [TORSO_UPRIGHT],
-    movement: [],
+    minRepIntervalMs: 800,
+    posture: [
+      { measurement: 'torsoInclination', max: 60 },
+      { measurement: 'forearmElevation', max: 60 },
+    ],
+    movement: [ARMS_DESCEND, { measurement: 'upperArmElevation', statistic: 'change', min: 10 }],
   },
   formRules: [
     createRangeRule('dip-depth', 'elbow'),
@@ -36,6 +41,6 @@ export const tricepsDip = defineExercise({
       views: PROFILE_VIEWS,
     },
     ELBOW_LOCKOUT,
-    createTempoRule(0.7, 'elbow'),
+    createTempoRule(1, 'elbow'),
   ],
 });

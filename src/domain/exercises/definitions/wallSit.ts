@@ -16,8 +16,18 @@ export const wallSit = defineExercise({
   mode: 'hold',
   tracking: {
     keyJoint: 'knee',
-    posture: [TORSO_UPRIGHT, { measurement: 'kneeAngle', max: 145 }],
-    tolerance: [{ measurement: 'kneeAngle', min: 60, max: 125 }],
+    posture: [
+      TORSO_UPRIGHT,
+      { measurement: 'kneeAngle', max: 145 },
+      { measurement: 'thighInclination', min: 35 },
+    ],
+    movement: [{ measurement: 'thighInclination', statistic: 'range', max: 12 }],
+    tolerance: [
+      { measurement: 'kneeAngle', min: 55, max: 125 },
+      { measurement: 'thighInclination', min: 50 },
+      { measurement: 'thighDifference', max: 35 },
+      { measurement: 'hipHeight', min: 0.4 },
+    ],
   },
   formRules: [
     {
