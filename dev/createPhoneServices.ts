@@ -1,6 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
 import { createNativeServices } from '../src/platform/createNativeServices';
 import type { Services } from '../src/services/types';
+import { FakeBilling } from './pro/FakeBilling';
 
 export function createPhoneServices(): Services {
-  return createNativeServices();
+  const services = createNativeServices();
+  // The stores' sandboxes need products and test accounts, which a new development build does not have.
+  if (process.env.EXPO_PUBLIC_DEV_BILLING === 'store') return services;
+  return { ...services, billing: new FakeBilling(SecureStore) };
 }

@@ -40,14 +40,23 @@ function drawSun({ glow }: Palette, centerX: number, centerY: number, radius: nu
     <circle cx="${centerX}" cy="${centerY}" r="${radius}" fill="${glow}"/>`;
 }
 
+/** Draws vertical rays along a curve that rises from `baseY` at the left edge. */
+function drawRays(color: string, baseY: number): string {
+  const rayWidth = 2;
+  const rays = Array.from({ length: WIDTH / rayWidth }, (_, index) => {
+    const x = index * rayWidth;
+    const peakY = baseY - x * 0.3 + 90 * Math.sin(x / 190 + baseY);
+    const height = 700 + 110 * Math.sin(x / 83 + baseY) + 36 * Math.sin(x / 19) + 14 * Math.sin(x / 7);
+    return `<rect x="${x}" y="${peakY - height * 0.76}" width="${rayWidth}" height="${height}" fill="url(#ray${baseY})"/>`;
+  });
+  return `<linearGradient id="ray${baseY}" x2="0" y2="1">
+      <stop stop-color="${color}" stop-opacity="0"/><stop offset="0.4" stop-color="${color}" stop-opacity="0.35"/>
+      <stop offset="0.76" stop-color="${color}"/><stop offset="1" stop-color="${color}" stop-opacity="0"/>
+    </linearGradient>${rays.join('')}`;
+}
+
 export function drawAurora({ glow, far, near }: Palette): string {
-  return `<filter id="blur" filterUnits="userSpaceOnUse"><feGaussianBlur stdDeviation="70"/></filter>
-    <g filter="url(#blur)" fill="none">
-      <path d="M-200 900 C300 250 800 950 1640 250" stroke="${far}" stroke-width="420"/>
-      <path d="M-200 480 C400 -120 800 560 1640 -120" stroke="${glow}" stroke-width="300"/>
-      <path d="M-200 1750 C500 1150 900 1800 1640 1150" stroke="${near}" stroke-width="380"/>
-      <path d="M-200 2250 C500 1800 1000 2300 1640 1850" stroke="${glow}" stroke-width="220"/>
-    </g>`;
+  return drawRays(far, 2200) + drawRays(near, 1500) + drawRays(far, 860) + drawRays(glow, 480);
 }
 
 export function drawSummit(palette: Palette): string {

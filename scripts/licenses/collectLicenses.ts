@@ -9,7 +9,7 @@ const UNDISTRIBUTED_PACKAGE_PATTERNS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(@bacons\/|babel-|metro|hermes-|jest-|expo-dev-)/,
   /^(expo-build-properties|expo-modules-autolinking|firebase|react-devtools-core|react-dom|react-native-web)$/,
-  /^(chalk|commander|glob|html2canvas|semver|tinyglobby|ws|yargs)$/,
+  /^(chalk|commander|glob|html2canvas|semver|tinyglobby|vaul|ws|xml2js|yargs)$/,
 ];
 
 interface Manifest {
@@ -90,9 +90,12 @@ export function collectLicenses(): LicensedWork[] {
     { name: 'AndroidX', copyright: 'Copyright The Android Open Source Project', ...apache },
     ...collectPackageLicenses(),
   ];
+  const mitTerms = readLicenseFile('node_modules/react/LICENSE').terms;
   const standardTerms: Record<string, string | undefined> = {
     'Apache-2.0': apache.terms,
-    MIT: readLicenseFile('node_modules/react/LICENSE').terms,
+    ISC: readLicenseFile('node_modules/semver/LICENSE').terms,
+    '(MIT OR GPL-2.0)': mitTerms,
+    MIT: mitTerms,
   };
   return works.map((work) => ({ ...work, terms: work.terms || (standardTerms[work.license] ?? '') }));
 }

@@ -11,6 +11,8 @@ import { FadeInView } from '../common/FadeInView';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { CheckoutNotice } from './CheckoutNotice';
+import { PaywallBenefits } from './PaywallBenefits';
+import { PaywallHero } from './PaywallHero';
 import { PaywallTerms } from './PaywallTerms';
 import { PlanList } from './PlanList';
 
@@ -51,6 +53,12 @@ export function Paywall(): ReactElement {
 
   return (
     <Screen title={t('pro:name')} navigationButton="close" footer={footer}>
+      <FadeInView>
+        <PaywallHero />
+      </FadeInView>
+      <FadeInView index={1}>
+        <PaywallBenefits />
+      </FadeInView>
       <FadeInView index={2}>
         {plans?.length === 0 ? (
           <Notice

@@ -1,0 +1,88 @@
+import type { TFunction } from 'i18next';
+import Crown from 'lucide-react-native/icons/crown';
+import Gift from 'lucide-react-native/icons/gift';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProStatus } from '../../domain/pro/proStatus';
+import { formatDate } from '../../i18n/format';
+import { useServices } from '../../services/ServicesContext';
+import { useProStatusStore } from '../../store/entitlementStore';
+import { showToast } from '../../store/toastStore';
+import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconTile } from '../common/IconTile';
+import { Tag } from '../common/Tag';
+import { ProCard } from './ProCard';
+
+function formatStatusMessage({ isPro, entitlement, inviteEndMs }: ProStatus, t: TFunction): string {
+  if (!isPro) return t('pro:status.freeMessage');
+  const endMs = entitlement ? entitlement.expiresAtMs : inviteEndMs;
+  if (endMs === null) return t('pro:status.neverEnds');
+  const date = formatDate(endMs, { day: 'numeric', month: 'long', year: 'numeric' });
+  return t(entitlement?.willRenew ? 'pro:status.renewsOn' : 'pro:status.endsOn', { date });
+}
+
+export function ProStatusCard(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { billing } = useServices();
+  const navigation = useNavigation();
+  const status = useProStatusStore();
+  const { isPro, entitlement, inviteDayCount } = status;
+  const source = entitlement?.planId ?? (isPro ? 'invite' : 'free');
+
+  function openSubscriptionSettings(): void {
+    billing.openSubscriptionSettings().catch(() => showToast({ message: t('pro:status.manageFailed') }));
+  }
+
+  return (
+    <ProCard testID="pro-status">
+      <View style={styles.row}>
+        <IconTile icon={Crown} color="proAccent" size={48} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading" weight="bold">
+            {t('pro:name')}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {t(`pro:status.${source}`)}
+          </AppText>
+        </View>
+        {isPro && <Tag label={t('pro:status.active')} color="proAccent" />}
+      </View>
+      <AppText variant="label" weight="medium">
+        {formatStatusMessage(status, t)}
+      </AppText>
+      {inviteDayCount > 0 && (
+        <View style={styles.row}>
+          <Gift size={18} color={colors.proAccent} />
+          <AppText variant="label" weight="medium" color="proAccent" style={styles.text}>
+            {t(entitlement ? 'pro:status.inviteDaysAfterPlan' : 'pro:status.inviteDays', {
+              count: inviteDayCount,
+            })}
+          </AppText>
+        </View>
+      )}
+      {!entitlement && (
+        <Button
+          variant="pro"
+          isCompact
+          label={t('pro:status.seePlans')}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      {entitlement && entitlement.planId !== 'lifetime' && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('pro:status.manage')}
+          onPress={openSubscriptionSettings}
+        />
+      )}
+    </ProCard>
+  );
+}
