@@ -12,3 +12,11 @@ export async function revokePro(app) {
 export async function setBillingOutcome(app, outcome) {
   await app.page.evaluate((value) => formcue.services.billing.setOutcome(value), outcome);
 }
+
+/** `file` is a path or a Playwright file payload. Settings must be open, with no photo imported. */
+export async function importBackgroundPhoto(app, file) {
+  const pendingChooser = app.page.waitForEvent('filechooser');
+  await app.page.getByTestId('background-option-photo').click();
+  await (await pendingChooser).setFiles(file);
+  await app.page.waitForFunction(() => formcue.useSettingsStore.getState().background === 'photo');
+}

@@ -86,3 +86,8 @@ export function ProStatusCard(): ReactElement {
     </ProCard>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

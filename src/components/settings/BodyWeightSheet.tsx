@@ -17,11 +17,11 @@ export function BodyWeightSheet({ onClose }: { onClose(): void }): ReactElement 
   const [text, setText] = useState(savedText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const limits = convertWeightLimits(BODY_WEIGHT_KG_LIMITS, units);
+  const { value, error } = parseNumber(text, limits);
 
   function saveWeight(): void {
     // `savedText` is rounded, so parsing it would change a weight that was entered in the other unit.
     if (text === savedText) return onClose();
-    const { value } = parseNumber(text, limits);
     setIsSubmitted(true);
     if (value === undefined) return;
     void updateProfile({ weightKg: convertToKg(value, units) });
@@ -42,7 +42,7 @@ export function BodyWeightSheet({ onClose }: { onClose(): void }): ReactElement 
         inputMode="decimal"
         selectTextOnFocus
         value={text}
-        errorMessage={isSubmitted ? formatNumberError(text, limits) : undefined}
+        errorMessage={isSubmitted ? formatNumberError(error, limits) : undefined}
         onChangeText={setText}
         onSubmitEditing={saveWeight}
       />

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWithServices, setUpServices } from '../../../test/renderWithServices';
+import { useProEffects } from '../../hooks/pro/useProEffects';
+import { eraseStores } from '../../store/persistence/hydration';
+import { useSettingsStore } from '../../store/settingsStore';
+import { useToastStore } from '../../store/toastStore';
+import { AppearanceSettings } from './AppearanceSettings';
+
+let services;
+
+function SettingsWithEffects() {
+  useProEffects();
+  return <AppearanceSettings />;
+}
+
+function pressElement(element) {
+  return act(async () => fireEvent.press(element));
+}
+
+beforeEach(async () => {
+  services = await setUpServices();
+  services.billing.grantPlan('lifetime');
+  renderWithServices(<SettingsWithEffects />, services);
+  await act(async () => {});
+});
+
+describe('background photo', () => {
+  test('a new photo deletes the file of the previous one', async () => {
+    await pressElement(screen.getByLabelText('Your photo'));
+
+    await pressElement(screen.getByLabelText('Change photo'));
+
+    expect([...services.backgroundPhotos.fileNames]).toEqual(['photo-2.jpg']);
+  });
+
+  test('erasing local data deletes the file', async () => {
+    await pressElement(screen.getByLabelText('Your photo'));
+
+    await act(eraseStores);
+
+    expect(services.backgroundPhotos.fileNames.size).toBe(0);
+  });
+
+  test('cancelling the picker keeps the current background', async () => {
+    await pressElement(screen.getByLabelText('Dunes'));
+    services.backgroundPhotos.importPhoto = async () => null;
+
+    await pressElement(screen.getByLabelText('Your photo'));
+
+    expect(useSettingsStore.getState().background).toBe('dunes');
+  });
+
+  test('a failed import is reported', async () => {
+    services.backgroundPhotos.importPhoto = () => Promise.reject(new Error('Storage is full'));
+
+    await pressElement(screen.getByLabelText('Your photo'));
+
+    expect(useToastStore.getState().toast.message).toMatch(/couldn't use that photo/);
+  });
+});
+
+describe('app icon', () => {
+  test('changes at once for a Pro user', async () => {
+    await pressElement(screen.getByTestId('app-icon-gold'));
+
+    expect(services.appIcons.getIconId()).toBe('gold');
+  });
+
+  test('waits for confirmation when the change closes the app', async () => {
+    services.appIcons.closesAppOnChange = true;
+
+    await pressElement(screen.getByTestId('app-icon-gold'));
+    expect(services.appIcons.getIconId()).toBe('midnight');
+
+    await pressElement(screen.getByLabelText('Change icon'));
+    expect(services.appIcons.getIconId()).toBe('gold');
+  });
+
+  test('keeps the selection when the change fails', async () => {
+    services.appIcons.setIcon = () => Promise.reject(new Error('Icon is not registered'));
+
+    await pressElement(screen.getByTestId('app-icon-gold'));
+
+    expect(screen.getByTestId('app-icon-midnight')).toBeChecked();
+  });
+});
