@@ -20,14 +20,14 @@ const DESIGNS: Record<BuiltInBackgroundId, Design> = {
   summit: {
     drawShapes: drawSummit,
     palettes: {
-      dark: { sky: '#060A1C', glow: '#303858', far: '#16376C', near: '#050914' },
+      dark: { sky: '#060A1C', glow: '#283052', far: '#143366', near: '#050914' },
       light: { sky: '#F3F8FF', glow: '#FFE6B8', far: '#C3DCF8', near: '#FAFCFF' },
     },
   },
   dunes: {
     drawShapes: drawDunes,
     palettes: {
-      dark: { sky: '#170A20', glow: '#662406', far: '#5E1830', near: '#12060F' },
+      dark: { sky: '#170A20', glow: '#601F08', far: '#5E1830', near: '#12060F' },
       light: { sky: '#FFF7EE', glow: '#FFDB94', far: '#FFD0BC', near: '#FFF9F2' },
     },
   },
