@@ -8,3 +8,8 @@ export async function addSessions(app, sessions) {
     sessions,
   );
 }
+
+export async function openProgress(app, segment: 'overview' | 'records' | 'history' | 'badges') {
+  await app.navigateTo('Tabs', { screen: 'Progress' });
+  await app.page.getByRole('tab', { name: await app.translateKey(`progress:segments.${segment}`) }).click();
+}

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import type { BadgeProgress } from '../domain/progress/badges';
-import type { ChartMetric } from '../domain/progress/series';
+import type { ChartMetric, SeriesPoint } from '../domain/progress/series';
 import type { SetRecord } from '../domain/training/session';
 import { convertFromKg, type WeightUnit } from '../domain/training/weight';
 import { formatDate, formatNumber, formatWeight } from './format';
@@ -12,6 +12,15 @@ export function formatMediumDate(date: string): string {
 
 export function formatWeekdayDate(date: string): string {
   return formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
+}
+
+/** Returns the day of the month without the suffix that some languages add. */
+export function formatDayNumber(date: string): string {
+  return formatNumber(Number(date.slice(-2)));
+}
+
+export function formatYear(year: string): string {
+  return formatNumber(Number(year), { useGrouping: false });
 }
 
 /** `month` is YYYY-MM. */
@@ -60,5 +69,26 @@ export function formatBadgeStatus(
   return i18next.t('badges:progress', {
     value: formatNumber(Math.floor(value * scale)),
     target: formatNumber(target * scale),
+  });
+}
+
+/** Describes a chart for screen readers. `points` is not empty. */
+export function formatSeriesSummary(
+  points: readonly SeriesPoint[],
+  metric: ChartMetric,
+  unit: WeightUnit,
+): string {
+  const lastPoint = points[points.length - 1];
+  const values = {
+    metric: i18next.t(metric === 'formScore' ? 'common:labels.formScore' : `progress:metrics.${metric}`),
+    lastValue: formatMetricValue(metric, lastPoint.value, unit),
+    lastDate: formatMediumDate(lastPoint.date),
+  };
+  if (points.length === 1) return i18next.t('progress:chart.singleSummary', values);
+  return i18next.t('progress:chart.summary', {
+    ...values,
+    firstValue: formatMetricValue(metric, points[0].value, unit),
+    firstDate: formatMediumDate(points[0].date),
+    bestValue: formatMetricValue(metric, Math.max(...points.map((point) => point.value)), unit),
   });
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { DayStatus } from '../../hooks/progress/useDayStatus';
-import { formatNumber } from '../../i18n/format';
+import { formatDayNumber } from '../../i18n/formatProgress';
 import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -33,7 +33,7 @@ export function DayMarker({ date, status, isToday }: DayMarkerProps): ReactEleme
           isNumeric
           maxFontSizeMultiplier={1.3}
         >
-          {formatNumber(Number(date.slice(-2)))}
+          {formatDayNumber(date)}
         </AppText>
       )}
     </View>

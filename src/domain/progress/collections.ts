@@ -21,3 +21,12 @@ export function memoizeByReference<Input extends object, Result extends object>(
     return result;
   };
 }
+
+/** Splits `items` into at most `maxGroupCount` consecutive groups whose sizes differ by at most 1. */
+export function splitEvenly<Item>(items: readonly Item[], maxGroupCount: number): Item[][] {
+  const groupCount = Math.min(maxGroupCount, items.length);
+  const getStartIndex = (groupIndex: number): number => Math.floor((groupIndex * items.length) / groupCount);
+  return Array.from({ length: groupCount }, (_, index) =>
+    items.slice(getStartIndex(index), getStartIndex(index + 1)),
+  );
+}

@@ -1,3 +1,4 @@
 export type ProgressParams = {
   SessionDetail: { sessionId: string };
+  YearReview: undefined;
 };

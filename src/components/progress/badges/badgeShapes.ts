@@ -1,10 +1,5 @@
 /** SVG paths in a view box of −50 to 50 on both axes. */
-
-/** Returns "x,y" at `radius` from the origin, `turnFraction` of a turn clockwise from the top. */
-export function formatPolarPoint(radius: number, turnFraction: number): string {
-  const angle = turnFraction * 2 * Math.PI;
-  return `${(radius * Math.sin(angle)).toFixed(2)},${(-radius * Math.cos(angle)).toFixed(2)}`;
-}
+import { formatPolarPoint } from '../formatPolarPoint';
 
 /** The vertices cycle through `radii`, so two radii give a star. */
 function createPolygonPath(vertexCount: number, radii: number[], startTurnFraction = 0): string {

@@ -9,12 +9,12 @@ import { deleteSession, saveSession } from '../../../store/historyStore';
 import { showToast } from '../../../store/toastStore';
 import { IconButton } from '../../common/IconButton';
 
-export function SessionActions({ session, onDelete }: { session: Session; onDelete?(): void }): ReactElement {
+export function SessionActions({ session, onDelete }: { session: Session; onDelete(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   function deleteWithUndo(): void {
-    onDelete?.();
+    onDelete();
     void deleteSession(session);
     showToast({
       message: t('progress:session.deleted'),

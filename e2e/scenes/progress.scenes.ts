@@ -1,0 +1,79 @@
+import { getLocalDate } from '../../src/domain/dates';
+import { createSession, createSetRecord } from '../../test/createSession';
+import { test } from '../support/fixtures';
+import { addSessions, loadSampleHistory, openProgress } from '../support/history';
+
+function scrollToElement(locator, block = 'center') {
+  return locator.evaluate((element, position) => element.scrollIntoView({ block: position }), block);
+}
+
+async function captureSheet(app, testId, name) {
+  await app.page.getByTestId(testId).click();
+  await app.saveScreenshot(name);
+  await app.page.keyboard.press('Escape');
+}
+
+test.beforeEach(({ app }) => app.openApp());
+
+test('progress overview', async ({ app, page }) => {
+  await loadSampleHistory(app, 'three-months');
+  await openProgress(app, 'overview');
+  await app.saveScreenshot('progress-overview');
+  await captureSheet(app, 'level-tile', 'progress-level');
+  await captureSheet(app, 'streak-tile', 'progress-streak');
+  await captureSheet(app, 'trend-exercise', 'progress-exercise-picker');
+  await scrollToElement(page.getByTestId('fault-trend').first());
+  await app.saveScreenshot('progress-form');
+  await scrollToElement(page.getByTestId('year-review-banner'));
+  await app.saveScreenshot('progress-week');
+  await page.getByTestId('year-review-banner').click();
+  await app.saveScreenshot('year-review-partial');
+});
+
+test('records, badges and history', async ({ app, page }) => {
+  await loadSampleHistory(app, 'three-months');
+  await openProgress(app, 'records');
+  await app.saveScreenshot('progress-records');
+  await openProgress(app, 'badges');
+  await app.saveScreenshot('progress-badges');
+  await captureSheet(app, 'badge-on-fire', 'progress-badge-earned');
+  await captureSheet(app, 'badge-graduate', 'progress-badge-locked');
+  await openProgress(app, 'history');
+  await app.saveScreenshot('progress-history');
+  await page.getByTestId('session-row').first().click();
+  await app.saveScreenshot('session-detail');
+});
+
+test('ten years of progress', async ({ app, page }) => {
+  await loadSampleHistory(app, 'ten-years');
+  await openProgress(app, 'badges');
+  await scrollToElement(page.getByTestId('badge-first-step'), 'start');
+  await app.saveScreenshot('progress-badges-ten-years');
+  await openProgress(app, 'history');
+  await app.pressButton('progress:history.previousMonth');
+  await page.getByTestId('calendar-day-active').first().click();
+  await scrollToElement(page.getByTestId('session-row').first());
+  await app.saveScreenshot('progress-history-day');
+  await openProgress(app, 'overview');
+  await page.getByRole('tab', { name: await app.translateKey('progress:ranges.all'), exact: true }).click();
+  await scrollToElement(page.getByTestId('chart-est1RM'), 'start');
+  await app.saveScreenshot('progress-charts-ten-years');
+  await page.getByTestId('year-review-banner').click();
+  await app.saveScreenshot('year-review');
+});
+
+test('progress of a new user', async ({ app }) => {
+  await openProgress(app, 'badges');
+  await app.saveScreenshot('progress-badges-empty');
+  await openProgress(app, 'overview');
+  await app.saveScreenshot('progress-empty');
+  const session = createSession({ sets: [8, 8, 40].map((reps) => createSetRecord({ reps, weightKg: 20 })) });
+  await addSessions(app, [{ ...session, localDate: '2020-01-01' }]);
+  await app.saveScreenshot('progress-chart-no-points');
+  await addSessions(app, [{ ...session, localDate: getLocalDate(Date.now()) }]);
+  await app.saveScreenshot('progress-chart-one-point');
+  await app.navigateTo('WorkoutSummary', { sessionId: session.id });
+  await app.saveScreenshot('progress-celebration');
+  await app.navigateTo('SessionDetail', { sessionId: 'unknown' });
+  await app.saveScreenshot('session-missing');
+});

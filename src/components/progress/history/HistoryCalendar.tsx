@@ -1,0 +1,123 @@
+import dayjs from 'dayjs';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+
+import { getMonth, getWeekDates } from '../../../domain/progress/calendar';
+import { useDayStatus } from '../../../hooks/progress/useDayStatus';
+import type { CalendarSelection } from '../../../hooks/progress/useHistoryList';
+import { useDirectionalIcons } from '../../../hooks/useDirectionalIcons';
+import { useToday } from '../../../hooks/useToday';
+import { formatDate } from '../../../i18n/format';
+import { formatMonth } from '../../../i18n/formatProgress';
+import { useHistoryStore } from '../../../store/historyStore';
+import { radius, spacing } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+import { IconButton } from '../../common/IconButton';
+import { CalendarDay, CalendarDayContext } from './CalendarDay';
+
+const MONDAY = 1;
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+interface HistoryCalendarProps {
+  selection: CalendarSelection;
+  onSelect(selection: CalendarSelection): void;
+}
+
+function WeekdayHeader(): ReactElement {
+  return (
+    <View aria-hidden style={styles.row}>
+      {getWeekDates(useToday()).map((date) => (
+        <AppText key={date} variant="caption" color="textSecondary" isCentered style={styles.cell}>
+          {formatDate(date, { weekday: 'narrow' })}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function HistoryCalendar({ selection, onSelect }: HistoryCalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { BackIcon, ForwardIcon } = useDirectionalIcons();
+  const today = useToday();
+  const getDayStatus = useDayStatus();
+  const firstDate = useHistoryStore((history) => history.sessions.at(0)?.localDate ?? today);
+  const { month } = selection;
+
+  function shiftMonth(monthCount: number): void {
+    onSelect({ month: dayjs(month).add(monthCount, 'month').format('YYYY-MM'), date: null });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconButton
+          icon={BackIcon}
+          isPlain
+          accessibilityLabel={t('progress:history.previousMonth')}
+          disabled={month <= getMonth(firstDate)}
+          onPress={() => shiftMonth(-1)}
+        />
+        <AppText role="heading" aria-live="polite" weight="semibold" isCentered style={styles.cell}>
+          {formatMonth(month)}
+        </AppText>
+        <IconButton
+          icon={ForwardIcon}
+          isPlain
+          accessibilityLabel={t('progress:history.nextMonth')}
+          disabled={month >= getMonth(today)}
+          onPress={() => shiftMonth(1)}
+        />
+      </View>
+      <CalendarDayContext
+        value={{
+          today,
+          getDayStatus,
+          selectedDate: selection.date,
+          onSelectDate: (date) => onSelect({ month, date }),
+        }}
+      >
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          firstDay={MONDAY}
+          hideExtraDays
+          customHeader={WeekdayHeader}
+          dayComponent={CalendarDay}
+          theme={CALENDAR_THEME}
+        />
+      </CalendarDayContext>
+      <View aria-hidden style={styles.legend}>
+        <View style={[styles.legendDot, { backgroundColor: colors.accent }]} />
+        <AppText variant="caption" color="textSecondary" style={styles.legendLabel}>
+          {t('progress:history.activeLegend')}
+        </AppText>
+        <Snowflake size={14} color={colors.accent} />
+        <AppText variant="caption" color="textSecondary">
+          {t('progress:history.frozenLegend')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  cell: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: spacing.sm,
+  },
+  legendDot: { width: 10, height: 10, borderRadius: radius.full },
+  legendLabel: { marginEnd: spacing.md },
+});

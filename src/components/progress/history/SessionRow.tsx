@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateMeanFormScore, convertToMinutes } from '../../../domain/progress/totals';
+import type { Session } from '../../../domain/training/session';
+import { formatDate, formatNumber } from '../../../i18n/format';
+import { formatDayNumber, formatWeekdayDate } from '../../../i18n/formatProgress';
+import { formatSessionTitle } from '../../../i18n/formatSessionTitle';
+import { getScoreColorName } from '../../../theme/scoreColor';
+import { radius, spacing } from '../../../theme/tokens';
+import { createStylesHook } from '../../../theme/useTheme';
+import { AppText } from '../../common/AppText';
+import { PressableCard } from '../../common/Card';
+import { RingMeter } from '../../common/RingMeter';
+
+interface SessionRowProps {
+  session: Session;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function SessionRow({ session, isSelected, onPress }: SessionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = formatSessionTitle(session);
+  const score = calculateMeanFormScore(session.sets);
+  const summary = t('progress:session.summary', {
+    sets: t('common:amounts.sets', { count: session.sets.length }),
+    duration: t('common:amounts.minutes', { value: convertToMinutes(session.durationSeconds) }),
+    calories: t('common:amounts.calories', { value: Math.round(session.calories) }),
+  });
+  const labels = [title, formatWeekdayDate(session.localDate), summary];
+  if (score !== null) labels.push(t('progress:session.formScore', { score }));
+  return (
+    <PressableCard
+      testID="session-row"
+      accessibilityLabel={labels.join(', ')}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <View style={styles.date}>
+        <AppText variant="caption" color="textSecondary">
+          {formatDate(session.localDate, { weekday: 'short' })}
+        </AppText>
+        <AppText variant="subheading" weight="bold" isNumeric>
+          {formatDayNumber(session.localDate)}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText weight="semibold" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="label" color="textSecondary">
+          {summary}
+        </AppText>
+      </View>
+      {score !== null && (
+        <RingMeter fraction={score / 100} size={42} color={getScoreColorName(score)}>
+          <AppText variant="label" weight="bold" maxFontSizeMultiplier={1.2}>
+            {formatNumber(score)}
+          </AppText>
+        </RingMeter>
+      )}
+    </PressableCard>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, marginTop: spacing.sm },
+  selected: { borderColor: colors.accent },
+  date: {
+    minWidth: 48,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.surfaceElevated,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,25 @@
+/** The shared image has the same colours in every theme. */
+export const REVIEW_COLORS = {
+  background: ['#071A2B', '#0B1030', '#26104A'],
+  textPrimary: '#FFFFFF',
+  textSecondary: '#B4BEDC',
+  accent: '#22D3EE',
+  panel: '#FFFFFF12',
+  inactiveDay: '#FFFFFF2E',
+} as const;
+
+/** January to December. */
+export const MONTH_COLORS = [
+  '#22D3EE',
+  '#38BDF8',
+  '#60A5FA',
+  '#818CF8',
+  '#A78BFA',
+  '#D17BFA',
+  '#F472B6',
+  '#FB7185',
+  '#FB923C',
+  '#FBBF24',
+  '#A3E635',
+  '#34D399',
+];
