@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
@@ -18,6 +19,11 @@ from formcue.middleware.body_limit import BodyLimitMiddleware
 from formcue.middleware.request_context import RequestContextMiddleware
 from formcue.modules.backup.storage import MAX_BACKUP_BYTES, BackupStorage
 from formcue.modules.events.broker import EventBroker
+from formcue.modules.moderation.router import router as console_router
+from formcue.modules.moderation.sign_in import SignInRequiredError, redirect_to_sign_in
+from formcue.modules.moderation.sign_in import router as console_sign_in_router
+from formcue.modules.pages.app_links import router as app_links_router
+from formcue.modules.pages.router import router as pages_router
 from formcue.shared.dependencies import Resources
 from formcue.shared.error_responses import create_error_response
 from formcue.shared.rate_limits import RateLimiter
@@ -42,8 +48,11 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         await engine.dispose()
 
     app = FastAPI(lifespan=open_resources, openapi_url=None)
-    app.include_router(api_router)
+    for router in (api_router, pages_router, app_links_router, console_sign_in_router, console_router):
+        app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("formcue.web", "static")]), name="static")
 
+    app.add_exception_handler(SignInRequiredError, redirect_to_sign_in)
     for error_type in (HTTPException, RequestValidationError, ClientDisconnect):
         app.add_exception_handler(error_type, create_error_response)
 

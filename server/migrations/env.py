@@ -3,8 +3,7 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-import formcue.main
-import formcue.modules.moderation.models  # noqa: F401
+import formcue.main  # noqa: F401 (importing the application registers every table)
 from formcue.config.database import JOB_TIMEOUT_SECONDS, create_database_engine
 from formcue.config.settings import DatabaseSettings
 from formcue.shared.models import Base

@@ -34,6 +34,8 @@ def configure_logging(log_level: str) -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=log_level, force=True)
+    # Each job logs its own result.
+    logging.getLogger("celery").setLevel(logging.WARNING)
 
     # At INFO, uvicorn logs client addresses and paths, which contain invite tokens.
     for logger_name in ("uvicorn", "uvicorn.access", "uvicorn.error"):

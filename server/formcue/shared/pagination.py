@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Depends, Query
+from pydantic import ConfigDict
 
 from formcue.shared.schemas import ApiModel
 
@@ -12,6 +13,9 @@ Item = TypeVar("Item")
 
 
 class Page(ApiModel, Generic[Item]):
+    # The moderation console pages through ORM objects.
+    model_config = ConfigDict(arbitrary_types_allowed=True)
+
     items: list[Item]
     next_offset: int | None
 

@@ -17,6 +17,7 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+templates.filters["format_date"] = lambda time: f"{time.day} {time:%B %Y}"
 
 DEFAULT_ERROR_TEXT = "Something went wrong on our side. Please try again in a moment."
 ERROR_TEXTS = {

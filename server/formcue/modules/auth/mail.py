@@ -36,9 +36,10 @@ def create_code_email(settings: Settings, email: str, code: str, language_tag: s
     message["Subject"] = text["subject"].format(code=code)
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=settings.sender_email.partition("@")[2])
-    message.set_content("\n\n".join([text["instruction"], code, text["expiry"], text["warning"]]))
+    plain_text = "\n\n".join([text["instruction"], code, text["expiry"], text["warning"]])
+    message.set_content(plain_text, cte="quoted-printable")
     html = templates.get_template("code_email.html").render(language=language, text=text, code=code)
-    message.add_alternative(html, subtype="html")
+    message.add_alternative(html, subtype="html", cte="quoted-printable")
     message["Content-Language"] = language
     return message
 

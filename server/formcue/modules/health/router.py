@@ -20,6 +20,6 @@ async def get_readiness(request: Request, db_session: DbSession) -> HealthRead:
     """Succeeds if PostgreSQL and Redis answer and the backup directory is writable."""
     resources = get_resources(request)
     await db_session.execute(select(User.id).limit(1))
-    await resources.redis.ping()
+    await resources.redis.ping()  # type: ignore[misc]
     await BackupStorage(resources.settings.backup_directory).check_writable()
     return HealthRead(status="ok")
