@@ -1,34 +1,37 @@
-/** Starts Metro, and the API if its prerequisites are met. */
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+/** Starts the server if its prerequisites are met, then Metro. Both stop when Metro exits or on a signal. */
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 
+import { stopProcess } from '../../dev/server/serverProcesses';
 import { copyPreviewAssets } from '../copyPreviewAssets';
-import { PYTHON_PATH, SERVER_INSTALL_COMMAND } from '../pythonPath';
+import { API_URL, startServer } from './startServer';
 
-function startServer(): ChildProcess | null {
-  if (!existsSync(PYTHON_PATH)) {
-    console.warn(`The server is not started: server/.venv is missing. Run: ${SERVER_INSTALL_COMMAND}`);
-    return null;
-  }
-  for (const command of [
-    ['formcue', 'create-database'],
-    ['alembic', 'upgrade', 'head'],
-  ]) {
-    const result = spawnSync(PYTHON_PATH, ['-m', ...command], { cwd: 'server', encoding: 'utf8' });
-    if (result.status !== 0) {
-      console.warn(`The server is not started: ${result.stderr.trim().split('\n').at(-1)}`);
-      console.warn('Start PostgreSQL, then run: sudo -u postgres createuser --createdb "$USER"');
-      return null;
-    }
-  }
-  return spawn(PYTHON_PATH, ['-m', 'uvicorn', '--factory', 'formcue.main:create_app', '--reload'], {
-    cwd: 'server',
-    stdio: ['ignore', 'inherit', 'inherit'],
+const METRO_PORT = 8081;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+function startMetro(): ChildProcess {
+  const expoArguments = ['start', '--dev-client', `--port=${METRO_PORT}`];
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: 'dev',
+    env: { EXPO_PUBLIC_API_URL: API_URL, ...process.env },
+    stdio: 'inherit',
   });
 }
 
-if (existsSync('.env')) process.loadEnvFile();
-copyPreviewAssets();
-const server = startServer();
-const metro = spawn('npx', ['expo', 'start', '--dev-client'], { cwd: 'dev', stdio: 'inherit' });
-metro.on('exit', () => server?.kill());
+async function main(): Promise<void> {
+  if (existsSync('.env')) process.loadEnvFile();
+  copyPreviewAssets();
+  const serverProcesses = await startServer(METRO_PORT).catch((error: Error) => {
+    console.warn(`\nThe app starts without its server.\n${error.message}\n`);
+    return [];
+  });
+
+  const metro = startMetro();
+  const stopSignal = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  await Promise.race([once(metro, 'exit'), stopSignal]);
+  await Promise.all([metro, ...serverProcesses].map(stopProcess));
+  process.exit(metro.exitCode ?? 0);
+}
+
+void main();
