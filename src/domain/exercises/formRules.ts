@@ -188,8 +188,8 @@ export const FEET_TOO_FAR: FormRule = {
   messageId: 'distant-feet',
   landmark: 'ankle',
   metric: { measurement: 'kneeAngle', statistic: 'median' },
-  tolerance: 120,
-  limit: 150,
+  tolerance: 108,
+  limit: 135,
   weight: 20,
   views: PROFILE_VIEWS,
 };

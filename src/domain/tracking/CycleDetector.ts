@@ -96,7 +96,8 @@ export class CycleDetector {
       startMs,
       turnMs: peak.body.timestampMs,
       endMs,
-      durationSeconds: (endMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
+      durationSeconds:
+        (samples[samples.length - 1].body.timestampMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
       rangeDegrees,
       rangeMargin: rangeDegrees - this.thresholds.getRequiredExcursion(start),
     };

@@ -28,6 +28,8 @@ export interface Measurement {
 type PointSource = 'worldPoints' | 'imagePoints';
 
 const UP: Vector3 = { x: 0, y: -1, z: 0 };
+/** A body whose depth exceeds its width in the image by this ratio is too foreshortened to measure in 2D. */
+const HEAD_ON_DEPTH_RATIO = 2.5;
 
 export function createJointAngle(joint: JointName, source: PointSource = 'worldPoints'): Measurement {
   const landmarks = JOINT_LANDMARKS[joint];
@@ -77,8 +79,14 @@ export function createHipDeviation(support: LandmarkName): Measurement {
   return {
     landmarks,
     calculateValue(body) {
-      const [shoulder, hip, end] = landmarks.map((name) => getCenterPoint(body.imagePoints, name));
-      const lineY = shoulder.y + ((end.y - shoulder.y) * (hip.x - shoulder.x)) / (end.x - shoulder.x);
+      const worldLine = landmarks.map((name) => getCenterPoint(body.worldPoints, name));
+      const { x, z } = subtractVectors(worldLine[2], worldLine[0]);
+      const isHeadOn = Math.abs(z) > HEAD_ON_DEPTH_RATIO * Math.abs(x);
+      const [shoulder, hip, end] = isHeadOn
+        ? worldLine
+        : landmarks.map((name) => getCenterPoint(body.imagePoints, name));
+      const direction = normalizeVector(subtractVectors(end, shoulder));
+      const lineY = shoulder.y + direction.y * calculateDotProduct(subtractVectors(hip, shoulder), direction);
       return Math.sign(hip.y - lineY) * (180 - calculateJointAngle(shoulder, hip, end));
     },
   };
@@ -102,34 +110,21 @@ export function createHeight(upper: LandmarkName, lower: LandmarkName): Measurem
   };
 }
 
-/** Returns unit vectors along the torso's own left and forward directions. */
-function calculateTorsoAxes({ worldPoints }: BodyFrame): Record<'lateral' | 'forward', Vector3> {
-  const lateral = calculateLateralAxis(worldPoints);
+/** Returns the unit vector that points out of the chest. */
+function calculateChestNormal({ worldPoints }: BodyFrame): Vector3 {
   const spine = subtractVectors(getCenterPoint(worldPoints, 'shoulder'), getCenterPoint(worldPoints, 'hip'));
-  return { lateral, forward: normalizeVector(calculateCrossProduct(lateral, spine)) };
+  return normalizeVector(calculateCrossProduct(calculateLateralAxis(worldPoints), spine));
 }
 
-/** Offset of `tip` from `base` along a torso axis, in torso lengths. Lateral offsets are positive outward. */
-export function createOffset(
-  tip: LandmarkName,
-  base: LandmarkName,
-  axis: 'lateral' | 'forward',
-): Measurement {
-  return {
-    landmarks: [tip, base],
-    calculateValue(body, side) {
-      const { worldPoints } = body;
-      const offset = subtractVectors(
-        worldPoints[LANDMARK_INDEX[tip][side]],
-        worldPoints[LANDMARK_INDEX[base][side]],
-      );
-      const sign = axis === 'lateral' && side === 'right' ? -1 : 1;
-      return (
-        (sign * calculateDotProduct(offset, calculateTorsoAxes(body)[axis])) / calculateTorsoLength(body)
-      );
-    },
-  };
-}
+/** Distance of the elbow in front of the chest, in torso lengths. */
+export const ELBOW_FORWARD_OFFSET: Measurement = {
+  landmarks: ['elbow', 'shoulder'],
+  calculateValue(body, side) {
+    const { elbow, shoulder } = LANDMARK_INDEX;
+    const upperArm = subtractVectors(body.worldPoints[elbow[side]], body.worldPoints[shoulder[side]]);
+    return calculateDotProduct(upperArm, calculateChestNormal(body)) / calculateTorsoLength(body);
+  },
+};
 
 /** Horizontal distance between the ankles, across or along the direction that the body faces, in torso lengths. */
 export function createAnkleSeparation(axis: 'lateral' | 'forward'): Measurement {
@@ -152,7 +147,7 @@ export function createAnkleSeparation(axis: 'lateral' | 'forward'): Measurement 
 /** Degrees between straight up and the direction that the chest faces: 0 on the back, 180 face down. */
 export const CHEST_DIRECTION: Measurement = {
   landmarks: ['shoulder', 'hip'],
-  calculateValue: (body) => calculateAngleBetween(calculateTorsoAxes(body).forward, UP),
+  calculateValue: (body) => calculateAngleBetween(calculateChestNormal(body), UP),
 };
 
 export function combineSides(

@@ -10,8 +10,8 @@ import {
   createHipDeviation,
   createInclination,
   createJointAngle,
-  createOffset,
   createWidthRatio,
+  ELBOW_FORWARD_OFFSET,
   selectSmallest,
   SIGNED_TORSO_LEAN,
   type Measurement,
@@ -41,6 +41,7 @@ export const MEASUREMENTS = {
 
   // Differences between the sides, in degrees.
   shoulderAsymmetry: combineSides(shoulderAngle, calculateDeficit),
+  elbowAsymmetry: combineSides(elbowAngle, calculateDeficit),
   hipAsymmetry: combineSides(hipAngle, calculateDeficit),
   kneeDifference: combineSides(kneeAngle, calculateDifference),
   thighDifference: combineSides(thighInclination, calculateDifference),
@@ -62,7 +63,7 @@ export const MEASUREMENTS = {
   wristHeight: createHeight('wrist', 'ankle'),
   wristAboveShoulder: createHeight('wrist', 'shoulder'),
   supportHeight: combineSides(createHeight('shoulder', 'elbow'), Math.max),
-  elbowForwardOffset: createOffset('elbow', 'shoulder', 'forward'),
+  elbowForwardOffset: ELBOW_FORWARD_OFFSET,
   stanceWidth: createAnkleSeparation('lateral'),
   strideLength: createAnkleSeparation('forward'),
 

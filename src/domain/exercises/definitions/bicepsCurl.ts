@@ -1,6 +1,6 @@
 import { MET_VALUES, PLACEMENTS } from '../constants';
 import { createRangeRule, createTempoRule, ELBOW_DRIFT, ELBOW_LOCKOUT, TORSO_SWING } from '../formRules';
-import { TORSO_UPRIGHT } from '../postures';
+import { HIPS_LEVEL, TORSO_UPRIGHT } from '../postures';
 import { defineExercise } from '../types';
 
 export const bicepsCurl = defineExercise({
@@ -25,6 +25,7 @@ export const bicepsCurl = defineExercise({
     minRepIntervalMs: 700,
     posture: [TORSO_UPRIGHT],
     movement: [
+      HIPS_LEVEL,
       { measurement: 'upperArmElevation', statistic: 'start', max: 60 },
       { measurement: 'forearmElevation', statistic: 'change', min: 25 },
       { measurement: 'upperArmElevation', statistic: 'peak', max: 105 },

@@ -31,8 +31,13 @@ export const burpee = defineExercise({
     ],
   },
   formRules: [
-    createRangeRule('burpee-depth', 'ankle'),
-    { ...HIP_SAG, metric: { measurement: 'hipDeviation', statistic: 'peak' }, tolerance: 20, limit: 45 },
+    {
+      ...createRangeRule('burpee-depth', 'ankle'),
+      metric: { measurement: 'hipAngle', statistic: 'peak' },
+      tolerance: 120,
+      limit: 70,
+    },
+    { ...HIP_SAG, metric: { measurement: 'hipDeviation', statistic: 'peak' }, tolerance: 14, limit: 35 },
     HIP_LOCKOUT,
   ],
 });

@@ -26,5 +26,14 @@ export const chestPress = defineExercise({
     posture: [FACE_UP, FOREARMS_UP],
     movement: [TORSO_STEADY, { measurement: 'torsoInclination', statistic: 'median', min: 30 }],
   },
-  formRules: [createRangeRule('press-height', 'elbow'), ARM_ASYMMETRY, createTempoRule(1.1, 'elbow')],
+  formRules: [
+    createRangeRule('press-height', 'elbow'),
+    {
+      ...ARM_ASYMMETRY,
+      metric: { measurement: 'elbowAsymmetry', statistic: 'peak' },
+      tolerance: 32,
+      limit: 60,
+    },
+    createTempoRule(1.1, 'elbow'),
+  ],
 });

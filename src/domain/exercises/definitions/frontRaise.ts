@@ -30,7 +30,7 @@ export const frontRaise = defineExercise({
       FEET_PLANTED,
       ARMS_RISE,
       { measurement: 'upperArmElevation', statistic: 'change', min: 22 },
-      { measurement: 'elbowAngle', statistic: 'change', min: -50 },
+      { measurement: 'elbowAngle', statistic: 'change', min: -80 },
     ],
   },
   formRules: [

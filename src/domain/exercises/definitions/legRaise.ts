@@ -23,7 +23,11 @@ export const legRaise = defineExercise({
     minExcursionDegrees: 35,
     minRepIntervalMs: 900,
     posture: [FACE_UP],
-    movement: [TORSO_STEADY, { measurement: 'legInclination', statistic: 'change', min: 15 }],
+    movement: [
+      TORSO_STEADY,
+      { measurement: 'legInclination', statistic: 'change', min: 15 },
+      { measurement: 'legInclination', statistic: 'peak', min: 100 },
+    ],
   },
   formRules: [createRangeRule('leg-raise-height', 'ankle'), BENT_KNEES, createTempoRule(1.2, 'hip')],
 });

@@ -27,7 +27,7 @@ export const romanianDeadlift = defineExercise({
       STARTS_STANDING,
       { measurement: 'torsoInclination', statistic: 'change', min: 20 },
       { measurement: 'kneeDifference', statistic: 'peak', max: 35 },
-      { measurement: 'thighInclination', statistic: 'peak', max: 58 },
+      { measurement: 'thighInclination', statistic: 'peak', max: 68 },
     ],
   },
   formRules: [
