@@ -59,6 +59,9 @@ export class HistoryRepository {
 
     const supersededRecords = [...this.supersededRecords];
     const replacements = supersededRecords.flatMap(({ id }) => this.findRecord(id) ?? []);
+    const changedMonths = [...records, ...replacements, ...supersededRecords].map(getRecordMonth);
+    if (this.activityIndex.coversAnyMonth(changedMonths, this.history.sessions))
+      await this.activityIndex.removeIndex();
     await this.writeMonthsOfRecords([...records, ...replacements]);
     if (supersededRecords.length > 0) {
       for (const record of supersededRecords) this.supersededRecords.delete(record);
@@ -122,8 +125,6 @@ export class HistoryRepository {
 
   private async writeMonthsOfRecords(records: readonly HistoryRecord[]): Promise<void> {
     const months = [...new Set(records.map(getRecordMonth))];
-    if (this.activityIndex.coversAnyMonth(months, this.history.sessions))
-      await this.activityIndex.removeIndex();
     if (!this.isClosed) await Promise.all(months.map((month) => this.writeMonth(month)));
   }
 
