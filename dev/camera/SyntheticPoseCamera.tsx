@@ -1,31 +1,79 @@
-import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { getExercise } from '../../src/domain/exercises/catalogue';
-import type { RootScreenProps } from '../../src/navigation/types';
-import type { PoseCameraProps } from '../../src/services/camera';
+import { getTarget } from '../../src/domain/training/plannedSets';
+import { getCurrentSet } from '../../src/domain/workout/workout';
+import { useLiveSetStore } from '../../src/store/liveSetStore';
+import { useWorkoutStore } from '../../src/store/workoutStore';
+import { FRAME_INTERVAL_MS, type AthleteStep } from '../athlete/SyntheticAthlete';
 import { useCameraSourceStore } from './cameraSourceStore';
-import { createSyntheticFrame, expandSteps, FRAME_INTERVAL_MS } from './syntheticAthlete';
+import { createDefaultSteps } from './createDefaultSteps';
+import { drawAthlete } from './drawAthlete';
+import { drawRoom } from './drawRoom';
+import { getPreviewStyle } from './getPreviewStyle';
+import { recordStream, type BrowserCameraProps } from './recordStream';
+import { SCENE_LAYOUTS, SyntheticScene } from './SyntheticScene';
 
-const LEAD_IN_SECONDS = 3.5;
+const CANVAS_SCALE = 1.5;
+const RECORDING_FPS = 15;
 
-export function SyntheticPoseCamera({ isActive, onPoseFrame }: PoseCameraProps): null {
-  const { exerciseId } = useRoute<RootScreenProps<'CameraSet'>['route']>().params;
-  const { steps, playbackRate } = useCameraSourceStore();
-  const frameIndex = useRef(0);
+function createScene(steps: AthleteStep[] | null): SyntheticScene {
+  const { workout } = useWorkoutStore.getState();
+  const set = workout && getCurrentSet(workout);
+  if (!set) throw new Error('SyntheticPoseCamera needs an open workout with a current set');
+  const { exerciseId } = set;
+  return new SyntheticScene({
+    exerciseId,
+    steps: steps ?? createDefaultSteps(getExercise(exerciseId), getTarget(set)),
+  });
+}
+
+/** Shows an athlete who waits in the start pose, and performs the set while counting runs. */
+export function SyntheticPoseCamera(props: BrowserCameraProps): ReactElement {
+  const { position, isActive, recorderRef, videoFiles, onPoseFrame } = props;
+  const { width, height } = useWindowDimensions();
+  const layout = SCENE_LAYOUTS[width > height ? 'landscape' : 'portrait'];
+  const steps = useCameraSourceStore((source) => source.steps);
+  const scene = useMemo(() => createScene(steps), [steps]);
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const cameraFrameIndex = useRef(0);
+  const sceneFrameIndex = useRef(0);
+
+  useImperativeHandle(recorderRef, () => ({
+    async startRecording(fileName) {
+      if (!canvasRef.current) throw new Error('canvasRef is not mounted');
+      return recordStream(canvasRef.current.captureStream(RECORDING_FPS), fileName, videoFiles);
+    },
+  }));
 
   useEffect(() => {
-    if (!isActive) return;
-    const defaultStep = getExercise(exerciseId).mode === 'hold' ? { seconds: 30 } : { repCount: 10 };
-    const depths = expandSteps([{ seconds: LEAD_IN_SECONDS }, ...(steps ?? [defaultStep])]);
+    const context = canvasRef.current?.getContext('2d', { alpha: false });
+    if (!isActive || !context) return;
+    context.setTransform(CANVAS_SCALE, 0, 0, CANVAS_SCALE, 0, 0);
+
     const timer = setInterval(() => {
+      const { playbackRate, freezesAtEnd, isPhoneMoving } = useCameraSourceStore.getState();
+      let frame = null;
       for (let count = 0; count < playbackRate; count++) {
-        const depth = depths[Math.min(frameIndex.current, depths.length - 1)];
-        onPoseFrame(createSyntheticFrame(exerciseId, depth, frameIndex.current++ * FRAME_INTERVAL_MS));
+        if (freezesAtEnd && sceneFrameIndex.current > scene.frameCount) break;
+        frame = scene.getFrame(sceneFrameIndex.current, layout);
+        if (useLiveSetStore.getState().liveSet?.isRunning) sceneFrameIndex.current += 1;
+        onPoseFrame({ ...frame, isPhoneMoving, timestampMs: cameraFrameIndex.current++ * FRAME_INTERVAL_MS });
       }
+      if (!frame) return;
+      drawRoom(context, layout);
+      if (frame.pose) drawAthlete(context, frame.pose, layout);
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [exerciseId, isActive, onPoseFrame, playbackRate, steps]);
+  }, [isActive, layout, onPoseFrame, scene]);
 
-  return null;
+  return (
+    <canvas
+      ref={canvasRef}
+      width={layout.width * CANVAS_SCALE}
+      height={layout.height * CANVAS_SCALE}
+      style={getPreviewStyle(position)}
+    />
+  );
 }

@@ -1,17 +1,27 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 
-import type { PoseCameraProps } from '../../src/services/camera';
+import { getPreviewStyle } from './getPreviewStyle';
 import { readVideoPoses } from './readVideoPoses';
+import { recordStream, type BrowserCameraProps } from './recordStream';
 
 /** Runs the app's pose pipeline on the file at `videoUrl`, or on the webcam when it is null. */
 export function WebcamPoseCamera({
   videoUrl,
   position,
   isActive,
+  recorderRef,
+  videoFiles,
   onPoseFrame,
   onError,
-}: PoseCameraProps & { videoUrl: string | null }): ReactElement {
+}: BrowserCameraProps & { videoUrl: string | null }): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
+
+  useImperativeHandle(recorderRef, () => ({
+    async startRecording(fileName) {
+      if (videoUrl) return videoFiles.startRecording(fileName, videoUrl);
+      return recordStream(videoRef.current?.srcObject as MediaStream, fileName, videoFiles);
+    },
+  }));
 
   useEffect(() => {
     let isStopped = false;
@@ -35,14 +45,7 @@ export function WebcamPoseCamera({
     };
   }, [isActive, onError, onPoseFrame, videoUrl]);
 
-  const transform = position === 'front' ? 'scaleX(-1)' : undefined;
   return (
-    <video
-      ref={videoRef}
-      src={videoUrl ?? undefined}
-      muted
-      playsInline
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', transform }}
-    />
+    <video ref={videoRef} src={videoUrl ?? undefined} muted playsInline style={getPreviewStyle(position)} />
   );
 }

@@ -1,14 +1,18 @@
 import { create } from 'zustand';
 
-import type { SyntheticStep } from './syntheticAthlete';
+import type { AthleteStep } from '../athlete/SyntheticAthlete';
 
 export interface CameraSource {
   source: 'synthetic' | 'webcam' | 'video';
   videoUrl: string | null;
-  /** What the synthetic athlete does. Null is ten reps, or a 30-second hold. */
-  steps: SyntheticStep[] | null;
+  /** What the synthetic athlete does once counting starts. Null is the set's target, with a few faults. */
+  steps: AthleteStep[] | null;
   /** Synthetic frames per real frame interval. */
   playbackRate: number;
+  /** Stops the camera's clock after the last step, so that the set does not end by itself. */
+  freezesAtEnd: boolean;
+  isPhoneMoving: boolean;
+  failsToStart: boolean;
 }
 
 export const useCameraSourceStore = create<CameraSource>(() => ({
@@ -16,4 +20,7 @@ export const useCameraSourceStore = create<CameraSource>(() => ({
   videoUrl: null,
   steps: null,
   playbackRate: 1,
+  freezesAtEnd: false,
+  isPhoneMoving: false,
+  failsToStart: false,
 }));

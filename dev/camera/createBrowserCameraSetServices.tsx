@@ -1,29 +1,31 @@
-import { speak, stop } from 'expo-speech';
 import type { ReactElement } from 'react';
 
+import { ExpoVideoPlayer } from '../../src/platform/setVideo/ExpoVideoPlayer';
+import { systemSpeech } from '../../src/platform/speech/systemSpeech';
 import type { PoseCameraProps } from '../../src/services/camera';
+import { recordHeartRate } from '../../src/store/heartRateStore';
 import { exposeToTests } from '../exposeToTests';
 import { useCameraSourceStore } from './cameraSourceStore';
 import { createCameraSetFakes, type CameraSetFakes } from './createCameraSetFakes';
-import { FakeCamera } from './FakeCamera';
-import { FakeSpeech } from './fakeFeedback';
 import { SyntheticPoseCamera } from './SyntheticPoseCamera';
 import { WebcamPoseCamera } from './WebcamPoseCamera';
 
-function BrowserPoseCamera(props: PoseCameraProps): ReactElement {
-  const { source, videoUrl } = useCameraSourceStore();
-  if (source === 'synthetic') return <SyntheticPoseCamera {...props} />;
-  return <WebcamPoseCamera {...props} videoUrl={source === 'video' ? videoUrl : null} />;
-}
-
 export function createBrowserCameraSetServices(): CameraSetFakes {
-  exposeToTests({ useCameraSourceStore });
-  return {
-    ...createCameraSetFakes(),
-    camera: new FakeCamera(BrowserPoseCamera),
-    speech: new FakeSpeech({
-      speakText: (text, language) => void stop().then(() => speak(text, { language })),
-      stopSpeaking: () => void stop(),
-    }),
+  const fakes = createCameraSetFakes(systemSpeech);
+
+  fakes.camera.PoseCamera = function BrowserPoseCamera(props: PoseCameraProps): ReactElement {
+    const { source, videoUrl, failsToStart } = useCameraSourceStore();
+    if (failsToStart) throw new Error('The camera failed to start, because failsToStart is true');
+    if (source === 'synthetic') return <SyntheticPoseCamera {...props} videoFiles={fakes.videoFiles} />;
+    return (
+      <WebcamPoseCamera
+        {...props}
+        videoFiles={fakes.videoFiles}
+        videoUrl={source === 'video' ? videoUrl : null}
+      />
+    );
   };
+
+  exposeToTests({ useCameraSourceStore, recordHeartRate });
+  return { ...fakes, VideoPlayer: ExpoVideoPlayer };
 }

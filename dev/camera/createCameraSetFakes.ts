@@ -1,17 +1,38 @@
+import type { CameraSetServices } from '../../src/services/cameraSetServices';
+import type { Speech } from '../../src/services/feedback';
+import { SpeechQueue } from '../../src/services/SpeechQueue';
 import { FakeCamera } from './FakeCamera';
-import { FakeHaptics, FakeSpeech } from './fakeFeedback';
-import { SyntheticPoseCamera } from './SyntheticPoseCamera';
+import { FakeAudioFocus, FakeHaptics, FakeScreenWakeLock, FakeSpeech } from './fakeFeedback';
+import { FakePush } from './FakePush';
+import { FakePhotoLibrary, FakeVideoExporter, FakeVideoFiles } from './fakeVideoServices';
 
-export interface CameraSetFakes {
+export interface CameraSetFakes extends CameraSetServices {
   camera: FakeCamera;
   speech: FakeSpeech;
+  audioFocus: FakeAudioFocus;
   haptics: FakeHaptics;
+  screenWakeLock: FakeScreenWakeLock;
+  push: FakePush;
+  videoFiles: FakeVideoFiles;
+  videoExporter: FakeVideoExporter;
+  photoLibrary: FakePhotoLibrary;
 }
 
-export function createCameraSetFakes(): CameraSetFakes {
+export function createCameraSetFakes(speechOutput?: Speech): CameraSetFakes {
+  const speech = new FakeSpeech(speechOutput);
+  const audioFocus = new FakeAudioFocus();
+  const videoFiles = new FakeVideoFiles();
   return {
-    camera: new FakeCamera(SyntheticPoseCamera),
-    speech: new FakeSpeech(),
+    camera: new FakeCamera(videoFiles),
+    speech,
+    audioFocus,
+    speechQueue: new SpeechQueue(speech, audioFocus),
     haptics: new FakeHaptics(),
+    screenWakeLock: new FakeScreenWakeLock(),
+    push: new FakePush(),
+    videoFiles,
+    videoExporter: new FakeVideoExporter(videoFiles),
+    photoLibrary: new FakePhotoLibrary(),
+    VideoPlayer: () => null,
   };
 }

@@ -1,17 +1,30 @@
-import type { Haptics, Speech } from '../../src/services/feedback';
+import type { AudioFocus, Haptics, ScreenWakeLock, Speech } from '../../src/services/feedback';
 
+/** Records what is spoken. Without `output`, each utterance ends at once. */
 export class FakeSpeech implements Speech {
   readonly spokenTexts: string[] = [];
 
   constructor(private readonly output?: Speech) {}
 
-  speakText(text: string, language: string): void {
+  async speakText(text: string, language: string): Promise<void> {
     this.spokenTexts.push(text);
-    this.output?.speakText(text, language);
+    await this.output?.speakText(text, language);
   }
 
-  stopSpeaking(): void {
-    this.output?.stopSpeaking();
+  async stopSpeaking(): Promise<void> {
+    await this.output?.stopSpeaking();
+  }
+}
+
+export class FakeAudioFocus implements AudioFocus {
+  readonly changes: ('duck' | 'restore')[] = [];
+
+  async duckOtherAudio(): Promise<void> {
+    this.changes.push('duck');
+  }
+
+  async restoreOtherAudio(): Promise<void> {
+    this.changes.push('restore');
   }
 }
 
@@ -20,5 +33,17 @@ export class FakeHaptics implements Haptics {
 
   playRepTick(): void {
     this.tickCount += 1;
+  }
+}
+
+export class FakeScreenWakeLock implements ScreenWakeLock {
+  isHeld = false;
+
+  async acquireLock(): Promise<void> {
+    this.isHeld = true;
+  }
+
+  async releaseLock(): Promise<void> {
+    this.isHeld = false;
   }
 }

@@ -1,14 +1,16 @@
 import type { PoseFrame } from '../../src/domain/pose/types';
+import { useLiveSetStore } from '../../src/store/liveSetStore';
 import { createLiteRtEstimator, createUprightImage } from './liteRtEstimator';
 import { loadBrowserModels } from './loadBrowserModels';
 
 const MAX_FRAME_SIZE = 640;
 const FILE_FRAME_INTERVAL_MS = 1000 / 15;
-/** A file's first frame is repeated through the countdown. */
-const FILE_LEAD_IN_MS = 3200;
+
+/** Like a camera's clock, it never restarts. */
+let fileClockMs = 0;
 
 function seekVideo(video: HTMLVideoElement, seconds: number): Promise<unknown> {
-  video.currentTime = Math.max(0, seconds);
+  video.currentTime = seconds;
   return new Promise((resolve) => video.addEventListener('seeked', resolve, { once: true }));
 }
 
@@ -25,12 +27,14 @@ export async function* readVideoPoses(video: HTMLVideoElement): AsyncGenerator<P
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
 
-  for (let fileTimeMs = 0; ; fileTimeMs += FILE_FRAME_INTERVAL_MS) {
-    await (isFile
-      ? seekVideo(video, (fileTimeMs - FILE_LEAD_IN_MS) / 1000)
-      : new Promise(requestAnimationFrame));
+  let fileTimeMs = 0;
+  while (true) {
+    fileClockMs += FILE_FRAME_INTERVAL_MS;
+    await (isFile ? seekVideo(video, fileTimeMs / 1000) : new Promise(requestAnimationFrame));
+    // A file waits on its first frame through framing and the countdown.
+    if (useLiveSetStore.getState().liveSet?.isRunning) fileTimeMs += FILE_FRAME_INTERVAL_MS;
     context.drawImage(video, 0, 0, width, height);
     const image = createUprightImage(context.getImageData(0, 0, width, height).data.buffer, width, height);
-    yield await estimatePose(image, isFile ? fileTimeMs : performance.now());
+    yield await estimatePose(image, isFile ? fileClockMs : performance.now());
   }
 }

@@ -1,8 +1,19 @@
+import type { ComponentType } from 'react';
+
 import type { CameraService } from './camera';
-import type { Haptics, Speech } from './feedback';
+import type { Haptics, ScreenWakeLock } from './feedback';
+import type { Push } from './push';
+import type { PhotoLibrary, VideoExporter, VideoFiles, VideoPlayerProps } from './setVideo';
+import type { SpeechQueue } from './SpeechQueue';
 
 export interface CameraSetServices {
   camera: CameraService;
-  speech: Speech;
+  speechQueue: SpeechQueue;
   haptics: Haptics;
+  screenWakeLock: ScreenWakeLock;
+  push: Push;
+  videoFiles: VideoFiles;
+  videoExporter: VideoExporter;
+  photoLibrary: PhotoLibrary;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -1,9 +1,20 @@
 export interface Speech {
-  /** Replaces whatever is being spoken. */
-  speakText(text: string, language: string): void;
-  stopSpeaking(): void;
+  /** Resolves when the utterance has ended or was stopped. */
+  speakText(text: string, language: string): Promise<void>;
+  stopSpeaking(): Promise<void>;
+}
+
+export interface AudioFocus {
+  /** Lowers other apps' audio, and makes speech audible in silent mode. */
+  duckOtherAudio(): Promise<void>;
+  restoreOtherAudio(): Promise<void>;
 }
 
 export interface Haptics {
   playRepTick(): void;
+}
+
+export interface ScreenWakeLock {
+  acquireLock(): Promise<void>;
+  releaseLock(): Promise<void>;
 }

@@ -1,110 +1,108 @@
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import type { ReactElement } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import type { Exercise } from '../../domain/exercises/catalogue';
-import type { SetResult } from '../../domain/tracking/types';
+import { getExercise } from '../../domain/exercises/catalogue';
+import { getTarget } from '../../domain/training/plannedSets';
 import { useCameraSet } from '../../hooks/cameraSet/useCameraSet';
-import { useIsForeground } from '../../hooks/useIsForeground';
-import { formatClock, formatNumber } from '../../i18n/format';
-import { formatCue } from '../../i18n/formatCue';
+import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
+import { formatSetInstructions, formatSetPosition } from '../../i18n/formatWorkout';
 import { useServices } from '../../services/ServicesContext';
 import { useSettingsStore } from '../../store/settingsStore';
-import { radius, spacing } from '../../theme/tokens';
-import { createStylesHook } from '../../theme/useTheme';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { IconButton } from '../common/IconButton';
-import { ScreenHeader } from '../common/ScreenHeader';
+import type { SetStepProps } from '../workout/stepProps';
+import { CameraHeader } from './CameraHeader';
+import { CAMERA_COLORS } from './cameraTheme';
+import { CueBanner } from './CueBanner';
+import { FramingOutline } from './FramingOutline';
+import { LiveCount } from './LiveCount';
+import { LiveSetLayout } from './LiveSetLayout';
+import { PlacementGuide } from './PlacementGuide';
+import { RangeMeter } from './RangeMeter';
+import { SetActions } from './SetActions';
 import { SkeletonOverlay } from './SkeletonOverlay';
 
-interface LiveSetProps {
-  exercise: Exercise;
-  onFinish(result: SetResult): void;
+interface LiveSetProps extends SetStepProps {
   onError(error: Error): void;
 }
 
-export function LiveSet({ exercise, onFinish, onError }: LiveSetProps): ReactElement {
+export function LiveSet({
+  workout,
+  set,
+  isActive,
+  onClose,
+  onOpenOptions,
+  onError,
+}: LiveSetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { PoseCamera } = useServices().camera;
-  const { cameraPosition, overlay } = useSettingsStore();
-  const isForeground = useIsForeground();
-  const { countdownSeconds, count, cue, overlayFrame, handlePoseFrame, getResult } = useCameraSet(exercise);
-  const formatCount = exercise.mode === 'hold' ? formatClock : formatNumber;
-  const switchCamera = (): Promise<void> =>
-    useSettingsStore.saveState({ cameraPosition: cameraPosition === 'front' ? 'back' : 'front' });
+  const cameraPosition = useSettingsStore((settings) => settings.cameraPosition);
+  const hasOverlay = useSettingsStore((settings) => settings.overlay);
+  const exercise = getExercise(set.exerciseId);
+  const target = getTarget(set);
+  const isHold = exercise.mode === 'hold';
+  const cameraSet = useCameraSet({ workoutId: workout.id, exercise, target, isActive });
+  const { view, finishSetIfCounted } = cameraSet;
+  useAnnouncement(formatSetInstructions(set));
+
+  const handleError = useCallback(
+    (error: Error) => {
+      finishSetIfCounted();
+      onError(error);
+    },
+    [finishSetIfCounted, onError],
+  );
+
+  function closeSet(): void {
+    finishSetIfCounted();
+    onClose();
+  }
 
   return (
     <View style={styles.screen}>
-      <ErrorBoundary onError={onError} renderFallback={() => null}>
+      <StatusBar style="light" />
+      <ErrorBoundary onError={handleError} renderFallback={() => null}>
         <PoseCamera
           position={cameraPosition}
-          isActive={isForeground}
-          onPoseFrame={handlePoseFrame}
-          onError={onError}
+          isActive={isActive}
+          recorderRef={cameraSet.attachRecorder}
+          onPoseFrame={cameraSet.handlePoseFrame}
+          onError={handleError}
         />
       </ErrorBoundary>
-      {overlay && <SkeletonOverlay overlayFrame={overlayFrame} isMirrored={cameraPosition === 'front'} />}
-      <SafeAreaView style={styles.controls}>
-        <ScreenHeader
-          title={t(`catalogue:exercises.${exercise.id}.name`)}
-          navigationButton="close"
-          headerActions={
-            <IconButton
-              icon={SwitchCamera}
-              accessibilityLabel={t('cameraSet:switchCamera')}
-              onPress={switchCamera}
-            />
-          }
-        />
-        {countdownSeconds !== 0 && (
-          <AppText variant="title" isCentered>
-            {countdownSeconds === null ? t('cameraSet:starting') : t('cameraSet:getReady')}
-          </AppText>
-        )}
-        {countdownSeconds !== null && (
-          <AppText
-            testID={countdownSeconds > 0 ? 'countdown' : 'live-count'}
-            variant="hero"
-            isCentered
-            isNumeric
-            style={styles.count}
-          >
-            {countdownSeconds > 0 ? formatNumber(countdownSeconds) : formatCount(count)}
-          </AppText>
-        )}
-        <View style={styles.footer}>
-          {cue && (
-            <AppText
-              variant="largeTitle"
-              color="textOnAccent"
-              isCentered
-              style={[styles.cue, cue.kind === 'praise' && styles.praise]}
-            >
-              {formatCue(cue)}
-            </AppText>
-          )}
-          <Button
-            label={t('common:actions.done')}
-            style={styles.doneButton}
-            onPress={() => onFinish(getResult())}
+      {hasOverlay && isActive && <SkeletonOverlay overlayFrame={cameraSet.overlayFrame} />}
+      <LiveSetLayout
+        header={
+          <CameraHeader
+            title={t(`catalogue:exercises.${exercise.id}.name`)}
+            subtitle={formatSetPosition(workout)}
+            hasCount={view.count > 0}
+            onClose={closeSet}
+            onOpenOptions={onOpenOptions}
           />
-        </View>
-      </SafeAreaView>
+        }
+        banner={view.banner && <CueBanner banner={view.banner} />}
+        stage={
+          view.stage === 'running' ? (
+            !isHold && <RangeMeter progress={cameraSet.rangeProgress} />
+          ) : (
+            <FramingOutline countdownSeconds={view.stage === 'countdown' ? view.countdownSeconds : null} />
+          )
+        }
+        panel={
+          view.stage === 'running' || view.count > 0 ? (
+            <LiveCount view={view} target={target} isHold={isHold} isRecording={cameraSet.isRecording} />
+          ) : (
+            <PlacementGuide exerciseId={exercise.id} colors={CAMERA_COLORS} />
+          )
+        }
+        actions={<SetActions view={view} onStart={cameraSet.startCountdown} onDone={cameraSet.finishSet} />}
+      />
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  controls: { flex: 1 },
-  count: { fontSize: 140, lineHeight: 160 },
-  footer: { marginTop: 'auto', gap: spacing.md, padding: spacing.lg },
-  cue: { padding: spacing.lg, borderRadius: radius.button, backgroundColor: colors.warning },
-  praise: { backgroundColor: colors.success },
-  doneButton: { minHeight: 64 },
-}));
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: CAMERA_COLORS.background },
+});

@@ -1,56 +1,97 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { BODY_SIDES, LANDMARK_INDEX } from '../../domain/pose/landmarks';
-import { MIN_VISIBILITY } from '../../domain/tracking/bodyFrame';
-import type { OverlayFrame } from '../../hooks/cameraSet/useCameraSet';
-import { useTheme } from '../../theme/useTheme';
+import type { OverlayFrame } from '../../hooks/cameraSet/useOverlayFrame';
+import { applyOpacity } from '../../theme/themes';
+import { fontFamilies, radius } from '../../theme/tokens';
+import { CAMERA_COLORS } from './cameraTheme';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** A text input is the only text that can change without a React render. */
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-const { wrist, elbow, shoulder, hip, knee, ankle } = LANDMARK_INDEX;
-const JOINT_CHAIN = [wrist, elbow, shoulder, hip, knee, ankle];
-const BONES = [
-  [shoulder.left, shoulder.right],
-  [hip.left, hip.right],
-  ...BODY_SIDES.flatMap((side) =>
-    JOINT_CHAIN.slice(1).map((joint, index) => [JOINT_CHAIN[index][side], joint[side]]),
-  ),
+interface Stroke {
+  shape: keyof OverlayFrame['paths'];
+  color: string;
+  width: number;
+}
+
+interface SkeletonOverlayProps {
+  overlayFrame: SharedValue<OverlayFrame>;
+}
+
+/** Back to front. The dark casing keeps the lines visible on a white wall. */
+const STROKES: Stroke[] = [
+  { shape: 'bones', color: applyOpacity(CAMERA_COLORS.background, 0.4), width: 7 },
+  { shape: 'bones', color: CAMERA_COLORS.textPrimary, width: 4 },
+  { shape: 'angleArc', color: CAMERA_COLORS.accent, width: 6 },
+  { shape: 'joints', color: CAMERA_COLORS.textPrimary, width: 15 },
+  { shape: 'joints', color: CAMERA_COLORS.accent, width: 10 },
+  { shape: 'faultRings', color: CAMERA_COLORS.warning, width: 7 },
 ];
 
-export function SkeletonOverlay({
-  overlayFrame,
-  isMirrored,
-}: {
-  overlayFrame: SharedValue<OverlayFrame | null>;
-  isMirrored: boolean;
-}): ReactElement {
-  const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const animatedProps = useAnimatedProps(() => {
-    const frame = overlayFrame.get();
-    const landmarks = frame?.landmarks;
-    if (!landmarks) return { d: '' };
-    const scale = Math.max(width / frame.imageWidth, height / frame.imageHeight);
-    const formatPoint = (index: number): string => {
-      const x = width / 2 + (landmarks[index].x - 0.5) * frame.imageWidth * scale * (isMirrored ? -1 : 1);
-      return `${x} ${height / 2 + (landmarks[index].y - 0.5) * frame.imageHeight * scale}`;
-    };
-    const visibleBones = BONES.filter((bone) =>
-      bone.every((index) => landmarks[index].visibility >= MIN_VISIBILITY),
-    );
-    return { d: visibleBones.map(([start, end]) => `M${formatPoint(start)}L${formatPoint(end)}`).join('') };
-  });
+function OverlayPath({ overlayFrame, shape, color, width }: SkeletonOverlayProps & Stroke): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ d: overlayFrame.get().paths[shape] }));
   return (
-    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <AnimatedPath
-        animatedProps={animatedProps}
-        stroke={colors.accent}
-        strokeWidth={5}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <AnimatedPath
+      animatedProps={animatedProps}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+    />
   );
 }
+
+export function SkeletonOverlay({ overlayFrame }: SkeletonOverlayProps): ReactElement {
+  const labelProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
+    text: overlayFrame.get().label?.text ?? '',
+  }));
+  const labelStyle = useAnimatedStyle(() => {
+    const { label } = overlayFrame.get();
+    return {
+      opacity: label ? 1 : 0,
+      transform: [{ translateX: label?.x ?? 0 }, { translateY: label?.y ?? 0 }],
+    };
+  });
+  return (
+    <View testID="skeleton-overlay" aria-hidden style={styles.overlay}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {STROKES.map((stroke, index) => (
+          <OverlayPath key={index} overlayFrame={overlayFrame} {...stroke} />
+        ))}
+      </Svg>
+      <Animated.View style={labelStyle}>
+        <AnimatedTextInput
+          readOnly
+          allowFontScaling={false}
+          animatedProps={labelProps}
+          style={styles.label}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  label: {
+    width: 72,
+    height: 36,
+    padding: 0,
+    borderRadius: radius.card,
+    backgroundColor: CAMERA_COLORS.plate,
+    color: CAMERA_COLORS.textPrimary,
+    fontFamily: fontFamilies.bold,
+    fontSize: 22,
+    textAlign: 'center',
+  },
+});

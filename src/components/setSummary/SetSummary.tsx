@@ -1,85 +1,86 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Target from 'lucide-react-native/icons/target';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findFormRule, type Exercise } from '../../domain/exercises/catalogue';
-import type { SetResult } from '../../domain/tracking/types';
-import { formatNumber } from '../../i18n/format';
-import { getScoreColorName } from '../../theme/scoreColor';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import type { RepRecord } from '../../domain/tracking/types';
+import type { SetRecord } from '../../domain/training/session';
+import { getRecordCount, isFreeWorkout } from '../../domain/workout/workout';
+import { useAutoAdvance } from '../../hooks/setSummary/useAutoAdvance';
+import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
+import { formatSpokenResult } from '../../i18n/formatCameraSet';
+import { editSetRecord } from '../../store/workoutStore';
 import { Card } from '../common/Card';
-import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
-import { RingMeter } from '../common/RingMeter';
-import { Screen } from '../common/Screen';
+import { PhotosDeniedSheet } from '../setVideo/PhotosDeniedSheet';
+import { StepColumns } from '../workout/StepColumns';
+import type { StepProps } from '../workout/stepProps';
+import { StepScreen } from '../workout/StepScreen';
+import { WeightField } from '../workout/WeightField';
+import { RejectSetButtons } from './RejectSetButtons';
+import { SetReplay } from './SetReplay';
+import { SetScore } from './SetScore';
+import { SummaryFooter } from './SummaryFooter';
+import { TopFixes } from './TopFixes';
 
-export function SetSummary({
-  exercise,
-  result,
-  onContinue,
-}: {
-  exercise: Exercise;
-  result: SetResult;
-  onContinue(): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { formScore } = result;
-  const count = result.repCount + Math.floor(result.holdSeconds);
-  const rules = result.faultIds.flatMap((faultId) => findFormRule(exercise.id, faultId) ?? []);
+interface SetSummaryProps extends StepProps {
+  record: SetRecord;
+  reps: RepRecord[];
+}
+
+export function SetSummary({ record, reps, ...stepProps }: SetSummaryProps): ReactElement {
+  useTranslation();
+  const hasCount = getRecordCount(record) > 0;
+  const [isWeightValid, setIsWeightValid] = useState(true);
+  const { remainingSeconds, cancelAutoAdvance } = useAutoAdvance(stepProps.isActive && hasCount);
+  useAnnouncement(formatSpokenResult(record));
+
+  /** Any touch means that the user is at the phone. The touch still reaches its target. */
+  function observeTouch(): boolean {
+    cancelAutoAdvance();
+    return false;
+  }
+
+  function changeWeight(weightKg: number | null, isValid: boolean): void {
+    cancelAutoAdvance();
+    setIsWeightValid(isValid);
+    editSetRecord(record.id, { weightKg });
+  }
+
   return (
-    <Screen
-      title={t('cameraSet:summary.title')}
-      subtitle={t(`catalogue:exercises.${exercise.id}.name`)}
-      footer={<Button label={t('common:actions.continue')} onPress={onContinue} />}
-    >
-      <Card style={styles.result}>
-        <RingMeter
-          size={150}
-          fraction={(formScore ?? 0) / 100}
-          color={formScore === null ? 'textSecondary' : getScoreColorName(formScore)}
-        >
-          {formScore !== null && (
-            <AppText testID="form-score" variant="display" isNumeric>
-              {formatNumber(formScore)}
-            </AppText>
-          )}
-          <AppText variant="caption" color="textSecondary">
-            {formScore === null ? t('cameraSet:summary.noScore') : t('common:labels.formScore')}
-          </AppText>
-        </RingMeter>
-        <View>
-          <AppText testID="summary-count" variant="hero" isNumeric isCentered>
-            {formatNumber(count)}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {exercise.mode === 'hold' ? t('common:labels.seconds') : t('common:labels.reps')}
-          </AppText>
-        </View>
-      </Card>
-      {count === 0 && <Notice message={t('cameraSet:summary.nothingCounted')} />}
-      {count > 0 && rules.length === 0 && (
-        <Notice icon={CircleCheck} color="success" message={t('cameraSet:summary.cleanSet')} />
-      )}
-      {rules.length > 0 && (
-        <ListGroup title={t('cameraSet:summary.topFixes')}>
-          {rules.map(({ messageId }) => (
-            <ListRow
-              key={messageId}
-              icon={Target}
-              title={t(`coaching:messages.${messageId}.cue`)}
-              subtitle={t(`coaching:messages.${messageId}.fix`)}
-            />
-          ))}
-        </ListGroup>
-      )}
-    </Screen>
+    <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
+      <StepScreen
+        {...stepProps}
+        isWide
+        footer={
+          <SummaryFooter
+            hasCount={hasCount}
+            canContinue={isWeightValid}
+            canFinish={isFreeWorkout(stepProps.workout)}
+            remainingSeconds={remainingSeconds}
+            onStay={cancelAutoAdvance}
+          />
+        }
+      >
+        <StepColumns
+          first={
+            <>
+              <Card>
+                <SetScore record={record} partialRepCount={reps.filter((rep) => rep.isPartial).length} />
+                <WeightField initialWeightKg={record.weightKg} onChange={changeWeight} />
+              </Card>
+              <TopFixes record={record} />
+            </>
+          }
+          second={
+            <>
+              <SetReplay record={record} reps={reps} />
+              {hasCount && <RejectSetButtons />}
+            </>
+          }
+        />
+      </StepScreen>
+      <PhotosDeniedSheet />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  result: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,97 +1,142 @@
-import i18next from 'i18next';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useReducer, useState, type Ref } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { CameraSetController } from '../../domain/cameraSet/CameraSetController';
+import {
+  INITIAL_VIEW,
+  isTransientBanner,
+  reduceCameraSetView,
+  type CameraSetView,
+} from '../../domain/cameraSet/cameraSetView';
+import type { CameraFrame, CameraSetEvent } from '../../domain/cameraSet/types';
 import type { Exercise } from '../../domain/exercises/catalogue';
-import type { PoseFrame } from '../../domain/pose/types';
-import { SetTracker } from '../../domain/tracking/SetTracker';
-import type { Cue, LiveState, SetEvent, SetResult } from '../../domain/tracking/types';
-import { formatNumber } from '../../i18n/format';
-import { formatCue } from '../../i18n/formatCue';
+import type { VideoRecorder } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
-import { useSettingsStore } from '../../store/settingsStore';
+import { useLiveSetStore } from '../../store/liveSetStore';
+import { dispatchWorkoutAction } from '../../store/workoutStore';
+import { SetRecorder } from '../setVideo/SetRecorder';
+import { createSetRecord } from '../workout/createSetRecord';
+import { useEventFeedback } from './useEventFeedback';
+import { useOverlayFrame, type OverlayFrame } from './useOverlayFrame';
 
-const COUNTDOWN_SECONDS = 3;
-const CUE_DISPLAY_MS = 3500;
-const HOLD_ANNOUNCEMENT_SECONDS = 10;
+const BANNER_DURATION_MS = 3500;
+/** The workout pauses, which turns the camera off, when nothing is counted for this long. */
+const UNATTENDED_TIMEOUT_MS = 5 * 60_000;
 
-export type OverlayFrame = Pick<LiveState, 'landmarks'> & Pick<PoseFrame, 'imageWidth' | 'imageHeight'>;
-
-interface CameraSet {
-  /** Null until the first frame, and 0 once the set runs. */
-  countdownSeconds: number | null;
-  /** Reps, or whole seconds for a hold. */
-  count: number;
-  cue: Cue | null;
-  overlayFrame: SharedValue<OverlayFrame | null>;
-  handlePoseFrame(frame: PoseFrame): void;
-  getResult(): SetResult;
+interface CameraSetOptions {
+  workoutId: string;
+  exercise: Exercise;
+  /** 0 for a set without a target. */
+  target: number;
+  isActive: boolean;
 }
 
-export function useCameraSet(exercise: Exercise): CameraSet {
-  const { speech, haptics } = useServices();
-  const [tracker] = useState(() => new SetTracker(exercise));
-  const [countdownSeconds, setCountdownSeconds] = useState<number | null>(null);
-  const [count, setCount] = useState(0);
-  const [cue, setCue] = useState<Cue | null>(null);
-  const overlayFrame = useSharedValue<OverlayFrame | null>(null);
-  const countdown = useRef<{ startMs: number; remainingSeconds: number } | null>(null);
+export interface CameraSet {
+  view: CameraSetView;
+  isRecording: boolean;
+  overlayFrame: SharedValue<OverlayFrame>;
+  rangeProgress: SharedValue<number>;
+  attachRecorder: Ref<VideoRecorder>;
+  handlePoseFrame(frame: CameraFrame): void;
+  startCountdown(): void;
+  finishSet(): void;
+  /** Call before anything that closes the set, so that its reps are kept. */
+  finishSetIfCounted(): void;
+}
 
-  useEffect(() => () => speech.stopSpeaking(), [speech]);
-  useEffect(() => {
-    const timer = setTimeout(() => setCue(null), CUE_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [cue]);
+export function useCameraSet({ workoutId, exercise, target, isActive }: CameraSetOptions): CameraSet {
+  const navigation = useNavigation();
+  const { videoFiles } = useServices();
+  const [controller] = useState(() => new CameraSetController(exercise, target));
+  const [view, dispatchView] = useReducer(reduceCameraSetView, INITIAL_VIEW);
+  const [isRecording, setIsRecording] = useState(false);
+  const [recorder] = useState(() => new SetRecorder(controller, videoFiles, setIsRecording));
+  const { overlayFrame, drawFrame } = useOverlayFrame(exercise.tracking.keyJoint, view.banner);
+  const rangeProgress = useSharedValue(0);
+  const playFeedback = useEventFeedback();
 
-  const handleEvent = useCallback(
-    (event: SetEvent): string[] => {
-      if (event.type === 'rep') {
-        setCount(event.repCount);
-        haptics.playRepTick();
-        return [formatNumber(event.repCount)];
+  const publishStatus = useCallback(() => {
+    const isRunning = controller.getLiveState() !== null;
+    useLiveSetStore.setState({ liveSet: { exerciseId: exercise.id, count: controller.count, isRunning } });
+  }, [controller, exercise]);
+
+  const finishSet = useCallback(() => {
+    const result = controller.endSet();
+    if (!result) return;
+    const { formScore, faultIds, reps, durationMs } = result;
+    const record = { ...createSetRecord(exercise.id, controller.count), formScore, cues: faultIds };
+    dispatchWorkoutAction({ type: 'finish-camera-set', record, reps, durationMs });
+    void recorder.keepRecording(record, workoutId);
+  }, [controller, exercise, recorder, workoutId]);
+
+  const finishSetIfCounted = useCallback(() => {
+    if (controller.count > 0) finishSet();
+  }, [controller, finishSet]);
+
+  const handleEvents = useCallback(
+    (events: CameraSetEvent[]) => {
+      if (events.length > 0) publishStatus();
+      for (const event of events) {
+        dispatchView(event);
+        playFeedback(event);
+        if (event.type === 'start' && controller.count === 0) recorder.startRecording();
+        if (event.type === 'suspend') recorder.stopRecording();
+        if (event.type === 'end') finishSet();
       }
-      if (event.type === 'cue') {
-        setCue(event.cue);
-        return [formatCue(event.cue)];
-      }
-      if (event.type !== 'hold-tick') return [];
-      setCount(event.holdSeconds);
-      return event.holdSeconds % HOLD_ANNOUNCEMENT_SECONDS === 0
-        ? [i18next.t('cameraSet:spokenSeconds', { count: event.holdSeconds })]
-        : [];
     },
-    [haptics],
+    [controller, finishSet, playFeedback, publishStatus, recorder],
   );
 
-  const advanceCountdown = useCallback((timestampMs: number): string[] => {
-    const startMs = countdown.current?.startMs ?? timestampMs;
-    const remainingSeconds = Math.max(0, Math.ceil(COUNTDOWN_SECONDS - (timestampMs - startMs) / 1000));
-    if (remainingSeconds === countdown.current?.remainingSeconds) return [];
-    countdown.current = { startMs, remainingSeconds };
-    setCountdownSeconds(remainingSeconds);
-    return [remainingSeconds > 0 ? formatNumber(remainingSeconds) : i18next.t('cameraSet:go')];
-  }, []);
-
+  // The camera rebuilds its frame worklet when this function changes, so it depends on no state.
   const handlePoseFrame = useCallback(
-    (frame: PoseFrame) => {
-      const isRunning = countdown.current?.remainingSeconds === 0;
-      const phrases = isRunning
-        ? tracker.processFrame(frame).flatMap(handleEvent)
-        : advanceCountdown(frame.timestampMs);
-      if (phrases.length > 0 && useSettingsStore.getState().voice)
-        speech.speakText(phrases.join('. '), i18next.language);
-      const landmarks = isRunning ? tracker.getLiveState().landmarks : (frame.pose?.landmarks ?? null);
-      overlayFrame.set({ landmarks, imageWidth: frame.imageWidth, imageHeight: frame.imageHeight });
+    (frame: CameraFrame) => {
+      handleEvents(controller.processFrame(frame));
+      const liveState = controller.getLiveState();
+      rangeProgress.set(liveState?.rangeProgress ?? 0);
+      drawFrame(frame, liveState);
     },
-    [advanceCountdown, handleEvent, overlayFrame, speech, tracker],
+    [controller, drawFrame, handleEvents, rangeProgress],
   );
+
+  useEffect(() => {
+    publishStatus();
+    return () => {
+      useLiveSetStore.setState({ liveSet: null });
+      void recorder.discardRecording();
+    };
+  }, [publishStatus, recorder]);
+
+  useEffect(() => {
+    if (!isActive) handleEvents(controller.suspendSet());
+  }, [controller, handleEvents, isActive]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', finishSetIfCounted),
+    [finishSetIfCounted, navigation],
+  );
+
+  useEffect(() => {
+    if (!view.banner || !isTransientBanner(view.banner)) return;
+    const timer = setTimeout(() => dispatchView({ type: 'hide-banner' }), BANNER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [view.banner]);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setTimeout(() => dispatchWorkoutAction({ type: 'pause' }), UNATTENDED_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isActive, view.count]);
 
   return {
-    countdownSeconds,
-    count,
-    cue,
+    view,
+    isRecording,
     overlayFrame,
+    rangeProgress,
+    attachRecorder: recorder.attachRecorder,
     handlePoseFrame,
-    getResult: () => tracker.getResult(),
+    startCountdown: () => handleEvents(controller.startCountdown()),
+    finishSet,
+    finishSetIfCounted,
   };
 }

@@ -1,7 +1,8 @@
-import { CameraSetScreen } from '../../screens/cameraSet/CameraSetScreen';
+import { WorkoutScreen } from '../../screens/workout/WorkoutScreen';
 import type { WorkoutParams } from '../params/workoutParams';
 import type { RouteTable } from '../types';
 
 export const WORKOUT_ROUTES: RouteTable<WorkoutParams> = {
-  CameraSet: { component: CameraSetScreen },
+  Workout: { component: WorkoutScreen, path: 'workout' },
+  CameraSet: { component: WorkoutScreen },
 };

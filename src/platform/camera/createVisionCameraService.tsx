@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useCallback, useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, VisionCamera } from 'react-native-vision-camera';
+import { Camera, CommonResolutions, useVideoOutput, VisionCamera } from 'react-native-vision-camera';
 
+import type { PoseFrame } from '../../domain/pose/types';
 import type { CameraService, PoseCameraProps } from '../../services/camera';
 import type { PermissionStatus } from '../../services/permissions';
 import { PoseModelCache } from './PoseModelCache';
+import { startRecording } from './startRecording';
+import { useDeviceMotion } from './useDeviceMotion';
 import { usePoseFrameOutput } from './usePoseFrameOutput';
 
 function getPermissionStatus(): PermissionStatus {
@@ -21,16 +24,31 @@ export function createVisionCameraService(): CameraService {
   const modelCache = new PoseModelCache();
 
   function VisionPoseCamera(props: PoseCameraProps): ReactElement {
-    const frameOutput = usePoseFrameOutput(modelCache, props);
+    const { position, isActive, recorderRef, onPoseFrame, onError } = props;
+    const readMotion = useDeviceMotion({ position, isActive });
+    const deliverFrame = useCallback(
+      (frame: PoseFrame) => onPoseFrame({ ...frame, ...readMotion() }),
+      [onPoseFrame, readMotion],
+    );
+    const frameOutput = usePoseFrameOutput(modelCache, { onPoseFrame: deliverFrame, onError });
+    const videoOutput = useVideoOutput({
+      targetResolution: CommonResolutions.HD_16_9,
+      enableAudio: false,
+      fileType: 'mp4',
+    });
+    useImperativeHandle(recorderRef, () => ({
+      startRecording: (fileName) => startRecording(videoOutput, fileName),
+    }));
+
     return (
       <Camera
         style={StyleSheet.absoluteFill}
-        device={props.position}
-        isActive={props.isActive}
-        outputs={[frameOutput]}
+        device={position}
+        isActive={isActive}
+        outputs={[frameOutput, videoOutput]}
         orientationSource="interface"
         resizeMode="cover"
-        onError={props.onError}
+        onError={onError}
       />
     );
   }

@@ -1,0 +1,35 @@
+import type { PermissionStatus } from '../../src/services/permissions';
+import type { Push, ScheduledNotification } from '../../src/services/push';
+
+export class FakePush implements Push {
+  permissionStatus: PermissionStatus = 'undetermined';
+  readonly notificationsById = new Map<string, ScheduledNotification>();
+  private readonly listeners = new Set<(notificationId: string) => void>();
+
+  async getPermissionStatus(): Promise<PermissionStatus> {
+    return this.permissionStatus;
+  }
+
+  async register(): Promise<PermissionStatus> {
+    if (this.permissionStatus === 'undetermined') this.permissionStatus = 'granted';
+    return this.permissionStatus;
+  }
+
+  onMessage(listener: (notificationId: string) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  async schedule(notification: ScheduledNotification): Promise<void> {
+    this.notificationsById.set(notification.id, notification);
+  }
+
+  async cancel(notificationId: string): Promise<void> {
+    this.notificationsById.delete(notificationId);
+  }
+
+  /** Acts as the user tapping a notification. */
+  openNotification(notificationId: string): void {
+    for (const listener of this.listeners) listener(notificationId);
+  }
+}

@@ -1,0 +1,46 @@
+import Circle from 'lucide-react-native/icons/circle';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '../../i18n/format';
+import { useHeartRateStore } from '../../store/heartRateStore';
+import { spacing } from '../../theme/tokens';
+import { CameraText } from './CameraText';
+import { CAMERA_COLORS } from './cameraTheme';
+
+/** The watch's heart rate and the recording indicator. */
+export function LiveIndicators({ isRecording }: { isRecording: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const bpm = useHeartRateStore((heartRate) => heartRate.bpm);
+  return (
+    <View style={styles.indicators}>
+      {bpm !== null && (
+        <View
+          accessible
+          accessibilityLabel={t('cameraSet:heartRate', { value: bpm })}
+          style={styles.indicator}
+        >
+          <Heart size={18} color={CAMERA_COLORS.error} fill={CAMERA_COLORS.error} />
+          <CameraText variant="title" isNumeric>
+            {formatNumber(bpm)}
+          </CameraText>
+        </View>
+      )}
+      {isRecording && (
+        <View style={styles.indicator}>
+          <Circle size={11} color={CAMERA_COLORS.error} fill={CAMERA_COLORS.error} />
+          <CameraText variant="caption" weight="bold" color="textSecondary">
+            {t('cameraSet:recording')}
+          </CameraText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginStart: 'auto' },
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity } from '../../theme/themes';
+import { radius, spacing } from '../../theme/tokens';
+import { CAMERA_COLORS } from './cameraTheme';
+
+interface LiveSetLayoutProps {
+  header: ReactNode;
+  banner: ReactNode;
+  /** Fills the area in which the user appears. */
+  stage: ReactNode;
+  /** The count, or the placement guide. */
+  panel: ReactNode;
+  actions: ReactNode;
+}
+
+const STATUS_BAR_SCRIM = [
+  applyOpacity(CAMERA_COLORS.background, 0.7),
+  applyOpacity(CAMERA_COLORS.background, 0),
+] as const;
+
+/** Arranges the controls around the user, who is in the middle in portrait and near the floor in landscape. */
+export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSetLayoutProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  if (width > height)
+    return (
+      <SafeAreaView style={styles.landscape}>
+        <View style={[styles.plate, styles.cornerPanel]}>{panel}</View>
+        <View style={styles.column}>
+          {header}
+          {banner}
+          {stage}
+          <View style={[styles.actions, styles.cornerActions]}>{actions}</View>
+        </View>
+      </SafeAreaView>
+    );
+  return (
+    <>
+      <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top }} />
+      <View style={[styles.column, styles.portraitColumn]}>
+        {header}
+        {banner}
+        {stage}
+      </View>
+      <View
+        style={[styles.plate, styles.bottomPanel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+      >
+        {panel}
+        <View style={styles.actions}>{actions}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  column: { flex: 1, gap: spacing.md },
+  portraitColumn: { padding: spacing.md },
+  plate: { gap: spacing.md, padding: spacing.lg, backgroundColor: CAMERA_COLORS.plate },
+  cornerPanel: { minWidth: 200, maxWidth: '50%', alignSelf: 'flex-start', borderRadius: radius.sheet },
+  bottomPanel: { borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  cornerActions: { width: 260, alignSelf: 'flex-end', marginTop: 'auto' },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import type { RepRecord } from '../../domain/tracking/types';
+import { getScoreColorName } from '../../theme/scoreColor';
+import { applyOpacity } from '../../theme/themes';
+import { radius, spacing } from '../../theme/tokens';
+import { createStylesHook, useTheme } from '../../theme/useTheme';
+
+const MAX_BAR_HEIGHT = 64;
+
+export interface RepSelectionProps {
+  reps: RepRecord[];
+  selectedIndex: number;
+  onSelect(index: number): void;
+}
+
+/**
+ * A bar per rep. Its height is the range, its colour the score, and a partial rep is hollow. Screen readers
+ * use the buttons of `RepDetails` instead.
+ */
+export function RepChart({ reps, selectedIndex, onSelect }: RepSelectionProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const maxRangeDegrees = Math.max(...reps.map((rep) => rep.rangeDegrees));
+  return (
+    <ScrollView horizontal aria-hidden contentContainerStyle={styles.chart}>
+      {reps.map(({ endMs, score, rangeDegrees, isPartial }, index) => (
+        <Pressable
+          key={endMs}
+          testID="rep-bar"
+          tabIndex={-1}
+          onPress={() => onSelect(index)}
+          style={[styles.column, index === selectedIndex && styles.selected]}
+        >
+          <View
+            style={[
+              styles.bar,
+              { height: (MAX_BAR_HEIGHT * rangeDegrees) / maxRangeDegrees },
+              isPartial ? styles.partial : { backgroundColor: colors[getScoreColorName(score)] },
+            ]}
+          />
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  chart: { flexGrow: 1 },
+  column: {
+    flex: 1,
+    minWidth: 24,
+    maxWidth: 56,
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+    borderRadius: radius.small,
+  },
+  selected: { backgroundColor: applyOpacity(colors.textPrimary, 0.16) },
+  bar: { borderRadius: 5 },
+  partial: { borderWidth: 2, borderColor: colors.warning },
+}));

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dispatchWorkoutAction } from '../../store/workoutStore';
+import { Button } from '../common/Button';
+
+/** A free workout has no last set, so its steps offer this beside their main action. */
+export function FinishButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('workout:finish')}
+      variant="secondary"
+      onPress={() => dispatchWorkoutAction({ type: 'finish' })}
+    />
+  );
+}

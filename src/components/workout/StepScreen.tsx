@@ -1,0 +1,47 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCurrentSet } from '../../domain/workout/workout';
+import { formatSetPosition, formatWorkoutTitle } from '../../i18n/formatWorkout';
+import { IconButton } from '../common/IconButton';
+import { Screen } from '../common/Screen';
+import type { StepProps } from './stepProps';
+
+interface StepScreenProps extends StepProps {
+  /** Replaces the default, which names the current set. */
+  heading?: { title: string; subtitle: string };
+  isWide?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every player step except the live camera. */
+export function StepScreen(props: StepScreenProps): ReactElement {
+  const { workout, heading, isWide, footer, children, onClose, onOpenOptions } = props;
+  const { t } = useTranslation();
+  const set = getCurrentSet(workout);
+  const defaultHeading = set
+    ? { title: t(`catalogue:exercises.${set.exerciseId}.name`), subtitle: formatSetPosition(workout) }
+    : { title: formatWorkoutTitle(workout) };
+  return (
+    <Screen
+      {...(heading ?? defaultHeading)}
+      navigationButton="close"
+      onNavigate={onClose}
+      headerActions={
+        set && (
+          <IconButton
+            icon={Ellipsis}
+            accessibilityLabel={t('workout:options.title')}
+            onPress={onOpenOptions}
+          />
+        )
+      }
+      isWide={isWide}
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}

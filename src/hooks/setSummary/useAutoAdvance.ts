@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+import { dispatchWorkoutAction } from '../../store/workoutStore';
+
+const AUTO_ADVANCE_SECONDS = 10;
+
+interface AutoAdvance {
+  /** Null once it has been cancelled, or while it is not enabled. */
+  remainingSeconds: number | null;
+  cancelAutoAdvance(): void;
+}
+
+/** Accepts the set in review after a countdown, so that the user need not walk to the phone. */
+export function useAutoAdvance(isEnabled: boolean): AutoAdvance {
+  const [remainingSeconds, setRemainingSeconds] = useState<number | null>(AUTO_ADVANCE_SECONDS);
+
+  useEffect(() => {
+    if (!isEnabled || remainingSeconds === null) return;
+    const timer = setTimeout(() => {
+      if (remainingSeconds > 1) setRemainingSeconds(remainingSeconds - 1);
+      else dispatchWorkoutAction({ type: 'accept-set' });
+    }, 1000);
+    return () => clearTimeout(timer);
+  }, [isEnabled, remainingSeconds]);
+
+  return {
+    remainingSeconds: isEnabled ? remainingSeconds : null,
+    cancelAutoAdvance: () => setRemainingSeconds(null),
+  };
+}

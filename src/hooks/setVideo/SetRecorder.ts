@@ -1,0 +1,94 @@
+import type { CameraSetController } from '../../domain/cameraSet/CameraSetController';
+import type { SetVideo } from '../../domain/setVideo/setVideo';
+import type { SetRecord } from '../../domain/training/session';
+import { getRecordCount } from '../../domain/workout/workout';
+import type { VideoRecorder } from '../../services/camera';
+import type { VideoFiles } from '../../services/setVideo';
+import { createId } from '../../store/createId';
+import { useSettingsStore } from '../../store/settingsStore';
+import { addSetVideo, enqueueExport, useVideoActivityStore } from '../../store/setVideoStore';
+
+type Clip = Pick<SetVideo, 'fileName' | 'startMs' | 'durationMs' | 'isLandscape'>;
+
+/** Records one set. A recording failure never reaches the set: it only leaves it without a video. */
+export class SetRecorder {
+  private recorder: VideoRecorder | null = null;
+  private pendingClip: Promise<Clip | null> | null = null;
+  private requestStop: ((stopMs: number) => void) | null = null;
+
+  constructor(
+    private readonly controller: CameraSetController,
+    private readonly videoFiles: VideoFiles,
+    private readonly onRecordingChange: (isRecording: boolean) => void,
+  ) {}
+
+  readonly attachRecorder = (recorder: VideoRecorder | null): void => {
+    this.recorder = recorder;
+  };
+
+  /** Replaces any earlier recording of this set. */
+  startRecording(): void {
+    void this.discardRecording();
+    const stopRequest = new Promise<number>((resolve) => (this.requestStop = resolve));
+    this.pendingClip = this.recorder && this.recordClip(this.recorder, stopRequest);
+  }
+
+  stopRecording(): void {
+    this.requestStop?.(this.controller.elapsedMs);
+  }
+
+  async discardRecording(): Promise<void> {
+    const clip = await this.takeClip();
+    if (clip) this.videoFiles.deleteFile(clip.fileName);
+  }
+
+  /** Makes the recording the temporary video of `record`, and saves it if auto-save is on. */
+  async keepRecording(record: SetRecord, workoutId: string): Promise<void> {
+    const { id, exerciseId, formScore } = record;
+    const { countChanges } = this.controller;
+    const finalCount = getRecordCount(record);
+    useVideoActivityStore.setState({ finalizingId: id });
+    const clip = await this.takeClip();
+    if (clip)
+      addSetVideo({
+        ...clip,
+        id,
+        workoutId,
+        exerciseId,
+        formScore,
+        countChanges,
+        finalCount,
+        isSaved: false,
+      });
+    if (clip && finalCount > 0 && useSettingsStore.getState().autoSaveVideo) enqueueExport(id);
+    useVideoActivityStore.setState({ finalizingId: null });
+  }
+
+  private takeClip(): Promise<Clip | null> | null {
+    const { pendingClip } = this;
+    this.stopRecording();
+    this.pendingClip = null;
+    return pendingClip;
+  }
+
+  private async recordClip(recorder: VideoRecorder, stopRequest: Promise<number>): Promise<Clip | null> {
+    const fileName = `${createId()}.mp4`;
+    try {
+      const recording = await recorder.startRecording(fileName);
+      const { elapsedMs: startMs, isLandscape } = this.controller;
+      this.onRecordingChange(true);
+      const stopMs = await Promise.race([
+        stopRequest,
+        recording.completion.then(() => this.controller.elapsedMs),
+      ]);
+      recording.stopRecording();
+      await recording.completion;
+      return { fileName, startMs, durationMs: stopMs - startMs, isLandscape };
+    } catch {
+      this.videoFiles.deleteFile(fileName);
+      return null;
+    } finally {
+      this.onRecordingChange(false);
+    }
+  }
+}

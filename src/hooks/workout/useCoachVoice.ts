@@ -1,0 +1,28 @@
+import i18next from 'i18next';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+import type { Utterance } from '../../services/SpeechQueue';
+import { useSettingsStore } from '../../store/settingsStore';
+
+/** Returns a function that speaks in the app's language, unless the voice is muted. */
+export function useCoachVoice(): (utterance: Utterance) => void {
+  const { speechQueue } = useServices();
+  return useCallback(
+    (utterance) => {
+      if (useSettingsStore.getState().voice) speechQueue.enqueueUtterance(utterance, i18next.language);
+    },
+    [speechQueue],
+  );
+}
+
+/** Speaks `text` in place of any other speech, once, on mount. */
+export function useAnnouncement(text: string): void {
+  const { speechQueue } = useServices();
+  const speakUtterance = useCoachVoice();
+  const announceText = useEffectEvent(() => {
+    speechQueue.clearQueue();
+    speakUtterance({ kind: 'announcement', text });
+  });
+  useEffect(() => announceText(), []);
+}
