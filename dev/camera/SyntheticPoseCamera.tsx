@@ -54,9 +54,11 @@ export function SyntheticPoseCamera(props: BrowserCameraProps): ReactElement {
 
     const timer = setInterval(() => {
       const { playbackRate, freezesAtEnd, isPhoneMoving } = useCameraSourceStore.getState();
+      const isFrozen = freezesAtEnd && sceneFrameIndex.current > scene.frameCount;
+      context.canvas.toggleAttribute('data-frozen', isFrozen);
+      if (isFrozen) return;
       let frame = null;
       for (let count = 0; count < playbackRate; count++) {
-        if (freezesAtEnd && sceneFrameIndex.current > scene.frameCount) break;
         frame = scene.getFrame(sceneFrameIndex.current, layout);
         if (useLiveSetStore.getState().liveSet?.isRunning) sceneFrameIndex.current += 1;
         onPoseFrame({ ...frame, isPhoneMoving, timestampMs: cameraFrameIndex.current++ * FRAME_INTERVAL_MS });

@@ -9,7 +9,7 @@ export interface CameraSource {
   steps: AthleteStep[] | null;
   /** Synthetic frames per real frame interval. */
   playbackRate: number;
-  /** Stops the camera's clock after the last step, so that the set does not end by itself. */
+  /** Stops frames after the last step, so that the set stays open, and marks the canvas `data-frozen`. */
   freezesAtEnd: boolean;
   isPhoneMoving: boolean;
   failsToStart: boolean;
