@@ -9,8 +9,8 @@ import { mirrorPosture } from './posture';
 import { LANDMARK_POINTS, locateBodyPoint } from './readPose';
 import { BONE_SIDES, createSkeletonPose, type SkeletonPose } from './skeleton';
 import { solvePosture } from './solver/solvePosture';
-import { createTimeline, type Timeline } from './timeline';
-import type { CameraAngle, DemonstrationFrame, DumbbellGrip, Keyframe, Prop } from './types';
+import { calculateDuration, createTimeline, type Timeline } from './timeline';
+import type { CameraAngle, DemonstrationFrame, DumbbellGrip, Keyframe, Movement, Prop } from './types';
 
 /** Scales one rep until its moving time is halfway between the tolerance and the limit of `tempoRule`. */
 function applyTempoMistake(keyframes: Keyframe[], tempoRule: FormRule): Keyframe[] {
@@ -28,6 +28,18 @@ function appendOtherSide(keyframes: Keyframe[]): Keyframe[] {
     ...keyframes,
     ...keyframes.map((keyframe) => ({ ...keyframe, posture: mirrorPosture(keyframe.posture) })),
   ];
+}
+
+function findPosterIndex(keyframes: Keyframe[], rule?: FormRule): number {
+  // This mistake shows between reps.
+  if (rule?.faultId === 'incomplete-lockout') return 0;
+  const mistakeIndex = rule ? keyframes.findIndex((keyframe) => keyframe.isMistakePoster) : -1;
+  return mistakeIndex >= 0 ? mistakeIndex : keyframes.findIndex((keyframe) => keyframe.isPoster);
+}
+
+function selectCamera({ camera, mistakeYawDegrees }: Movement, rule?: FormRule): CameraAngle {
+  const mistakeYaw = rule && mistakeYawDegrees?.[rule.faultId];
+  return { ...camera, yawDegrees: mistakeYaw ?? camera.yawDegrees };
 }
 
 /** A mistake whose rule names a side is always shown on the figure's right. */
@@ -59,9 +71,9 @@ export class Demonstration {
 
     this.timeline = createTimeline(keyframes);
     this.durationSeconds = this.timeline.durationSeconds;
-    this.posterSeconds = this.timeline.posterSeconds;
+    this.posterSeconds = calculateDuration(keyframes.slice(0, findPosterIndex(keyframes, this.rule)));
     this.repsPerLoop = movement.alternatesSides ? 2 : 1;
-    this.camera = movement.camera;
+    this.camera = selectCamera(movement, this.rule);
     this.props = movement.props ?? [];
     this.dumbbellGrip = movement.dumbbells;
   }

@@ -10,7 +10,7 @@ const HANDLE: BodyPoint = {
   position: [BIND_HANDLE_CENTER.x, BIND_HANDLE_CENTER.y, BIND_HANDLE_CENTER.z],
 };
 /** How far the middle of a dumbbell hangs below `HANDLE` when its upper plate rests on the palms. */
-const SINGLE_GRIP_DROP = 0.082;
+const SINGLE_GRIP_DROP = 0.078;
 
 export function locateDumbbells(pose: SkeletonPose, grip: DumbbellGrip): Dumbbell[] {
   const [left, right] = BONE_SIDES.map((side) => ({

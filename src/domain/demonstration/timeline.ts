@@ -5,12 +5,11 @@ import type { Keyframe } from './types';
 
 export interface Timeline {
   durationSeconds: number;
-  posterSeconds: number;
   getPosture: Curve<Posture>;
   getEffort: Curve<number>;
 }
 
-function calculateDuration(keyframes: Keyframe[]): number {
+export function calculateDuration(keyframes: Keyframe[]): number {
   return calculateSum(keyframes.map(({ pauseSeconds = 0, moveSeconds }) => pauseSeconds + moveSeconds));
 }
 
@@ -40,13 +39,8 @@ function createTrack<Value>(
 
 /** Joins `keyframes` into a loop that is continuous in position and in velocity. */
 export function createTimeline(keyframes: Keyframe[]): Timeline {
-  const posterIndex = Math.max(
-    0,
-    keyframes.findIndex((keyframe) => keyframe.isPoster),
-  );
   return {
     durationSeconds: calculateDuration(keyframes),
-    posterSeconds: calculateDuration(keyframes.slice(0, posterIndex)),
     getPosture: createTrack(keyframes, ({ posture }) => ({ value: posture })),
     getEffort: createTrack(keyframes, ({ effort, moveEffort }) => ({
       value: effort,

@@ -39,10 +39,14 @@ export interface Keyframe {
   moveEffort?: number;
   /** Marks the posture that still images show. */
   isPoster?: boolean;
+  /** Marks the posture that still images of a mistake show, where it is not the poster. */
+  isMistakePoster?: boolean;
 }
 
 export interface Staging {
   camera: CameraAngle;
+  /** Replaces the camera's yaw for mistakes that it would hide. */
+  mistakeYawDegrees?: Partial<Record<FaultId, number>>;
   props?: readonly Prop[];
   dumbbells?: DumbbellGrip;
   /** Plays the keyframes twice in each loop, mirrored the second time. */

@@ -50,7 +50,7 @@ export function createRepetition({
 export function createHold(posture: Posture): Keyframe[] {
   const inhaled = { ...posture, breath: 1, neckFlexion: posture.neckFlexion - 3 };
   return [
-    { posture, effort: 1, pauseSeconds: 0.3, moveSeconds: 1.6 },
+    { posture, effort: 1, pauseSeconds: 0.3, moveSeconds: 1.6, isPoster: true },
     { posture: inhaled, effort: 0.65, pauseSeconds: 0.1, moveSeconds: 2 },
   ];
 }

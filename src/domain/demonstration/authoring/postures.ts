@@ -42,13 +42,15 @@ export function leanTrunk(posture: Posture, degrees: number): Posture {
 
 /** Lies on the back with the head toward -Z, knees bent, and the balls of the feet at `footZ`. */
 export function createSupine(footZ: number): Posture {
+  // Beyond 0.8 m the ankle cannot keep the sole flat, so the toes lift.
+  const heelLift = Math.min(0, 160 * (0.8 - footZ));
   return {
     ...STANDING,
     pivot: [0, 0.103, 0],
     pitch: -90,
     neckFlexion: -14,
     arms: createArms({ grip: 0, target: createFloorHand(0.28, 0.05, [1, -0.3, 0]) }),
-    legs: createPair(createFoot([0.14, 0, footZ], { toeOut: 5, kneeOut: 3 })),
+    legs: createPair(createFoot([0.14, 0, footZ], { heelLift, toeOut: 5, kneeOut: 3 })),
   };
 }
 

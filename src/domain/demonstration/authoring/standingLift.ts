@@ -15,7 +15,7 @@ export function createStandingLift({ start, end, isSwinging }: StandingLift): Ke
   return createRepetition({
     start: {
       ...leanTrunk(STANDING, isSwinging ? 10 : 0),
-      arms: createPair({ ...start, flexion: start.flexion + (isSwinging ? 8 : 0) }),
+      arms: createPair({ ...start, flexion: start.flexion + (isSwinging ? 12 : 0) }),
     },
     end: { ...leanTrunk(STANDING, isSwinging ? -24 : 0), arms: createPair(end) },
     firstPhase: 'lift',

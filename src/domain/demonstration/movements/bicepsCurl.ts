@@ -15,6 +15,7 @@ export function createCurlDefinition(supination: number): MovementDefinition<Sta
   return {
     camera: { yawDegrees: 46, pitchDegrees: 8 },
     dumbbells: 'pair',
+    mistakeYawDegrees: { 'torso-swing': 76, 'elbow-drift': 70, 'incomplete-lockout': 70 },
     form: { start: lowered, end: curled },
     mistakes: {
       'insufficient-range': { end: { ...lowered, elbowFlexion: 66 } },

@@ -46,12 +46,12 @@ const HALF_SQUAT = createPosture(
   createSwingingArm(72),
 );
 const CROUCH = createPosture(
-  { hipY: 0.48, hipZ: 0.09, pitch: 63, spineFlexion: 34 },
-  { ...FOOT, heelLift: 46 },
+  { hipY: 0.5, hipZ: 0.11, pitch: 59, spineFlexion: 37 },
+  { ...FOOT, heelLift: 48 },
 );
 const HOP = createPosture(
   { hipY: 0.72, hipZ: 0.16, pitch: 107, spineFlexion: 8 },
-  createFoot([0.125, 0.2, -0.3], { heelLift: 80 }),
+  createFoot([0.125, 0.2, -0.34], { heelLift: 80 }),
 );
 const PLANK = createPosture({ hipY: 0.43, hipZ: 0.165, pitch: 73, spineFlexion: 0 }, createPlankFoot(-0.7));
 const LANDED = createPosture(
@@ -89,7 +89,7 @@ export const burpee = defineMovement({
       ),
     },
     'hip-sag': {
-      plank: createPosture({ hipY: 0.23, hipZ: 0.2, pitch: 65, spineFlexion: -32 }, createPlankFoot(-0.7)),
+      plank: createPosture({ hipY: 0.23, hipZ: 0.2, pitch: 67, spineFlexion: -32 }, createPlankFoot(-0.7)),
     },
     'incomplete-lockout': { start: STOOPED, finish: [] },
   },
@@ -97,8 +97,8 @@ export const burpee = defineMovement({
     { posture: start, effort: REST_EFFORT, pauseSeconds: 0.3, moveSeconds: 0.42 },
     { posture: HALF_SQUAT, effort: 0.4, moveSeconds: 0.32 },
     { posture: CROUCH, effort: 0.55, moveSeconds: 0.24 },
-    { posture: hop, effort: 0.8, moveSeconds: 0.24 },
-    { posture: plank, effort: 0.7, pauseSeconds: 0.3, moveSeconds: 0.24, isPoster: true },
+    { posture: hop, effort: 0.8, moveSeconds: 0.24, isPoster: true },
+    { posture: plank, effort: 0.7, pauseSeconds: 0.3, moveSeconds: 0.24, isMistakePoster: true },
     { posture: hop, effort: 0.9, moveSeconds: 0.24 },
     { posture: CROUCH, effort: 0.6, moveSeconds: 0.32 },
     { posture: HALF_SQUAT, effort: 0.9, moveSeconds: finish.length > 0 ? 0.26 : 0.5 },

@@ -12,7 +12,7 @@ function createPressingArm(extension: number): Arm {
     protraction: -6 + 10 * extension,
     target: {
       space: 'chest',
-      wrist: [0.43 - 0.23 * extension, 1.31 + 0.11 * extension, 0.2 + 0.385 * extension],
+      wrist: [0.43 - 0.23 * extension, 1.31 + 0.11 * extension, 0.2 + 0.377 * extension],
       elbowDirection: [0.8, -0.6, -0.7],
       fingerDirection: [-0.05, 0.05, 1],
       palmDirection: [-0.35 + 0.3 * extension, -1, 0],
@@ -32,7 +32,8 @@ function createBenchPress(leftExtension: number, rightExtension: number): Postur
 }
 
 export const chestPress = defineMovement({
-  camera: { yawDegrees: 48, pitchDegrees: 30 },
+  camera: { yawDegrees: 60, pitchDegrees: 30 },
+  mistakeYawDegrees: { asymmetry: 168, 'insufficient-range': 150 },
   props: [createBench(-0.3, 0.28, 1)],
   dumbbells: 'pair',
   form: { leftExtension: 1, rightExtension: 1 },

@@ -23,7 +23,7 @@ const START: Posture = {
 export const crunch = defineMovement({
   camera: { yawDegrees: 66, pitchDegrees: 28 },
   props: [MAT],
-  form: { pitch: -92, spineFlexion: 42, neckFlexion: 8 },
+  form: { pitch: -94, spineFlexion: 40, neckFlexion: 8 },
   mistakes: {
     'insufficient-range': { pitch: -90, spineFlexion: 14, neckFlexion: 22 },
     'excessive-range': { pitch: -56 },

@@ -4,7 +4,7 @@ import { createArms } from '../authoring/limbs';
 import { STANDING } from '../authoring/postures';
 import type { Posture } from '../posture';
 
-/** `pullDegrees` is the upper arm's angle behind vertical. The forearm always hangs straight down. */
+/** `pullDegrees` is the upper arm's angle behind vertical. The forearm stays nearly vertical. */
 function createRow(pitch: number, pullDegrees: number): Posture {
   return {
     ...STANDING,
@@ -15,7 +15,7 @@ function createRow(pitch: number, pullDegrees: number): Posture {
       flexion: pitch - pullDegrees - 3,
       abduction: 9 + 0.1 * pullDegrees,
       externalRotation: 0,
-      elbowFlexion: pullDegrees + 9,
+      elbowFlexion: 1.13 * pullDegrees + 9,
       protraction: 10 - 0.28 * pullDegrees,
       grip: 1,
     }),

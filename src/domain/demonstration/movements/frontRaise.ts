@@ -7,6 +7,7 @@ const RAISED = { ...OVERHAND_CARRY, flexion: 86 };
 export const frontRaise = defineMovement<StandingLift>({
   camera: { yawDegrees: 52, pitchDegrees: 10 },
   dumbbells: 'pair',
+  mistakeYawDegrees: { 'torso-swing': 76 },
   form: { start: OVERHAND_CARRY, end: RAISED },
   mistakes: {
     'insufficient-range': { end: { ...RAISED, flexion: 50 } },

@@ -3,7 +3,7 @@ import { createJump } from '../authoring/jump';
 import { createArm, createArms } from '../authoring/limbs';
 import { createStanding } from '../authoring/postures';
 import type { Posture } from '../posture';
-import { createSquatBottom, createSquatFoot, SQUAT_FORM, SQUAT_MISTAKES } from './squat';
+import { createSquatBottom, createSquatFoot, SQUAT_FORM, SQUAT_MISTAKE_YAWS, SQUAT_MISTAKES } from './squat';
 
 const JUMP_ARMS = {
   takeoff: createArm({ flexion: 75, abduction: 12, elbowFlexion: 45 }),
@@ -13,13 +13,14 @@ const JUMP_ARMS = {
 
 export const jumpSquat = defineMovement({
   camera: { yawDegrees: 58, pitchDegrees: 6 },
+  mistakeYawDegrees: SQUAT_MISTAKE_YAWS,
   form: { ...SQUAT_FORM, hipY: 0.5, pitch: 40 },
   mistakes: SQUAT_MISTAKES,
   createKeyframes(form) {
     const foot = createSquatFoot(form);
     const landed: Posture = {
       ...createStanding(foot),
-      pivot: [0, 0.945, -0.02],
+      pivot: [0, 0.93, -0.03],
       pitch: 8,
       arms: createArms({ flexion: 42, elbowFlexion: 42 }),
     };
@@ -28,8 +29,8 @@ export const jumpSquat = defineMovement({
       arms: createArms({ flexion: -22, abduction: 17, elbowFlexion: 16 }),
     };
     return [
-      { posture: landed, effort: 0.6, moveSeconds: 0.6 },
-      { posture: loaded, effort: 0.8, pauseSeconds: 0.15, moveSeconds: 0.38 },
+      { posture: landed, effort: 0.6, moveSeconds: 0.55 },
+      { posture: loaded, effort: 0.8, pauseSeconds: 0.15, moveSeconds: 0.38, isMistakePoster: true },
       ...createJump({ foot, height: 0.26, arms: JUMP_ARMS }),
     ];
   },

@@ -5,7 +5,7 @@ import { createStanding } from '../authoring/postures';
 import type { Posture } from '../posture';
 
 const CLOSED_FOOT_X = 0.085;
-const FORM = { openFootX: 0.42, armAbduction: 166, elbowFlexion: 24 };
+const FORM = { openFootX: 0.42, armAbduction: 167, elbowFlexion: 34 };
 
 /** `spread` and `armLift` run from 0 to 1. `sink` lowers the hips by bending the knees. */
 const PHASES = {
@@ -31,7 +31,7 @@ function createPhase(
       flexion: 3 + 16 * armLift,
       abduction: 9 + (form.armAbduction - 9) * armLift,
       externalRotation: 80 * armLift,
-      elbowFlexion: form.elbowFlexion * (0.5 + 0.5 * armLift),
+      elbowFlexion: form.elbowFlexion * (0.35 + 0.65 * armLift),
       grip: 0.08,
     }),
   };

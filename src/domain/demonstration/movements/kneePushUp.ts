@@ -22,4 +22,4 @@ function createKneelingPlank(line: BodyLine): Posture {
   };
 }
 
-export const kneePushUp = defineMovement(createPushUpDefinition(createKneelingPlank, 0.44));
+export const kneePushUp = defineMovement(createPushUpDefinition(createKneelingPlank, 0.39));

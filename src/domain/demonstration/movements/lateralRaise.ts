@@ -8,6 +8,7 @@ const RAISED = { ...LOWERED, flexion: 20, abduction: 85 };
 export const lateralRaise = defineMovement<StandingLift>({
   camera: { yawDegrees: 20, pitchDegrees: 10 },
   dumbbells: 'pair',
+  mistakeYawDegrees: { 'bent-elbows': 44 },
   form: { start: LOWERED, end: RAISED },
   mistakes: {
     'insufficient-range': { end: { ...RAISED, flexion: 10, abduction: 42 } },

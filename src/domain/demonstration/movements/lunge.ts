@@ -13,14 +13,14 @@ import {
 } from './splitSquat';
 
 const START = { ...createStanding(REAR_FOOT), arms: HANDS_ON_HIPS };
-const MID_STEP = createStride([-0.025, 0.95, -0.46], createFoot([0.12, 0.07, -0.02]), {
+const MID_STEP = createStride([-0.025, 0.94, -0.42], createFoot([0.12, 0.06, -0.08]), {
   ...REAR_FOOT,
   heelLift: 2,
 });
 const HEEL_STRIKE = createStride(
-  [0, 0.82, -0.11],
-  { ...FRONT_FOOT, heelLift: -16 },
-  { ...REAR_FOOT, heelLift: 18 },
+  [0, 0.79, -0.08],
+  { ...FRONT_FOOT, heelLift: -10 },
+  { ...REAR_FOOT, heelLift: 20 },
 );
 
 export const lunge = defineMovement({

@@ -16,7 +16,7 @@ export const mountainClimber = defineMovement({
   form: { hipBend: 17, handZ: 0.45, driveDistance: 0.62 },
   mistakes: {
     'insufficient-range': { driveDistance: 0.11 },
-    'hip-pike': { hipBend: 60, handZ: 0.4 },
+    'hip-pike': { hipBend: 60, handZ: 0.4, driveDistance: 0.42 },
   },
   createKeyframes({ hipBend, handZ, driveDistance }) {
     const highPlank = fitElbowAngle(STRAIGHT_ELBOW_DEGREES, [70, 30], (legPitch) => ({

@@ -36,6 +36,7 @@ function createHang(drop: number, setback: number, pitch: number): Posture {
 export const pullUp = defineMovement({
   camera: { yawDegrees: 152, pitchDegrees: 8 },
   props: [BAR],
+  mistakeYawDegrees: { 'torso-swing': 112 },
   form: { hangElbowAngle: STRAIGHT_ELBOW_DEGREES, topDrop: 0.125, hangPitch: 0, topPitch: -12 },
   mistakes: {
     'insufficient-range': { topDrop: 0.6, topPitch: -5 },

@@ -21,6 +21,7 @@ export function createPushUpDefinition(
     }));
   return {
     camera: { yawDegrees: 56, pitchDegrees: 8 },
+    mistakeYawDegrees: { 'hip-sag': 80, 'hip-pike': 80 },
     props: [MAT],
     form: FORM,
     mistakes: {
@@ -40,4 +41,4 @@ export function createPushUpDefinition(
   };
 }
 
-export const pushUp = defineMovement(createPushUpDefinition((line) => createPlank(line, -0.85), 0.4));
+export const pushUp = defineMovement(createPushUpDefinition((line) => createPlank(line, -0.85), 0.37));

@@ -13,8 +13,12 @@ import {
 } from './splitSquat';
 
 const START = { ...createStanding(FRONT_FOOT), arms: HANDS_ON_HIPS };
-const MID_STEP = createStride([0.025, 0.94, 0.29], FRONT_FOOT, createFoot([0.12, 0.05, 0], { heelLift: 26 }));
-const TOE_TOUCH = createStride([0, 0.81, 0.05], FRONT_FOOT, { ...REAR_FOOT, heelLift: 44 });
+const MID_STEP = createStride(
+  [0.025, 0.93, 0.26],
+  FRONT_FOOT,
+  createFoot([0.12, 0.04, 0.03], { heelLift: 26 }),
+);
+const TOE_TOUCH = createStride([0, 0.785, 0.02], FRONT_FOOT, { ...REAR_FOOT, heelLift: 44 });
 
 export const reverseLunge = defineMovement({
   camera: { yawDegrees: -62, pitchDegrees: 8 },

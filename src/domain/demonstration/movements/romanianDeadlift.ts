@@ -20,8 +20,8 @@ export const romanianDeadlift = defineMovement({
   dumbbells: 'pair',
   form: {
     start: createHinge(0, 0.965, 0, 14),
-    middle: createHinge(38, 0.94, -0.14, -2),
-    end: createHinge(76, 0.915, -0.22, -8),
+    middle: createHinge(38, 0.94, -0.14, -3),
+    end: createHinge(76, 0.915, -0.22, -11),
   },
   mistakes: {
     'insufficient-range': { middle: createHinge(16, 0.955, -0.06, 7), end: createHinge(32, 0.945, -0.12, 0) },

@@ -16,22 +16,26 @@ function createPressingArm(elevation: number): Arm {
   });
 }
 
+const OVERHEAD = createPressingArm(168);
+
 export const shoulderPress = defineMovement({
   camera: { yawDegrees: 24, pitchDegrees: 8 },
   dumbbells: 'pair',
-  form: { leftElevation: 168, rightElevation: 168, lean: 0 },
+  mistakeYawDegrees: { 'torso-lean': 76, asymmetry: 8 },
+  form: { arms: createPair(OVERHEAD), lean: 0 },
   mistakes: {
-    'insufficient-range': { leftElevation: 112, rightElevation: 112 },
-    asymmetry: { rightElevation: 118 },
-    'torso-lean': { lean: -25 },
+    'insufficient-range': { arms: createPair(createPressingArm(112)) },
+    asymmetry: { arms: { left: OVERHEAD, right: createPressingArm(118) } },
+    // The arms stay upright as the trunk tips back, so they finish in front of it.
+    'torso-lean': {
+      lean: -25,
+      arms: createPair({ ...OVERHEAD, flexion: 132, abduction: 44, externalRotation: -15, supination: -85 }),
+    },
   },
-  createKeyframes: ({ leftElevation, rightElevation, lean }) =>
+  createKeyframes: ({ arms, lean }) =>
     createRepetition({
       start: { ...leanTrunk(STANDING, lean / 4), arms: createPair(createPressingArm(50)) },
-      end: {
-        ...leanTrunk(STANDING, lean),
-        arms: { left: createPressingArm(leftElevation), right: createPressingArm(rightElevation) },
-      },
+      end: { ...leanTrunk(STANDING, lean), arms },
       firstPhase: 'lift',
     }),
 });

@@ -25,9 +25,9 @@ function createSideStep(form: typeof BOTTOM, leadingFoot: FootTarget): Posture {
     spineFlexion,
     neckFlexion: -0.6 * pitch,
     arms: createArms({
-      flexion: 60 * armLift,
+      flexion: 1.6 * pitch + spineFlexion,
       abduction: 8,
-      externalRotation: -30,
+      externalRotation: -24,
       elbowFlexion: 45 + 55 * armLift,
       grip: 0.8,
     }),
@@ -44,11 +44,12 @@ const FOOT_STRIKE = { ...BOTTOM, hipY: 0.87, hipZ: -0.06, pitch: 13 };
 export const sideLunge = defineMovement({
   camera: { yawDegrees: 20, pitchDegrees: 8 },
   alternatesSides: true,
+  mistakeYawDegrees: { 'torso-lean': 66 },
   form: BOTTOM,
   mistakes: {
     'insufficient-range': { hipY: 0.83, hipZ: -0.1, pitch: 19 },
     'bent-knees': { trailingLegLength: 0.73 },
-    'torso-lean': { hipY: 0.64, hipZ: -0.26, pitch: 62, spineFlexion: 20 },
+    'torso-lean': { hipY: 0.68, hipZ: -0.26, pitch: 58, spineFlexion: 22 },
   },
   createKeyframes(form) {
     // This keyframe keeps the hips on the arc of the straight trailing leg.

@@ -31,7 +31,8 @@ function createSidePlank(legRoll: number, hipBend: number, wristX: number): Post
   const radians = hipTilt / DEGREES_PER_RADIAN;
   return {
     ...STANDING,
-    pivot: [-0.8, 0.112, 0],
+    // Steeper legs roll the lower foot onto its edge, which lifts the ankles.
+    pivot: [-0.8, 0.112 + 0.0004 * hipBend, 0],
     pivotOffset: [STRAIGHT_LEG_LENGTH * Math.sin(radians), -STRAIGHT_LEG_LENGTH * Math.cos(radians), 0],
     roll: -legRoll - hipTilt,
     spineSideBend: -0.78 * hipBend,
@@ -44,7 +45,7 @@ function createSidePlank(legRoll: number, hipBend: number, wristX: number): Post
 }
 
 export const sidePlank = defineMovement({
-  camera: { yawDegrees: 12, pitchDegrees: 12 },
+  camera: { yawDegrees: 24, pitchDegrees: 12 },
   props: [CROSSWISE_MAT],
   form: { hipBend: 0, wristX: 0.6 },
   mistakes: {

@@ -28,7 +28,7 @@ export const sitUp = defineMovement({
   form: { footZ: 0.72, pelvisLift: 66, spineFlexion: 46 },
   mistakes: {
     'insufficient-range': { pelvisLift: 9, spineFlexion: 38 },
-    'feet-too-far': { footZ: 0.98 },
+    'feet-too-far': { footZ: 0.99 },
   },
   createKeyframes: ({ footZ, pelvisLift, spineFlexion }) =>
     createRepetition({

@@ -18,9 +18,11 @@ export type SquatForm = typeof SQUAT_FORM;
 export const SQUAT_MISTAKES = {
   'insufficient-range': { hipY: 0.845, hipZ: -0.12, pitch: 20 },
   'knee-valgus': { kneeOut: -9, hipY: 0.52 },
-  'torso-lean': { hipY: 0.56, hipZ: -0.28, pitch: 60, spineFlexion: 18 },
+  'torso-lean': { hipY: 0.58, hipZ: -0.28, pitch: 52, spineFlexion: 26 },
   'stance-too-wide': { footX: 0.45, hipY: 0.5, hipZ: -0.22, kneeOut: 30 },
 };
+
+export const SQUAT_MISTAKE_YAWS = { 'knee-valgus': 10, 'stance-too-wide': 14, 'torso-lean': 78 };
 
 export function createSquatFoot({ footX, toeOut }: SquatForm): FootTarget {
   return createFoot([footX, 0, 0.14], { toeOut, kneeOut: toeOut });
@@ -36,7 +38,7 @@ export function createSquatBottom(form: SquatForm): Posture {
     spineFlexion: form.spineFlexion,
     neckFlexion: -0.6 * form.pitch,
     arms: createArms({
-      flexion: Math.min(82 + chestPitch, 135),
+      flexion: Math.min(82 + chestPitch, 125),
       abduction: 2,
       externalRotation: -25,
       supination: -50,
@@ -47,7 +49,8 @@ export function createSquatBottom(form: SquatForm): Posture {
 }
 
 export const squat = defineMovement({
-  camera: { yawDegrees: 62, pitchDegrees: 8 },
+  camera: { yawDegrees: 68, pitchDegrees: 8 },
+  mistakeYawDegrees: SQUAT_MISTAKE_YAWS,
   form: SQUAT_FORM,
   mistakes: SQUAT_MISTAKES,
   createKeyframes: (form) =>

@@ -18,12 +18,13 @@ const PALMS_TOGETHER = createArms({
 
 export const sumoSquat = defineMovement({
   camera: { yawDegrees: 22, pitchDegrees: 8 },
+  mistakeYawDegrees: { 'torso-lean': 72 },
   form: { footX: 0.45, toeOut: 38, kneeOut: 42, hipY: 0.53, hipZ: -0.1, pitch: 20, spineFlexion: 0 },
   mistakes: {
     'insufficient-range': { hipY: 0.825, hipZ: -0.04, pitch: 9 },
     'knee-valgus': { kneeOut: -10, hipY: 0.58, hipZ: -0.15, pitch: 26 },
     'stance-too-narrow': { footX: 0.25, toeOut: 26, kneeOut: 28, hipZ: -0.16, pitch: 30 },
-    'torso-lean': { hipY: 0.58, hipZ: -0.22, pitch: 58, spineFlexion: 18 },
+    'torso-lean': { hipY: 0.66, hipZ: -0.22, pitch: 53, spineFlexion: 22 },
   },
   createKeyframes: (form) =>
     createRepetition({

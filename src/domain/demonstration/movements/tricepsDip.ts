@@ -20,15 +20,15 @@ const HANDS_ON_EDGE = createArms({
 
 function createDip(elbowAngle: number): Posture {
   // The shoulders travel forward as the elbows bend, and the hips stay just clear of the bench.
-  const depth = Math.min(1, (STRAIGHT_ELBOW_DEGREES - elbowAngle) / 80);
+  const depth = (STRAIGHT_ELBOW_DEGREES - elbowAngle) / 80;
   return fitElbowAngle(elbowAngle, [0.55, 1.1], (shoulderY) => ({
     ...STANDING,
     pivot: [0, shoulderY, -0.27 + 0.13 * depth],
     pivotOffset: SHOULDER_OFFSET,
-    pitch: -13 + 16 * depth,
+    pitch: -13 + 14 * depth,
     neckFlexion: 10 - 12 * depth,
     arms: HANDS_ON_EDGE,
-    legs: createPair(createFoot([0.13, 0, 0.6], { toeOut: 5, kneeOut: 2 })),
+    legs: createPair(createFoot([0.13, 0, 0.72], { heelLift: -18, toeOut: 5, kneeOut: 2 })),
   }));
 }
 
@@ -38,7 +38,7 @@ export const tricepsDip = defineMovement({
   form: { topElbowAngle: STRAIGHT_ELBOW_DEGREES, bottomElbowAngle: 90 },
   mistakes: {
     'insufficient-range': { bottomElbowAngle: 134 },
-    'excessive-range': { bottomElbowAngle: 56 },
+    'excessive-range': { bottomElbowAngle: 60 },
     'incomplete-lockout': { topElbowAngle: 127, bottomElbowAngle: 85 },
   },
   createKeyframes: ({ topElbowAngle, bottomElbowAngle }) =>

@@ -11,18 +11,19 @@ function createCuppedHands(wristY: number, wristZ: number, tilt: number, elbowFl
     target: {
       space: 'chest',
       wrist: [0.095, wristY, wristZ],
-      elbowDirection: [elbowFlare, 0.3, 1 - elbowFlare],
+      elbowDirection: [elbowFlare, 0.6 - elbowFlare, 1.1 - elbowFlare],
       fingerDirection: [-0.45, tilt, -1],
       palmDirection: [0, 1, tilt],
     },
   });
 }
 
-const OVERHEAD = createCuppedHands(2.085, 0.04, 0.65);
+const OVERHEAD = createCuppedHands(2.093, 0.04, 0.65);
 
 export const tricepsExtension = defineMovement({
   camera: { yawDegrees: 68, pitchDegrees: 8 },
   dumbbells: 'single',
+  mistakeYawDegrees: { 'elbow-drift': 160, 'insufficient-range': 84 },
   form: {
     middle: createCuppedHands(1.98, -0.125, 0.25),
     end: createCuppedHands(1.76, -0.17, -0.25),

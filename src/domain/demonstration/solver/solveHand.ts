@@ -92,8 +92,13 @@ function solveDigit(hand: Joint, digit: Digit, getRotation: (segment: number) =>
 
 /** Returns the joints of the left thumb and fingers, from flat (`grip` 0) to closed (`grip` 1). */
 export function solveHand(hand: Joint, grip: number): Joint[] {
+  // The thumb closes last, so that it stays clear of a surface whose edge the fingers hold.
+  const thumbGrip = grip ** 3;
   const thumb = solveDigit(hand, THUMB, (segment) =>
-    multiplyRotations(hand.rotation, interpolateRotations(OPEN_THUMB[segment], CLOSED_THUMB[segment], grip)),
+    multiplyRotations(
+      hand.rotation,
+      interpolateRotations(OPEN_THUMB[segment], CLOSED_THUMB[segment], thumbGrip),
+    ),
   );
   const curls = CURL_DEGREES.map((degrees) => rotateLocally(hand.rotation, BIND_HANDLE_AXIS, degrees * grip));
   const fingers = FINGERS.flatMap((digit, index) =>
