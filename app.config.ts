@@ -48,7 +48,11 @@ const config: ExpoConfig = {
     // An alternate icon's activity alias copies these filters, but not the one that `scheme` adds.
     intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] }],
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.RECORD_AUDIO'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECORD_AUDIO',
+    ],
   },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],

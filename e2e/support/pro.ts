@@ -20,3 +20,11 @@ export async function importBackgroundPhoto(app, file) {
   await (await pendingChooser).setFiles(file);
   await app.page.waitForFunction(() => formcue.useSettingsStore.getState().background === 'photo');
 }
+
+/** Deletes the app's storage and keeps the fake store account. Launch the app again afterwards. */
+export async function uninstallApp({ page }) {
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
+}

@@ -17,7 +17,7 @@ export function PaywallHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // The artwork shrinks on a short screen, so that the plans stay in view.
-  const size = clampValue(useWindowDimensions().height * 0.15, 84, 200);
+  const size = clampValue(useWindowDimensions().height * 0.3 - 110, 80, 220);
   const sideSize = size * 0.8;
   return (
     <ProCard style={styles.card}>

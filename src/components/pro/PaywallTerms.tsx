@@ -13,9 +13,6 @@ export function PaywallTerms(): ReactElement {
   const openServerPage = useOpenServerPage();
   return (
     <View>
-      <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
-        {t('pro:paywall.renewalTerms')}
-      </AppText>
       <View style={styles.links}>
         {LEGAL_PAGES.map((page) => (
           <Button
@@ -28,6 +25,9 @@ export function PaywallTerms(): ReactElement {
           />
         ))}
       </View>
+      <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
+        {t('pro:paywall.renewalTerms')}
+      </AppText>
     </View>
   );
 }

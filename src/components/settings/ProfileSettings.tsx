@@ -3,12 +3,11 @@ import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WEIGHT_UNITS } from '../../domain/training/weight';
 import { formatWeight } from '../../i18n/format';
 import { updateProfile, useProfileStore } from '../../store/profileStore';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { UnitSelector } from '../common/UnitSelector';
 import { BodyWeightSheet } from './BodyWeightSheet';
 
 export function ProfileSettings(): ReactElement {
@@ -20,13 +19,7 @@ export function ProfileSettings(): ReactElement {
       <ListRow
         icon={Ruler}
         title={t('settings:profile.units')}
-        trailing={
-          <SegmentedControl
-            options={WEIGHT_UNITS.map((unit) => ({ value: unit, label: t(`common:units.${unit}`) }))}
-            selectedValue={units}
-            onSelect={(unit) => void updateProfile({ units: unit })}
-          />
-        }
+        trailing={<UnitSelector unit={units} onChange={(unit) => void updateProfile({ units: unit })} />}
       />
       <ListRow
         icon={Weight}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import licenses from '../../../assets/licenses.json';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
@@ -37,6 +38,7 @@ export function LicensesScreen(): ReactElement {
           onClose={() => setSelectedWork(null)}
         >
           <AppText variant="label">{licenses.terms[selectedWork.termsIndex]}</AppText>
+          <Button label={t('common:actions.done')} onPress={() => setSelectedWork(null)} />
         </Sheet>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
 import { ProStatusCard } from '../../components/pro/ProStatusCard';
 import { AboutSettings } from '../../components/settings/AboutSettings';
@@ -10,32 +10,28 @@ import { AppVersion } from '../../components/settings/AppVersion';
 import { CameraSettings } from '../../components/settings/CameraSettings';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { spacing } from '../../theme/tokens';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const columnStyle = [styles.groups, isTablet && styles.tabletColumn];
   return (
     <Screen title={t('settings:title')} navigationButton="back" isWide={isTablet}>
-      <View style={[styles.groups, isTablet && styles.tabletColumns]}>
-        <View style={columnStyle}>
-          <ProStatusCard />
-          <CameraSettings />
-          <ProfileSettings />
-        </View>
-        <View style={columnStyle}>
-          <AppearanceSettings />
-          <AboutSettings />
-        </View>
-      </View>
+      <Columns
+        start={
+          <>
+            <ProStatusCard />
+            <CameraSettings />
+            <ProfileSettings />
+          </>
+        }
+        end={
+          <>
+            <AppearanceSettings />
+            <AboutSettings />
+          </>
+        }
+      />
       <AppVersion />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  groups: { gap: spacing.xl },
-  tabletColumns: { flexDirection: 'row' },
-  tabletColumn: { flex: 1 },
-});
