@@ -17,8 +17,10 @@ test('includes the part of a streak that began in the previous year', () => {
   expect(REVIEW.bestStreak).toBe(5);
 });
 
-test('has 366 days in a leap year', () => {
-  expect(REVIEW.dailyXp).toHaveLength(366);
+test('lists the XP of each day from the first session to the last', () => {
+  const sessions = ['2024-02-28', '2024-03-01'].map((localDate) => createSession({ localDate }));
+
+  expect(createYearReview(sessions, deriveProgress(sessions), '2024').dailyXp).toEqual([10, 0, 10]);
 });
 
 test.each([

@@ -13,7 +13,7 @@ const DAYS_IN_JANUARY = 31;
 export interface YearReview {
   year: string;
   totals: Totals;
-  /** The XP of each day from 1 January to 31 December. */
+  /** The XP of each day from the year's first session to its last. */
   dailyXp: number[];
   bestStreak: number;
   improvedRecordCount: number;
@@ -45,8 +45,18 @@ function findBestStreak(sessions: readonly Session[], firstDay: number, lastDay:
   return bestStreak;
 }
 
-function findTopExercise(sessions: readonly Session[]): YearReview['topExercise'] {
-  const sets = sortSessions(sessions).flatMap((session) => session.sets);
+function calculateDailyXp(sortedSessions: readonly Session[]): number[] {
+  if (sortedSessions.length === 0) return [];
+  const sessionsByDate = groupItems(sortedSessions, (session) => session.localDate);
+  const dates = createDateRange(
+    sortedSessions[0].localDate,
+    sortedSessions[sortedSessions.length - 1].localDate,
+  );
+  return dates.map((date) => calculateXp(sessionsByDate.get(date) ?? []));
+}
+
+function findTopExercise(sortedSessions: readonly Session[]): YearReview['topExercise'] {
+  const sets = sortedSessions.flatMap((session) => session.sets);
   const topSets = [...groupSetsByExercise(sets).values()].sort((a, b) => b.length - a.length).at(0);
   return topSets ? { exerciseId: topSets[0].exerciseId, ...calculateSetTotals(topSets) } : null;
 }
@@ -55,12 +65,11 @@ function findTopExercise(sessions: readonly Session[]): YearReview['topExercise'
 export function createYearReview(sessions: readonly Session[], progress: Progress, year: string): YearReview {
   const firstDate = `${year}-01-01`;
   const lastDate = `${year}-12-31`;
-  const yearSessions = filterSessionsByDate(sessions, firstDate, lastDate);
-  const sessionsByDate = groupItems(yearSessions, (session) => session.localDate);
+  const yearSessions = sortSessions(filterSessionsByDate(sessions, firstDate, lastDate));
   return {
     year,
     totals: calculateTotals(yearSessions),
-    dailyXp: createDateRange(firstDate, lastDate).map((date) => calculateXp(sessionsByDate.get(date) ?? [])),
+    dailyXp: calculateDailyXp(yearSessions),
     bestStreak: findBestStreak(sessions, convertToEpochDay(firstDate), convertToEpochDay(lastDate)),
     improvedRecordCount: progress.improvedRecords.filter((record) => record.date.startsWith(year)).length,
     badgeCount: progress.badges.filter((badge) => badge.earnedDate?.startsWith(year)).length,

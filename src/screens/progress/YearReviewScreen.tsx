@@ -31,6 +31,7 @@ export function YearReviewScreen(): ReactElement {
   return (
     <Screen
       title={t('progress:yearReview.title')}
+      subtitle={t('progress:yearReview.subtitle')}
       navigationButton="back"
       isScrollable={false}
       footer={

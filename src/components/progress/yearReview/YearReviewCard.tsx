@@ -62,7 +62,7 @@ export function YearReviewCard({ review }: { review: YearReview }): ReactElement
         </CardText>
       </View>
       <View style={styles.ring}>
-        <YearRing dailyXp={review.dailyXp} size={300} />
+        <YearRing dailyXp={review.dailyXp} size={288} />
         <View style={styles.ringLabel}>
           <CardText variant="display">{formatNumber(totals.sessionCount)}</CardText>
           <CardText variant="label" weight="medium" isSecondary>

@@ -1,51 +1,39 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { splitEvenly } from '../../../domain/progress/collections';
 import { formatPolarPoint } from '../formatPolarPoint';
-import { MONTH_COLORS, REVIEW_COLORS } from './palette';
+import { REVIEW_COLORS, RING_COLORS } from './palette';
 
 const INNER_RADIUS = 56;
 const MIN_RAY_LENGTH = 8;
 const MAX_RAY_LENGTH = 42;
-const MONTH_ARC_RADIUS = 51;
-const MONTH_ARC_GAP = 0.06;
+/** A shorter period is padded with inactive days. */
+const MIN_RAY_COUNT = 48;
+const RAY_WIDTH_FRACTION = 0.8;
 
-function createMonthArc(monthIndex: number): string {
-  const startPoint = formatPolarPoint(MONTH_ARC_RADIUS, (monthIndex + MONTH_ARC_GAP) / MONTH_COLORS.length);
-  const endPoint = formatPolarPoint(MONTH_ARC_RADIUS, (monthIndex + 1 - MONTH_ARC_GAP) / MONTH_COLORS.length);
-  return `M${startPoint}A${MONTH_ARC_RADIUS},${MONTH_ARC_RADIUS} 0 0 1 ${endPoint}`;
+function createRayPath(turnFraction: number, xpFraction: number): string {
+  const length = MIN_RAY_LENGTH + xpFraction * (MAX_RAY_LENGTH - MIN_RAY_LENGTH);
+  return `M${formatPolarPoint(INNER_RADIUS, turnFraction)}L${formatPolarPoint(INNER_RADIUS + length, turnFraction)}`;
 }
 
 /** Draws one ray for each day, clockwise from the top. A ray's length shows that day's XP. */
 export function YearRing({ dailyXp, size }: { dailyXp: readonly number[]; size: number }): ReactElement {
   const maxXp = Math.max(1, ...dailyXp);
-  const rays = dailyXp.map((xp, index) => {
-    const length = MIN_RAY_LENGTH + (xp / maxXp) * (MAX_RAY_LENGTH - MIN_RAY_LENGTH);
-    const turnFraction = (index + 0.5) / dailyXp.length;
-    return {
-      xp,
-      path: `M${formatPolarPoint(INNER_RADIUS, turnFraction)}L${formatPolarPoint(INNER_RADIUS + length, turnFraction)}`,
-    };
+  const rayCount = Math.max(MIN_RAY_COUNT, dailyXp.length);
+  const rayWidth = (RAY_WIDTH_FRACTION * 2 * Math.PI * INNER_RADIUS) / rayCount;
+  const rays = Array.from({ length: rayCount }, (_, index) => {
+    const xp = dailyXp.at(index) ?? 0;
+    return { isActive: xp > 0, path: createRayPath(index / rayCount, xp / maxXp) };
   });
-  const inactivePath = rays.map(({ xp, path }) => (xp === 0 ? path : '')).join('');
-  const monthPaths = splitEvenly(rays, MONTH_COLORS.length).map(
-    (monthRays, monthIndex) =>
-      createMonthArc(monthIndex) + monthRays.map(({ xp, path }) => (xp > 0 ? path : '')).join(''),
-  );
   return (
-    <Svg width={size} height={size} viewBox="-100 -100 200 200" fill="none" strokeLinecap="round">
-      {[0.6, 1].map((fraction) => (
-        <Circle
-          key={fraction}
-          r={INNER_RADIUS + fraction * MAX_RAY_LENGTH}
-          stroke={REVIEW_COLORS.panel}
-          strokeWidth={0.5}
-        />
-      ))}
-      <Path d={inactivePath} stroke={REVIEW_COLORS.inactiveDay} strokeWidth={0.5} />
-      {monthPaths.map((path, monthIndex) => (
-        <Path key={monthIndex} d={path} stroke={MONTH_COLORS[monthIndex]} strokeWidth={1} />
+    <Svg width={size} height={size} viewBox="-102 -102 204 204">
+      <Circle r={INNER_RADIUS - 7} fill={REVIEW_COLORS.panel} />
+      {splitEvenly(rays, RING_COLORS.length).map((sectorRays, index) => (
+        <G key={RING_COLORS[index]} stroke={RING_COLORS[index]} strokeWidth={rayWidth} strokeLinecap="round">
+          <Path d={sectorRays.map((ray) => (ray.isActive ? '' : ray.path)).join('')} strokeOpacity={0.3} />
+          <Path d={sectorRays.map((ray) => (ray.isActive ? ray.path : '')).join('')} />
+        </G>
       ))}
     </Svg>
   );

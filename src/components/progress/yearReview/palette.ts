@@ -5,11 +5,10 @@ export const REVIEW_COLORS = {
   textSecondary: '#B4BEDC',
   accent: '#22D3EE',
   panel: '#FFFFFF12',
-  inactiveDay: '#FFFFFF2E',
 } as const;
 
-/** January to December. */
-export const MONTH_COLORS = [
+/** Clockwise from the top of the ring. */
+export const RING_COLORS = [
   '#22D3EE',
   '#38BDF8',
   '#60A5FA',
