@@ -1,4 +1,5 @@
 import { getLocalDate } from '../../src/domain/dates';
+import { addDays, createDateRange } from '../../src/domain/progress/calendar';
 import { createSession, createSetRecord } from '../../test/createSession';
 import { test } from '../support/fixtures';
 import { addSessions, loadSampleHistory, openProgress } from '../support/history';
@@ -60,6 +61,17 @@ test('ten years of progress', async ({ app, page }) => {
   await app.saveScreenshot('progress-charts-ten-years');
   await page.getByTestId('year-review-banner').click();
   await app.saveScreenshot('year-review');
+});
+
+test('streak freeze', async ({ app }) => {
+  const today = getLocalDate(Date.now());
+  const dates = createDateRange(addDays(today, -8), addDays(today, -2));
+  await addSessions(
+    app,
+    dates.map((localDate) => createSession({ localDate })),
+  );
+  await openProgress(app, 'overview');
+  await app.saveScreenshot('progress-freeze-used');
 });
 
 test('progress of a new user', async ({ app }) => {

@@ -3,7 +3,7 @@ import { convertToEpochDay } from './calendar';
 import { splitEvenly } from './collections';
 import type { SeriesPoint } from './series';
 
-const TARGET_INTERVAL_COUNT = 3;
+const TARGET_INTERVAL_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5];
 
 /** Both coordinates are 0 to 1. `x` grows with time and `y` with the value. */

@@ -25,6 +25,8 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 
 interface HistoryCalendarProps {
   selection: CalendarSelection;
+  /** Allows months before the first session. */
+  isPastUnlimited?: boolean;
   onSelect(selection: CalendarSelection): void;
 }
 
@@ -40,7 +42,11 @@ function WeekdayHeader(): ReactElement {
   );
 }
 
-export function HistoryCalendar({ selection, onSelect }: HistoryCalendarProps): ReactElement {
+export function HistoryCalendar({
+  selection,
+  isPastUnlimited,
+  onSelect,
+}: HistoryCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { BackIcon, ForwardIcon } = useDirectionalIcons();
@@ -60,7 +66,7 @@ export function HistoryCalendar({ selection, onSelect }: HistoryCalendarProps): 
           icon={BackIcon}
           isPlain
           accessibilityLabel={t('progress:history.previousMonth')}
-          disabled={month <= getMonth(firstDate)}
+          disabled={!isPastUnlimited && month <= getMonth(firstDate)}
           onPress={() => shiftMonth(-1)}
         />
         <AppText role="heading" aria-live="polite" weight="semibold" isCentered style={styles.cell}>

@@ -6,11 +6,11 @@ import { CHART_RANGES, filterEntriesByRange, type ChartRange } from '../../../do
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useToday } from '../../../hooks/useToday';
 import { Card } from '../../common/Card';
+import { Columns } from '../../common/Columns';
 import { Section } from '../../common/Section';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { EmptyProgress } from '../EmptyProgress';
 import { FreezeNotice } from '../FreezeNotice';
-import { TabletColumns } from '../TabletColumns';
 import { YearReviewBanner } from '../yearReview/YearReviewBanner';
 import { ExportRow } from './ExportRow';
 import { FormCard } from './FormCard';
@@ -34,23 +34,31 @@ export function Overview(): ReactElement {
   return (
     <>
       <FreezeNotice />
-      <TabletColumns>
-        <>
-          <Card>
-            <TrainedExercisePicker exercise={exercise} onSelect={setSelectedId} />
-            <StrengthChart entries={entries} />
-            <SegmentedControl<ChartRange> options={rangeOptions} selectedValue={range} onSelect={setRange} />
-          </Card>
-          <Section title={t('progress:overview.form')}>
-            <FormCard exercise={exercise} entries={entries} />
-          </Section>
-        </>
-        <>
-          <WeekCard />
-          <YearReviewBanner />
-          <ExportRow />
-        </>
-      </TabletColumns>
+      <Columns
+        start={
+          <>
+            <Card>
+              <TrainedExercisePicker exercise={exercise} onSelect={setSelectedId} />
+              <StrengthChart entries={entries} />
+              <SegmentedControl<ChartRange>
+                options={rangeOptions}
+                selectedValue={range}
+                onSelect={setRange}
+              />
+            </Card>
+            <Section title={t('progress:overview.form')}>
+              <FormCard exercise={exercise} entries={entries} />
+            </Section>
+          </>
+        }
+        end={
+          <>
+            <WeekCard />
+            <YearReviewBanner />
+            <ExportRow />
+          </>
+        }
+      />
     </>
   );
 }
