@@ -6,7 +6,7 @@
  */
 import { parseArgs } from 'node:util';
 
-import { PRESET_ANGLES } from '../../src/components/demonstration/viewpoint';
+import { PRESET_VIEWPOINTS } from '../../src/components/demonstration/viewpoint';
 import { Demonstration } from '../../src/domain/demonstration/Demonstration';
 import type { CameraAngle } from '../../src/domain/demonstration/types';
 import {
@@ -39,9 +39,9 @@ function parseExerciseId(value: string): ExerciseId {
 
 /** Without --yaw, returns the preset that differs more from the default angle. */
 function selectSecondAngle({ yawDegrees }: CameraAngle): CameraAngle {
-  if (options.yaw !== undefined) return { ...PRESET_ANGLES.side, yawDegrees: Number(options.yaw) };
+  if (options.yaw !== undefined) return { ...PRESET_VIEWPOINTS.side, yawDegrees: Number(options.yaw) };
   const isNearSide = Math.abs(Math.abs(yawDegrees) - 90) < 20;
-  return isNearSide ? PRESET_ANGLES.front : PRESET_ANGLES.side;
+  return isNearSide ? PRESET_VIEWPOINTS.front : PRESET_VIEWPOINTS.side;
 }
 
 function createRow(exerciseId: ExerciseId, faultId?: FaultId): SheetCell[] {

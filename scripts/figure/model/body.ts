@@ -137,7 +137,7 @@ export function calculateBodyDistance(position: Vector3): number {
 /** Returns how far `position` lies inside the shorts' waist and hems; negative on bare skin. */
 export function calculateShortsDepth(position: Vector3): number {
   const waistHeight = 1.055 - 0.2 * position.z;
-  const hemHeight = 0.715 + 0.1 * Math.abs(position.x);
+  const hemHeight = 0.735 + 0.1 * Math.abs(position.x);
   const handClearance = 0.3 - Math.abs(position.x);
   return Math.min(waistHeight - position.y, position.y - hemHeight, handClearance);
 }

@@ -2,6 +2,7 @@ import { MathUtils, Vector3 } from 'three';
 
 import { calculateSum } from '../../../src/domain/math';
 import { calculateBodyDistance, calculateShortsDepth } from './body';
+import { calculateCorrectives, type Corrective } from './correctives';
 import { extractSurface } from './extractSurface';
 import { calculateNormals } from './mesh';
 import type { Tissue } from './muscleOutlines';
@@ -19,6 +20,7 @@ export interface FigureVertex {
   fiberCoordinate: number;
   shortsDepth: number;
   ambientVisibility: number;
+  corrective: Corrective;
 }
 
 export interface FigureMesh {
@@ -46,6 +48,7 @@ function calculateAmbientVisibility(position: Vector3, normal: Vector3): number 
 export function buildFigureMesh(): FigureMesh {
   const surface = extractSurface(calculateBodyDistance, POINT_INSIDE_TORSO, CELL_SIZE);
   const surfaceNormals = calculateNormals(surface);
+  const correctives = calculateCorrectives(surface, surfaceNormals);
   const patchMesh = splitAlongPatches(surface);
   const relief = applyRelief(patchMesh, surfaceNormals);
   const vertices = patchMesh.vertices.map(({ position, patch, sourceIndex }, index) => ({
@@ -57,6 +60,7 @@ export function buildFigureMesh(): FigureMesh {
     fiberCoordinate: patch ? calculateFiberCoordinate(patch, position) : 0,
     shortsDepth: calculateShortsDepth(relief.positions[index]),
     ambientVisibility: calculateAmbientVisibility(position, surfaceNormals[sourceIndex]),
+    corrective: correctives[sourceIndex],
   }));
   return { vertices, indices: patchMesh.indices };
 }

@@ -1,4 +1,12 @@
-import { Document, NodeIO, type Accessor, type GLTF, type Skin, type TypedArray } from '@gltf-transform/core';
+import {
+  Document,
+  NodeIO,
+  VertexLayout,
+  type Accessor,
+  type GLTF,
+  type Skin,
+  type TypedArray,
+} from '@gltf-transform/core';
 import { Matrix4, Vector3 } from 'three';
 
 import { getMuscleIndex } from '../../../src/components/demonstration/scene/muscleIndices';
@@ -9,6 +17,8 @@ import type { FigureMesh, FigureVertex } from './buildFigureMesh';
 import { MAX_INFLUENCE_COUNT } from './skinWeights';
 
 const MAX_BYTE = 255;
+const MAX_INT8 = 127;
+const MAX_INT16 = 32767;
 
 function padInfluenceValues(values: number[]): number[] {
   return Array.from({ length: MAX_INFLUENCE_COUNT }, (_, index) => values[index] ?? 0);
@@ -23,6 +33,11 @@ function encodeWeights({ influences }: FigureVertex): number[] {
 
 function encodeJoints({ influences }: FigureVertex): number[] {
   return padInfluenceValues(influences.map(({ boneIndex }) => boneIndex));
+}
+
+/** The fourth component pads the attribute to the 4-byte alignment that glTF requires. */
+function quantizeVector(vector: Vector3, scale: number): number[] {
+  return [...vector.clone().multiplyScalar(scale).round(), 0];
 }
 
 function createAccessor(document: Document, type: GLTF.AccessorType, array: TypedArray): Accessor {
@@ -90,6 +105,13 @@ export function encodeGlb({ vertices, indices }: FigureMesh): Promise<Uint8Array
     collectFloats((vertex) => [vertex.shortsDepth, vertex.ambientVisibility]),
   );
 
+  const offsets = vertices.flatMap(({ corrective }) => quantizeVector(corrective.offset, MAX_INT16));
+  addAttribute('_CORRECTIVE_OFFSET', 'VEC4', new Int16Array(offsets)).setNormalized(true);
+  const normalChanges = vertices.flatMap(({ corrective }) =>
+    quantizeVector(corrective.normalChange, MAX_INT8 / 2),
+  );
+  addAttribute('_CORRECTIVE_NORMAL', 'VEC4', new Int8Array(normalChanges)).setNormalized(true);
+
   const skin = createSkin(document);
   const figure = document
     .createNode('figure')
@@ -98,5 +120,5 @@ export function encodeGlb({ vertices, indices }: FigureMesh): Promise<Uint8Array
     .setExtras({ muscleIds: MUSCLE_IDS });
   const scene = document.createScene().addChild(skin.listJoints()[0]).addChild(figure);
   document.getRoot().setDefaultScene(scene);
-  return new NodeIO().writeBinary(document);
+  return new NodeIO().setVertexLayout(VertexLayout.SEPARATE).writeBinary(document);
 }

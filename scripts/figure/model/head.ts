@@ -20,7 +20,11 @@ const brow = createCapsule([0.012, 1.704, 0.141], [0.046, 1.707, 0.127], 0.007, 
 const upperLip = createEllipsoid([0, 1.6255, 0.138], [0.025, 0.006, 0.0155]);
 const lowerLip = createEllipsoid([0, 1.615, 0.137], [0.022, 0.006, 0.015]);
 const chin = createEllipsoid([0, 1.59, 0.132], [0.022, 0.014, 0.018]);
-const ear = createEllipsoid([0.073, 1.672, 0.045], [0.008, 0.027, 0.015]);
+const ear = createDifference(
+  createEllipsoid([0.073, 1.678, 0.045], [0.009, 0.027, 0.016]),
+  createEllipsoid([0.083, 1.677, 0.049], [0.007, 0.015, 0.009]),
+  0.004,
+);
 
 export const head = createUnion(
   createDifference(createUnion(cranium, [jaw, 0.012]), eyeSocket, 0.018),

@@ -12,15 +12,15 @@ const BONE_GROUPS = [
 ];
 
 /** The order matches `getAttributes`. Without the bone groups, the edge loops at the joints collapse. */
-const ATTRIBUTE_WEIGHTS = [0.25, 0.25, 0.25, 0.6, 0.8, 0.8, 0.8];
+const ATTRIBUTE_WEIGHTS = [0.25, 0.25, 0.25, 0.6, 0.8, 0.8, 0.8, 0.25, 0.25, 0.25];
 
-function getAttributes({ normal, outlineDistance, influences }: FigureVertex): number[] {
+function getAttributes({ normal, outlineDistance, influences, corrective }: FigureVertex): number[] {
   const groupWeights = BONE_GROUPS.map((pattern) =>
     calculateSum(
       influences.filter(({ boneIndex }) => pattern.test(BONES[boneIndex].name)).map(({ weight }) => weight),
     ),
   );
-  return [...normal, Math.min(outlineDistance, 0.5), ...groupWeights];
+  return [...normal, Math.min(outlineDistance, 0.5), ...groupWeights, ...corrective.normalChange];
 }
 
 export async function simplifyMesh(

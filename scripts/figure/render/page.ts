@@ -1,6 +1,6 @@
 /** Runs in Chromium and draws the app's own scene. */
-import { PerspectiveCamera, WebGLRenderer, type Sphere } from 'three';
 
+import { getPosterProgress } from '../../../src/components/demonstration/playerStore';
 import { FigureScene } from '../../../src/components/demonstration/scene/FigureScene';
 import {
   CAMERA_OPTIONS,
@@ -12,12 +12,16 @@ import {
 import { parseBodyGeometry } from '../../../src/components/demonstration/scene/parseBodyGeometry';
 import { createViewpoint } from '../../../src/components/demonstration/viewpoint';
 import type { Demonstration } from '../../../src/domain/demonstration/Demonstration';
+import { LANDMARK_POINTS, locateBodyPoint } from '../../../src/domain/demonstration/readPose';
 import type { Shot } from './shot';
+import {
+  PerspectiveCamera,
+  WebGLRenderer,
+  type Sphere,
+} from '../../../src/components/demonstration/scene/threeModule';
 
 /** renderShots.ts defines this when it bundles the page. */
 declare const MODEL_DATA_URL: string;
-
-const UPPER_BODY_MIN_HEIGHT = 0.7;
 
 const renderer = new WebGLRenderer({ alpha: true });
 const geometryPromise = fetch(MODEL_DATA_URL)
@@ -33,15 +37,17 @@ function getFramedSpheres(demonstration: Demonstration, seconds: number, framing
       return [...figureSpheres, ...demonstration.props.flatMap(getPropCorners)];
     case 'figure':
       return figureSpheres;
-    case 'upper-body':
-      return figureSpheres.filter((sphere) => sphere.center.y > UPPER_BODY_MIN_HEIGHT);
+    case 'upper-body': {
+      const hip = locateBodyPoint(demonstration.solveFrame(seconds).pose, LANDMARK_POINTS.hip, 'L');
+      return figureSpheres.filter((sphere) => sphere.center.y > hip.y);
+    }
   }
 }
 
 globalThis.drawShot = async (shot) => {
   const scene = new FigureScene({ ...shot, bodyGeometry: await geometryPromise });
   const { demonstration } = scene;
-  const progress = shot.progress ?? demonstration.posterSeconds / demonstration.durationSeconds;
+  const progress = shot.progress ?? getPosterProgress(demonstration);
   const spheres = getFramedSpheres(demonstration, progress * demonstration.durationSeconds, shot.framing);
   const { fov, near, far } = CAMERA_OPTIONS;
   const camera = new PerspectiveCamera(fov, shot.width / shot.height, near, far);

@@ -13,7 +13,7 @@ export interface Shot {
   viewpoint?: Partial<Viewpoint>;
   /**
    * What fills the picture: the whole movement, as in the app; this frame's figure and props; its
-   * figure alone; or its figure above the knees.
+   * figure alone; or its figure from the hips up.
    */
   framing: 'movement' | 'frame' | 'figure' | 'upper-body';
   floorStyle: FloorStyle;

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { FaultId } from '../../domain/exercises/faults';
-import { ExerciseArtwork } from '../exercises/ExerciseArtwork';
+import { FigureViewport } from './FigureViewport';
+import { usePlayerStore } from './usePlayerStore';
 
 interface DemonstrationViewProps {
   exerciseId: ExerciseId;
   faultId?: FaultId;
+  /** Must give the view a size. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function DemonstrationView({ exerciseId, style }: DemonstrationViewProps): ReactElement {
-  return (
-    <View style={[{ alignItems: 'center', justifyContent: 'center' }, style]}>
-      <ExerciseArtwork exerciseId={exerciseId} width={200} height={200} />
-    </View>
-  );
+/** The looping figure on a transparent background, without controls. */
+export function DemonstrationView({ exerciseId, faultId, style }: DemonstrationViewProps): ReactElement {
+  const store = usePlayerStore(exerciseId, faultId);
+  return <FigureViewport exerciseId={exerciseId} faultId={faultId} store={store} style={style} />;
 }

@@ -8,10 +8,10 @@ export interface Viewpoint extends CameraAngle {
   cropY: number;
 }
 
-export const PRESET_ANGLES = {
-  front: { yawDegrees: 0, pitchDegrees: 8 },
-  side: { yawDegrees: 90, pitchDegrees: 6 },
-} satisfies Record<string, CameraAngle>;
+export const PRESET_VIEWPOINTS = {
+  front: createViewpoint({ yawDegrees: 0, pitchDegrees: 8 }),
+  side: createViewpoint({ yawDegrees: 90, pitchDegrees: 6 }),
+};
 
 const MAX_ZOOM = 3;
 const MAX_PITCH_DEGREES = 70;

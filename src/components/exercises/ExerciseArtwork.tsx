@@ -1,21 +1,23 @@
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, type DimensionValue } from 'react-native';
 
+import { EXERCISE_IMAGES } from '../../../assets/thumbnails';
 import type { ExerciseId } from '../../domain/exercises/catalogue';
-import { useTheme } from '../../theme/useTheme';
 
 interface ExerciseArtworkProps {
   exerciseId: ExerciseId;
-  width: number;
-  height: number;
+  width: DimensionValue;
+  height: DimensionValue;
 }
 
-export function ExerciseArtwork({ width, height }: ExerciseArtworkProps): ReactElement {
-  const { colors } = useTheme();
+/** The whole figure on a transparent background, centred in its box. It is decorative. */
+export function ExerciseArtwork({ exerciseId, width, height }: ExerciseArtworkProps): ReactElement {
   return (
-    <View style={{ width, height, alignItems: 'center', justifyContent: 'center' }}>
-      <Dumbbell size={Math.min(width, height) / 2} color={colors.textSecondary} />
-    </View>
+    <Image
+      aria-hidden
+      source={EXERCISE_IMAGES[exerciseId].artwork}
+      resizeMode="contain"
+      style={{ width, height }}
+    />
   );
 }

@@ -1,15 +1,43 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
-import { DemonstrationView } from '../../components/demonstration/DemonstrationView';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { ExerciseDetail } from '../../components/exercises/ExerciseDetail';
+import { getExercise, isExerciseId } from '../../domain/exercises/catalogue';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function ExerciseDetailScreen({ route }: RootScreenProps<'ExerciseDetail'>): ReactElement {
+export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'ExerciseDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { exerciseId, faultId } = route.params;
+
+  // A deep link can carry any text.
+  if (!isExerciseId(exerciseId)) {
+    return (
+      <Screen navigationButton="back">
+        <StatusMessage
+          icon={SearchX}
+          title={t('library:notFound.title')}
+          message={t('library:notFound.message')}
+        >
+          <Button
+            label={t('library:notFound.action')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Exercises' })}
+          />
+        </StatusMessage>
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t(`catalogue:exercises.${route.params.exerciseId}.name`)} navigationButton="back">
-      <DemonstrationView {...route.params} />
+    <Screen isScrollable={false}>
+      <ExerciseDetail
+        key={`${exerciseId}/${faultId}`}
+        exercise={getExercise(exerciseId)}
+        initialFaultId={faultId}
+        hasBackButton
+      />
     </Screen>
   );
 }

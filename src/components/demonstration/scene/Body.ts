@@ -1,10 +1,10 @@
-import { Mesh, ShaderMaterial, type BufferGeometry } from 'three';
-
-import { BONE_COUNT, type SkeletonPose } from '../../../domain/demonstration/skeleton';
+import { BONE_COUNT, BONE_SIDES, type SkeletonPose } from '../../../domain/demonstration/skeleton';
 import type { Exercise } from '../../../domain/exercises/catalogue';
 import { BODY_FRAGMENT_SHADER, BODY_VERTEX_SHADER } from './bodyShaders';
+import { calculateHipCorrectiveWeight, calculateShoulderCorrectiveWeight } from './correctiveWeights';
 import { FLOATS_PER_BONE, writeDualQuaternions } from './dualQuaternions';
 import { getMuscleIndex, MUSCLE_INDEX_COUNT } from './muscleIndices';
+import { Mesh, ShaderMaterial, type BufferGeometry } from './threeModule';
 
 const PRIMARY_HIGHLIGHT = 1;
 const SECONDARY_HIGHLIGHT = 0.5;
@@ -15,6 +15,8 @@ export class Body {
     bones: { value: new Float32Array(BONE_COUNT * FLOATS_PER_BONE) },
     highlights: { value: new Float32Array(MUSCLE_INDEX_COUNT) },
     effort: { value: 0 },
+    shoulderCorrectiveWeights: { value: [0, 0] },
+    hipCorrectiveWeights: { value: [0, 0] },
   };
 
   constructor(geometry: BufferGeometry, exercise: Exercise, capsules: Float32Array) {
@@ -35,5 +37,9 @@ export class Body {
   applyPose(pose: SkeletonPose, effort: number): void {
     writeDualQuaternions(pose, this.uniforms.bones.value);
     this.uniforms.effort.value = effort;
+    BONE_SIDES.forEach((side, index) => {
+      this.uniforms.shoulderCorrectiveWeights.value[index] = calculateShoulderCorrectiveWeight(pose, side);
+      this.uniforms.hipCorrectiveWeights.value[index] = calculateHipCorrectiveWeight(pose, side);
+    });
   }
 }

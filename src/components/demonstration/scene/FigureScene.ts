@@ -1,5 +1,3 @@
-import { Box3, Group, Mesh, Vector3, type BufferGeometry, type PerspectiveCamera, type Sphere } from 'three';
-
 import { Demonstration } from '../../../domain/demonstration/Demonstration';
 import { getExercise, type ExerciseId } from '../../../domain/exercises/catalogue';
 import type { FaultId } from '../../../domain/exercises/faults';
@@ -10,6 +8,15 @@ import { createFloor, type FloorStyle } from './floor';
 import { frameSpheres, getMovementSpheres } from './framing';
 import { createMarker } from './marker';
 import { createCapsuleBuffer, writeCapsules } from './occlusion';
+import {
+  Box3,
+  Group,
+  Mesh,
+  Vector3,
+  type BufferGeometry,
+  type PerspectiveCamera,
+  type Sphere,
+} from './threeModule';
 
 export interface FigureSceneOptions {
   bodyGeometry: BufferGeometry;

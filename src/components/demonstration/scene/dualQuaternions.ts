@@ -2,6 +2,9 @@ import { BONE_COUNT, BONES, type SkeletonPose } from '../../../domain/demonstrat
 
 export const FLOATS_PER_BONE = 8;
 
+/** Linear skinning collapses a bent joint and dual quaternions inflate it, so the two are blended. */
+export const DUAL_QUATERNION_SHARE = 0.55;
+
 /** Writes each bone's bind-to-world transform to `buffer` as a dual quaternion. It allocates nothing. */
 export function writeDualQuaternions({ positions, rotations }: SkeletonPose, buffer: Float32Array): void {
   for (let bone = 0; bone < BONE_COUNT; bone += 1) {

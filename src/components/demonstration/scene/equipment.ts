@@ -1,3 +1,9 @@
+import type { Point3 } from '../../../domain/demonstration/skeleton';
+import type { Prop } from '../../../domain/demonstration/types';
+import { EDGE_FADE_GLSL } from './edgeFade';
+import { LIGHTING_GLSL } from './lighting';
+import { OCCLUSION_GLSL } from './occlusion';
+import { createRoundedBox } from './roundedBox';
 import {
   CapsuleGeometry,
   LatheGeometry,
@@ -7,14 +13,7 @@ import {
   Vector2,
   Vector3,
   type BufferGeometry,
-} from 'three';
-import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
-
-import type { Point3 } from '../../../domain/demonstration/skeleton';
-import type { Prop } from '../../../domain/demonstration/types';
-import { LIGHTING_GLSL } from './lighting';
-import { OCCLUSION_GLSL } from './occlusion';
-import { createRoundedBox } from './roundedBox';
+} from './threeModule';
 
 interface Finish {
   /** Linear RGB. */
@@ -33,6 +32,7 @@ const TUBE_RADIUS = 0.018;
 const VERTEX_SHADER = /* glsl */ `
 varying vec3 vNormal;
 varying vec3 vViewPosition;
+varying vec4 vClipPosition;
 varying float vVisibility;
 ${OCCLUSION_GLSL}
 
@@ -40,7 +40,8 @@ void main() {
   vVisibility = mix(0.2, 1.0, calculateContactVisibility((modelMatrix * vec4(position, 1.0)).xyz));
   vNormal = normalMatrix * normal;
   vViewPosition = (modelViewMatrix * vec4(position, 1.0)).xyz;
-  gl_Position = projectionMatrix * vec4(vViewPosition, 1.0);
+  vClipPosition = projectionMatrix * vec4(vViewPosition, 1.0);
+  gl_Position = vClipPosition;
 }
 `;
 
@@ -50,12 +51,14 @@ uniform float gloss;
 uniform float opacity;
 varying vec3 vNormal;
 varying vec3 vViewPosition;
+varying vec4 vClipPosition;
 varying float vVisibility;
 ${LIGHTING_GLSL}
+${EDGE_FADE_GLSL}
 
 void main() {
   vec3 color = shadeSurface(albedo, normalize(vNormal), normalize(-vViewPosition), vVisibility, gloss);
-  gl_FragColor = vec4(color, opacity);
+  gl_FragColor = vec4(color, opacity * calculateEdgeFade(vClipPosition, vec2(0.08)));
 }
 `;
 
@@ -69,7 +72,7 @@ function createMesh(geometry: BufferGeometry, finish: Finish, capsules: Float32A
     },
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    transparent: finish.opacity < 1,
+    transparent: true,
   });
   return new Mesh(geometry, material);
 }
@@ -91,23 +94,18 @@ function createPost([x, y, z]: Point3, footAxis: 'x' | 'z', footLength: number):
   ];
 }
 
-function createBenchFrame({ center, size }: Prop): BufferGeometry {
-  const posts = [-0.38, 0.38].flatMap((fraction) =>
+function createBenchFrame({ center, size }: Prop): BufferGeometry[] {
+  return [-0.38, 0.38].flatMap((fraction) =>
     size.x > size.z
       ? createPost([center.x + fraction * size.x, center.y, center.z], 'z', size.z)
       : createPost([center.x, center.y, center.z + fraction * size.z], 'x', size.x),
   );
-  return mergeGeometries(posts);
 }
 
-function createBarFrame({ center, size }: Prop): BufferGeometry {
+function createBarFrame({ center, size }: Prop): BufferGeometry[] {
   const left: Point3 = [center.x + size.x / 2, center.y, center.z];
   const right: Point3 = [center.x - size.x / 2, center.y, center.z];
-  return mergeGeometries([
-    createTube(left, right, size.y / 2),
-    ...createPost(left, 'z', 0.6),
-    ...createPost(right, 'z', 0.6),
-  ]);
+  return [createTube(left, right, size.y / 2), ...createPost(left, 'z', 0.6), ...createPost(right, 'z', 0.6)];
 }
 
 function createSlab({ center, size }: Prop, radius: number): BufferGeometry {
@@ -121,31 +119,39 @@ export function createPropMeshes(prop: Prop, capsules: Float32Array): Mesh[] {
     case 'wall':
       return [createMesh(createSlab(prop, 0.015), GLASS, capsules)];
     case 'bar':
-      return [createMesh(createBarFrame(prop), STEEL, capsules)];
+      return createBarFrame(prop).map((tube) => createMesh(tube, STEEL, capsules));
     case 'bench':
       return [
         createMesh(createSlab(prop, 0.025), FOAM, capsules),
-        createMesh(createBenchFrame(prop), STEEL, capsules),
+        ...createBenchFrame(prop).map((tube) => createMesh(tube, STEEL, capsules)),
       ];
   }
 }
 
-/** Radius and height, from the underside's centre outward. Close pairs keep the shading of the faces flat. */
-const PLATE_HALF_PROFILE = [
-  [0, -0.032],
-  [0.05, -0.032],
-  [0.053, -0.032],
-  [0.06, -0.025],
-  [0.06, -0.022],
+/** Radius and height, from the handle to one end. Close pairs keep the shading of the faces flat. */
+const DUMBBELL_HALF_PROFILE = [
+  [0.015, 0.067],
+  [0.015, 0.07],
+  [0.018, 0.07],
+  [0.05, 0.07],
+  [0.053, 0.07],
+  [0.06, 0.077],
+  [0.06, 0.08],
+  [0.06, 0.124],
+  [0.06, 0.127],
+  [0.053, 0.134],
+  [0.05, 0.134],
+  [0.02, 0.134],
+  [0.018, 0.134],
+  [0.015, 0.139],
+  [0, 0.139],
 ];
 
 /** The handle runs along Y. */
 export function createDumbbell(capsules: Float32Array): Mesh {
   const profile = [
-    ...PLATE_HALF_PROFILE.map(([radius, height]) => new Vector2(radius, height)),
-    ...PLATE_HALF_PROFILE.map(([radius, height]) => new Vector2(radius, -height)).reverse(),
+    ...DUMBBELL_HALF_PROFILE.map(([radius, height]) => new Vector2(radius, -height)).reverse(),
+    ...DUMBBELL_HALF_PROFILE.map(([radius, height]) => new Vector2(radius, height)),
   ];
-  const plates = [-0.102, 0.102].map((height) => new LatheGeometry(profile, 28).translate(0, height, 0));
-  const handle = createTube([0, -0.125, 0], [0, 0.125, 0], 0.015);
-  return createMesh(mergeGeometries([handle, ...plates]), STEEL, capsules);
+  return createMesh(new LatheGeometry(profile, 28), STEEL, capsules);
 }

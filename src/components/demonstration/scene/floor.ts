@@ -1,6 +1,6 @@
-import { Color, Mesh, PlaneGeometry, ShaderMaterial, Vector3, type Box3 } from 'three';
-
+import { EDGE_FADE_GLSL } from './edgeFade';
 import { OCCLUSION_GLSL } from './occlusion';
+import { Color, Mesh, PlaneGeometry, ShaderMaterial, Vector3, type Box3 } from './threeModule';
 
 export interface FloorStyle {
   /** #RRGGBB. */
@@ -9,7 +9,7 @@ export interface FloorStyle {
   opacity: number;
 }
 
-const FLOOR_MARGIN = 0.7;
+const FLOOR_MARGIN = 0.55;
 const GRID_SPACING = 0.04;
 
 const VERTEX_SHADER = /* glsl */ `
@@ -32,11 +32,11 @@ uniform float floorOpacity;
 varying float vVisibility;
 varying vec2 vCenterOffset;
 varying vec4 vClipPosition;
+${EDGE_FADE_GLSL}
 
 void main() {
-  // Fading at the edges of the canvas lets it sit on any background without a visible frame.
-  vec2 edgeFade = 1.0 - smoothstep(vec2(0.7, 0.88), vec2(1.0), abs(vClipPosition.xy / vClipPosition.w));
-  float fade = (1.0 - smoothstep(0.3, 1.0, length(vCenterOffset))) * edgeFade.x * edgeFade.y;
+  float fade = 1.0 - smoothstep(0.3, 1.0, length(vCenterOffset));
+  fade *= calculateEdgeFade(vClipPosition, vec2(0.4, 0.14));
   float light = floorOpacity * fade;
   float shadow = 0.62 * smoothstep(0.08, 1.0, 1.0 - vVisibility) * fade;
   gl_FragColor = vec4(floorColor * light * vVisibility * (1.0 - shadow), light + shadow - light * shadow);
@@ -54,8 +54,7 @@ export function createFloor(bounds: Box3, style: FloorStyle, capsules: Float32Ar
     Math.ceil(size.z / GRID_SPACING),
   )
     .rotateX(-Math.PI / 2)
-    // A mat's top is at y = 0, so the floor lies lower when there is one.
-    .translate(center.x, Math.min(bounds.min.y, 0), center.z);
+    .translate(center.x, 0, center.z);
   const material = new ShaderMaterial({
     uniforms: {
       capsules: { value: capsules },
@@ -69,6 +68,7 @@ export function createFloor(bounds: Box3, style: FloorStyle, capsules: Float32Ar
     depthWrite: false,
   });
   const floor = new Mesh(geometry, material);
+  // Drawn first and without depth, so that a mat at the same height covers it.
   floor.renderOrder = -1;
   return floor;
 }

@@ -1,9 +1,8 @@
-import { MathUtils, Quaternion, Sphere, Vector3, type PerspectiveCamera } from 'three';
-
 import type { Demonstration } from '../../../domain/demonstration/Demonstration';
 import { BONE_INDEX, BONE_SIDES, type BoneName } from '../../../domain/demonstration/skeleton';
 import type { Prop } from '../../../domain/demonstration/types';
 import type { Viewpoint } from '../viewpoint';
+import { MathUtils, Quaternion, Sphere, Vector3, type PerspectiveCamera } from './threeModule';
 
 /** The range is tight because Android gives the canvas a 16-bit depth buffer. */
 export const CAMERA_OPTIONS = { fov: 24, near: 1, far: 16 };
@@ -53,7 +52,9 @@ export function getMovementSpheres(demonstration: Demonstration): Sphere[] {
   const samples = Array.from({ length: CYCLE_SAMPLE_COUNT }, (_, index) =>
     getFigureSpheres(demonstration, (index / CYCLE_SAMPLE_COUNT) * demonstration.durationSeconds),
   );
-  return [...samples.flat(), ...demonstration.props.flatMap(getPropCorners)];
+  // A mat is much longer than a sitting figure, so it may run out of view.
+  const props = demonstration.props.filter((prop) => prop.kind !== 'mat');
+  return [...samples.flat(), ...props.flatMap(getPropCorners)];
 }
 
 /** Returns the camera's offset along `axis` and along `back` at which `spheres` just fit that axis. */

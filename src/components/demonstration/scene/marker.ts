@@ -1,4 +1,4 @@
-import { Mesh, PlaneGeometry, ShaderMaterial } from 'three';
+import { Mesh, PlaneGeometry, ShaderMaterial } from './threeModule';
 
 const MARKER_DIAMETER = 0.26;
 

@@ -1,4 +1,4 @@
-import { BoxGeometry, Vector3, type BufferGeometry } from 'three';
+import { BoxGeometry, Vector3, type BufferGeometry } from './threeModule';
 
 const CORNER_SEGMENT_COUNT = 2;
 /** Shadows are calculated at the vertices, so flat faces are subdivided too. */
