@@ -32,8 +32,8 @@ function skinVertex({ x, y, z, influences, boneName }, matrices) {
 
 /** Returns a function that poses the shipped model by linear skinning. Each vertex names its main bone. */
 export async function loadFigureSkin() {
-  const geometry = await parseBodyGeometry(new Uint8Array(readFileSync(MODEL_PATH)).buffer);
-  const { position, skinIndex, skinWeight } = geometry.attributes;
+  const geometry = parseBodyGeometry(new Uint8Array(readFileSync(MODEL_PATH)).buffer);
+  const { position, joints_0: skinIndex, weights_0: skinWeight } = geometry.attributes;
   const vertices = [];
   for (let index = 0; index < position.count; index += VERTEX_STRIDE) {
     const influences = [0, 1, 2, 3]
