@@ -1,1 +1,7 @@
-export type SocialParams = Record<never, never>;
+export type SocialParams = {
+  BlockedPeople: undefined;
+  Challenge: { challengeId: string };
+  Invite: { token: string };
+  OtherHistory: undefined;
+  SignIn: undefined;
+};

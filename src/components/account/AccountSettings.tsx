@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountSession } from '../../hooks/account/useAccountSession';
+import { useSnapshotFile } from '../../hooks/backup/useSnapshotFile';
+import { useAccountProfile } from '../../hooks/queries/profileQueries';
+import { CloudBackupPanel } from '../backup/CloudBackupPanel';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Avatar } from '../social/Avatar';
+import { EraseRow } from './EraseRow';
+import { RenameSheet } from './RenameSheet';
+import { SignedIn } from './SignedIn';
+import { SignOutSheet } from './SignOutSheet';
+
+function SignedOutRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ListRow
+        title={t('account:signIn')}
+        subtitle={t('account:settings.signInHint')}
+        icon={UserRound}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <EraseRow />
+    </>
+  );
+}
+
+function SignedInRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useAccountSession();
+  const profile = useAccountProfile().data;
+  const [openSheet, setOpenSheet] = useState<'rename' | 'signOut' | null>(null);
+  return (
+    <>
+      {profile && (
+        <ListRow
+          title={profile.displayName}
+          subtitle={profile.email}
+          leading={<Avatar person={profile} size={36} />}
+          onPress={() => setOpenSheet('rename')}
+        />
+      )}
+      <ListRow
+        title={t('social:blocked.title')}
+        icon={Ban}
+        onPress={() => navigation.navigate('BlockedPeople')}
+      />
+      <ListRow title={t('account:signOut.action')} icon={LogOut} onPress={() => setOpenSheet('signOut')} />
+      <EraseRow session={session} />
+      <RenameSheet isOpen={openSheet === 'rename'} onClose={() => setOpenSheet(null)} />
+      <SignOutSheet isOpen={openSheet === 'signOut'} onClose={() => setOpenSheet(null)} />
+    </>
+  );
+}
+
+/** The Backup and Account groups of Settings. */
+export function AccountSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { exportFile, importFile } = useSnapshotFile();
+  return (
+    <>
+      <ListGroup title={t('backup:title')}>
+        <SignedIn>
+          <CloudBackupPanel />
+        </SignedIn>
+        <ListRow
+          title={t('backup:file.export')}
+          subtitle={t('backup:file.exportHint')}
+          icon={FileUp}
+          onPress={exportFile}
+        />
+        <ListRow
+          title={t('backup:file.import')}
+          subtitle={t('backup:file.importHint')}
+          icon={FileDown}
+          onPress={importFile}
+        />
+      </ListGroup>
+      <ListGroup title={t('account:settings.title')}>
+        <SignedIn fallback={<SignedOutRows />}>
+          <SignedInRows />
+        </SignedIn>
+      </ListGroup>
+    </>
+  );
+}

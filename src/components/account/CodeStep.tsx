@@ -1,0 +1,55 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SignInFlow } from '../../hooks/account/useSignIn';
+import { formatClock } from '../../i18n/format';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { CodeField } from './CodeField';
+import { StepHeading } from './StepHeading';
+
+const RESEND_DELAY_SECONDS = 30;
+
+function ResendButton({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  useEffect(() => {
+    // Timers stop while the user is in their mail app, so the time comes from the clock.
+    const deadlineMs = Date.now() + RESEND_DELAY_SECONDS * 1000;
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.max(0, Math.round((deadlineMs - Date.now()) / 1000))),
+      1000,
+    );
+    return () => clearInterval(timer);
+  }, []);
+
+  const isWaiting = remainingSeconds > 0;
+  const label = isWaiting
+    ? t('account:code.resendIn', { time: formatClock(remainingSeconds) })
+    : t('account:code.resend');
+  return <Button label={label} variant="text" disabled={isWaiting} onPress={onPress} />;
+}
+
+export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen navigationButton="back" onNavigate={flow.returnToEmail}>
+      <StepHeading
+        icon={MailCheck}
+        title={t('account:code.title')}
+        message={t('account:code.message', { email: flow.email })}
+      />
+      <CodeField code={flow.code} errorMessage={flow.errorMessage} onChangeText={flow.changeCode} />
+      <Button
+        label={t('account:code.paste')}
+        variant="secondary"
+        icon={ClipboardPaste}
+        isLoading={flow.isRunning}
+        onPress={flow.pasteCode}
+      />
+      <ResendButton key={flow.sentCodeCount} onPress={flow.sendCode} />
+    </Screen>
+  );
+}

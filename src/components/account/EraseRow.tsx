@@ -1,0 +1,54 @@
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AccountSession } from '../../api/accountSession';
+import { deleteAccount } from '../../api/authentication';
+import { useAccountAction } from '../../hooks/account/useAccountAction';
+import { useServices } from '../../services/ServicesContext';
+import { eraseLocalData } from '../../store/eraseLocalData';
+import { showToast } from '../../store/toastStore';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+
+/** Erases local data. With `session` it deletes that account first. */
+export function EraseRow({ session }: { session?: AccountSession }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { isRunning, errorMessage, runAction } = useAccountAction();
+  const [isOpen, setIsOpen] = useState(false);
+  const textKey = session ? 'delete' : 'erase';
+
+  async function eraseData(): Promise<void> {
+    await (session ? deleteAccount(services, session) : eraseLocalData(services));
+    setIsOpen(false);
+    showToast({ message: t(`account:${textKey}.done`) });
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t(`account:${textKey}.action`)}
+        icon={Trash}
+        isDestructive
+        onPress={() => setIsOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isOpen}
+        title={t(`account:${textKey}.title`)}
+        message={t(`account:${textKey}.message`)}
+        confirmLabel={t(`account:${textKey}.confirm`)}
+        isDestructive
+        isLoading={isRunning}
+        onConfirm={() => runAction(eraseData)}
+        onClose={() => setIsOpen(false)}
+      >
+        <Notice icon={Info} message={t('account:delete.subscription')} />
+        {errorMessage !== undefined && <Notice icon={TriangleAlert} color="error" message={errorMessage} />}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { enqueueWrite } from '../../api/mutationQueue';
+import { listChangedTotals } from '../../api/uploadTotals';
+import { selectIsHistoryOwner, useAccountStore } from '../../store/accountStore';
+import { useHistoryStore } from '../../store/historyStore';
+import { useAccountSession } from '../account/useAccountSession';
+import { useVisibility } from '../queries/profileQueries';
+import { useToday } from '../useToday';
+
+/** Queues an upload when the daily totals change while the user is visible. */
+export function useTotalsUpload(): void {
+  const { queryClient } = useAccountSession();
+  const { isVisible } = useVisibility();
+  const isHistoryOwner = useAccountStore(selectIsHistoryOwner);
+  const sessions = useHistoryStore((history) => history.sessions);
+  const today = useToday();
+
+  useEffect(() => {
+    if (isVisible && listChangedTotals().length > 0) enqueueWrite(queryClient, { type: 'uploadTotals' });
+  }, [queryClient, isVisible, isHistoryOwner, sessions, today]);
+}

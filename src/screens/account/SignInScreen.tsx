@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { CodeStep } from '../../components/account/CodeStep';
+import { DisplayNameStep } from '../../components/account/DisplayNameStep';
+import { EmailStep } from '../../components/account/EmailStep';
+import { useSignIn } from '../../hooks/account/useSignIn';
+import type { RootScreenProps } from '../../navigation/types';
+import { selectIsHistoryOwner, useAccountStore } from '../../store/accountStore';
+
+const STEP_COMPONENTS = { email: EmailStep, code: CodeStep, displayName: DisplayNameStep };
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const flow = useSignIn(() => {
+    if (!navigation.isFocused()) return;
+    if (selectIsHistoryOwner(useAccountStore.getState())) navigation.goBack();
+    else navigation.replace('OtherHistory');
+  });
+  const Step = STEP_COMPONENTS[flow.step];
+  return <Step flow={flow} />;
+}

@@ -1,0 +1,101 @@
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { InviteHero } from '../../components/social/InviteHero';
+import { QueryContent } from '../../components/social/QueryContent';
+import { useInviteAcceptance } from '../../hooks/social/useInviteAcceptance';
+import { isUnusableInviteError, useInvitePreview } from '../../hooks/social/useInvitePreview';
+import { formatAccountError } from '../../i18n/formatAccountError';
+import type { RootScreenProps } from '../../navigation/types';
+import { removeReceivedInvite } from '../../store/receivedInviteStore';
+
+interface AcceptedInviteProps {
+  acceptance: Schemas['InviteAcceptanceRead'];
+  onOpenFriends(): void;
+}
+
+function AcceptedInvite({ acceptance: { friend, grant }, onOpenFriends }: AcceptedInviteProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      navigationButton="close"
+      footer={<Button label={t('social:accept.openFriends')} onPress={onOpenFriends} />}
+    >
+      <InviteHero
+        inviterName={friend.displayName}
+        title={t('social:accept.friendAdded', { name: friend.displayName })}
+        message={t(grant ? 'social:accept.message' : 'social:accept.notRewarded')}
+        rewardMessage={grant ? t('social:accept.rewarded', { count: grant.days }) : undefined}
+      />
+    </Screen>
+  );
+}
+
+function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactElement {
+  const { t } = useTranslation();
+  const { token } = route.params;
+  const preview = useInvitePreview(token);
+  const { result, isSignedIn, isRunning, errorMessage, acceptInvite } = useInviteAcceptance(token);
+
+  function declineInvite(): void {
+    removeReceivedInvite(token);
+    navigation.goBack();
+  }
+
+  if (result)
+    return (
+      <AcceptedInvite
+        acceptance={result}
+        onOpenFriends={() => navigation.popTo('Tabs', { screen: 'Social' })}
+      />
+    );
+  if (isUnusableInviteError(preview.error))
+    return (
+      <Screen navigationButton="close">
+        <StatusMessage
+          icon={Link2Off}
+          color="warning"
+          title={t('social:accept.unavailable')}
+          message={formatAccountError(preview.error)}
+        />
+      </Screen>
+    );
+
+  const actions = (
+    <>
+      {errorMessage !== undefined && <Notice icon={TriangleAlert} color="error" message={errorMessage} />}
+      <Button
+        label={t(isSignedIn ? 'social:accept.action' : 'social:accept.signIn')}
+        isLoading={isRunning}
+        onPress={acceptInvite}
+      />
+      <Button label={t('social:accept.decline')} variant="text" onPress={declineInvite} />
+    </>
+  );
+  return (
+    <Screen navigationButton="close" footer={preview.data && actions}>
+      <QueryContent query={preview}>
+        {({ inviterName, rewardDays }) => (
+          <InviteHero
+            inviterName={inviterName}
+            title={t('social:accept.title', { name: inviterName })}
+            message={t('social:accept.message')}
+            rewardMessage={t('social:accept.reward', { count: rewardDays })}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+/** A second link replaces the parameters of the open screen, so the key resets its state. */
+export function InviteScreen(props: RootScreenProps<'Invite'>): ReactElement {
+  return <InviteContent key={props.route.params.token} {...props} />;
+}
