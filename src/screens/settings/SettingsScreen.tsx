@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSettings } from '../../components/account/AccountSettings';
 import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
 import { ProStatusCard } from '../../components/pro/ProStatusCard';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
         end={
           <>
             <AppearanceSettings />
+            <AccountSettings />
             <AboutSettings />
           </>
         }
