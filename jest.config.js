@@ -36,7 +36,8 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts?(x)'],
-  testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+  // A test named *.ios.test.ts or *.android.test.ts runs only on that platform.
+  testPathIgnorePatterns: ['<rootDir>/src/domain/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver',
   // Metro resolves this package's src directory; its CommonJS build breaks worklet closures.
