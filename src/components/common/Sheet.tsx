@@ -13,12 +13,21 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   message?: string;
+  /** Leaves drags on the content, such as a picker's wheel, to that content. The handle still moves the sheet. */
+  hasDraggableContent?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
 
 /** iOS presents one modal at a time, so a flow with several steps changes the content of one sheet. */
-export function Sheet({ isOpen, title, message, onClose, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  isOpen,
+  title,
+  message,
+  hasDraggableContent,
+  onClose,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -43,6 +52,7 @@ export function Sheet({ isOpen, title, message, onClose, children }: SheetProps)
             <BottomSheet
               accessible={false}
               enablePanDownToClose
+              enableContentPanningGesture={!hasDraggableContent}
               topInset={insets.top + spacing.lg}
               onClose={onClose}
               backgroundStyle={styles.background}
