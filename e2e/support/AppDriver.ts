@@ -3,6 +3,8 @@ import path from 'node:path';
 import { test, type Page } from '@playwright/test';
 
 const ANIMATION_SETTLE_MS = 900;
+/** A file of the export that shares the app's origin and runs none of its code. */
+const STATIC_FILE_URL = '/metadata.json';
 
 /** Drives the browser preview through the global that dev/exposeToTests.ts defines. */
 export class AppDriver {
@@ -22,10 +24,29 @@ export class AppDriver {
       await this.page.evaluate((theme) => formcue.useSettingsStore.saveState({ theme }), this.themeId);
   }
 
-  /** Launches the app and waits for its tabs. */
+  /** Launches the app with onboarding finished, and waits for its tabs. */
   async openApp(url = '/') {
+    await this.storeValue('onboarding', { isFinished: true, quizAnswers: null });
     await this.launchApp(url);
     await this.page.waitForFunction(() => formcue.navigationRef.isReady());
+  }
+
+  /** Closes the app and writes `data` to its storage, which is idb-keyval's default database. */
+  async storeValue(key: string, data: object) {
+    await this.page.goto(STATIC_FILE_URL);
+    await this.page.evaluate(
+      ([storageKey, text]) =>
+        new Promise((resolve) => {
+          const request = indexedDB.open('keyval-store');
+          request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+          request.onsuccess = () => {
+            const transaction = request.result.transaction('keyval', 'readwrite');
+            transaction.objectStore('keyval').put(text, storageKey);
+            transaction.oncomplete = () => resolve(request.result.close());
+          };
+        }),
+      [key, JSON.stringify({ schemaVersion: 1, data })],
+    );
   }
 
   async navigateTo(routeName: string, params?: object) {

@@ -4,23 +4,45 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOnboardingStore } from '../store/onboardingStore';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import { ROUTE_ENTRIES } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { RootParams } from './types';
+import { usePendingUrl } from './usePendingUrl';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigator(): ReactElement {
   const { i18n } = useTranslation();
   const { colors, isDark } = useTheme();
+  const isOnboarding = useOnboardingStore((onboarding) => !onboarding.isFinished);
+  const { pendingUrl, clearPendingUrl } = usePendingUrl(isOnboarding);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  const statusBar = <StatusBar style={isDark ? 'light' : 'dark'} />;
+
+  // Onboarding has its own container without linking, so that no link can bypass the disclaimer.
+  if (isOnboarding)
+    return (
+      <NavigationContainer key="onboarding" theme={theme} direction={i18n.dir()}>
+        {statusBar}
+        <OnboardingNavigator />
+      </NavigationContainer>
+    );
+
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} direction={i18n.dir()}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={i18n.dir()}
+      linking={{ ...linking, getInitialURL: () => pendingUrl }}
+      onReady={clearPendingUrl}
+    >
+      {statusBar}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTE_ENTRIES.map(([name, { component, options }]) => (

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { EXERCISE_IDS, getExercise, type ExerciseId } from '../exercises/catalogue';
 import { parseNumber, type NumberLimits } from '../input/parseNumber';
+import { convertToMinutes } from '../progress/totals';
 import { estimateCalories } from './calories';
 import { WEIGHT_KG_LIMITS } from './limits';
 import { getAmountLimits } from './plannedSets';
@@ -79,11 +80,6 @@ export function removeUncheckedRows(values: ManualLogValues): ManualLogValues {
   return { ...values, exercises };
 }
 
-/** Returns the duration in whole minutes, and at least 1. */
-export function roundToMinutes(durationSeconds: number): number {
-  return Math.max(1, Math.round(durationSeconds / 60));
-}
-
 function parseDurationSeconds({ durationMinutes }: ManualLogValues, setCount: number): number {
   const minutes = parseNumber(durationMinutes, DURATION_MINUTE_LIMITS).value;
   return Math.round((minutes ?? setCount * DEFAULT_MINUTES_PER_SET) * 60);
@@ -134,7 +130,7 @@ function inferBodyWeightKg({ sets, durationSeconds, calories }: Session): number
 export function editSession(original: Session, values: ManualLogValues): Session {
   const sets = mergeSets(original.sets, parseSets(values));
   const enteredSeconds = parseDurationSeconds(values, sets.length);
-  const isSameDuration = enteredSeconds === roundToMinutes(original.durationSeconds) * 60;
+  const isSameDuration = enteredSeconds === convertToMinutes(original.durationSeconds) * 60;
   const durationSeconds = isSameDuration ? original.durationSeconds : enteredSeconds;
   const start = dayjs(original.startedAt).add(dayjs(values.localDate).diff(original.localDate, 'day'), 'day');
   const elapsedMs = isSameDuration

@@ -47,6 +47,12 @@ describe('every quiz combination', () => {
     expect(findCounterexamples((program, answers) => program.goals.includes(answers.goal))).toEqual([]);
   });
 
+  test('gives level 1 only to a beginner', () => {
+    expect(
+      findCounterexamples((program, answers) => answers.level === 'beginner' || program.level > 1),
+    ).toEqual([]);
+  });
+
   test('gives a beginner level 1 or 2', () => {
     expect(
       findCounterexamples((program, answers) => answers.level !== 'beginner' || program.level <= 2),

@@ -22,7 +22,7 @@ const PROGRAM_LEVELS_BY_ANSWER = {
   advanced: { ideal: 4, max: 5 },
 };
 
-const PENALTIES = { secondaryGoal: 6, perLevel: 3, perUnusedDay: 4, unusedDumbbells: 3 };
+const PENALTIES = { secondaryGoal: 4, perSquaredLevel: 3, perUnusedDay: 4, unusedDumbbells: 3 };
 
 function isEligible(program: Program, answers: QuizAnswers): boolean {
   return (
@@ -43,7 +43,7 @@ function calculatePenalty(program: Program, answers: QuizAnswers): number {
   const hasUnusedDumbbells = answers.equipment === 'dumbbells' && program.equipment.length === 0;
   return (
     (program.goals[0] === answers.goal ? 0 : PENALTIES.secondaryGoal) +
-    Math.abs(calculateLevelOffset(program, answers)) * PENALTIES.perLevel +
+    calculateLevelOffset(program, answers) ** 2 * PENALTIES.perSquaredLevel +
     (answers.daysPerWeek - program.daysPerWeek) * PENALTIES.perUnusedDay +
     (hasUnusedDumbbells ? PENALTIES.unusedDumbbells : 0)
   );

@@ -1,7 +1,16 @@
 import type { ExerciseId } from '../../domain/exercises/catalogue';
+import type { QuizAnswers } from '../../domain/training/quiz';
 
 export type TrainingParams = {
   /** Logs a new session that starts with `exerciseId`, or edits the session `sessionId`. */
   ManualLog: { exerciseId?: ExerciseId; sessionId?: string } | undefined;
   WorkoutSummary: { sessionId: string };
+  ProgramDetail: { programId: string };
+  /** Edits the routine `routineId`, or creates one. */
+  RoutineBuilder: { routineId?: string } | undefined;
+  Quiz: undefined;
 };
+
+export type OnboardingParams = Record<'Welcome' | 'Disclaimer' | 'Quiz', undefined>;
+
+export type QuizStepName = keyof QuizAnswers | 'bodyWeight' | 'suggestion';

@@ -1,21 +1,76 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
-import { formatSessionTitle } from '../../i18n/formatSessionTitle';
+import { Section } from '../../components/common/Section';
+import { MuscleMap } from '../../components/progress/MuscleMap';
+import { SessionAchievements } from '../../components/progress/SessionAchievements';
+import { SessionExercises } from '../../components/progress/SessionExercises';
+import { UnsavedVideos } from '../../components/setVideo/UnsavedVideos';
+import { CoachingNote } from '../../components/workoutSummary/CoachingNote';
+import { MissingSession } from '../../components/workoutSummary/MissingSession';
+import { ProgramUpdate } from '../../components/workoutSummary/ProgramUpdate';
+import { SummaryHeader } from '../../components/workoutSummary/SummaryHeader';
+import { SummaryTotals } from '../../components/workoutSummary/SummaryTotals';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { RootScreenProps } from '../../navigation/types';
 import { useHistoryStore } from '../../store/historyStore';
+import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 
 export function WorkoutSummaryScreen({ route, navigation }: RootScreenProps<'WorkoutSummary'>): ReactElement {
   const { t } = useTranslation();
-  const session = useHistoryStore(({ sessions }) => sessions.find(({ id }) => id === route.params.sessionId));
+  const { sessionId } = route.params;
+  const isTablet = useIsTablet();
+  const session = useHistoryStore(({ sessions }) => sessions.findLast(({ id }) => id === sessionId));
+  if (!session) return <MissingSession />;
+
+  const editAction = {
+    label: t('workoutSummary:editSets'),
+    onPress: () => navigation.navigate('ManualLog', { sessionId }),
+  };
   return (
     <Screen
-      title={session && formatSessionTitle(session)}
-      footer={<Button label={t('common:actions.done')} onPress={() => navigation.popToTop()} />}
+      isWide={isTablet}
+      footer={
+        <Button
+          label={t('common:actions.done')}
+          onPress={() => navigation.popToTop()}
+          style={styles.doneButton}
+        />
+      }
     >
-      {null}
+      <SummaryHeader session={session} />
+      <Columns
+        start={
+          <>
+            <SummaryTotals session={session} />
+            <UnsavedVideos sessionId={sessionId} />
+            <CoachingNote note={session.note} />
+            <ProgramUpdate sessionId={sessionId} />
+            <SessionAchievements sessionId={sessionId} />
+          </>
+        }
+        end={
+          <>
+            <Section title={t('progress:session.muscles')}>
+              <Card>
+                <MuscleMap sets={session.sets} />
+              </Card>
+            </Section>
+            <Section title={t('progress:session.exercises')} action={editAction}>
+              <SessionExercises session={session} />
+            </Section>
+          </>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  doneButton: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});

@@ -1,4 +1,3 @@
-import { getExercise } from '../../exercises/catalogue';
 import { calculateSum } from '../../math';
 import { estimateDurationMinutes, getTarget } from '../plannedSets';
 import { PROGRAMS } from './catalogue';

@@ -4,7 +4,7 @@ import { createBlock, defineProgram } from '../defineProgram';
 export const sweatCircuit = defineProgram({
   id: 'sweat-circuit',
   level: 3,
-  goals: ['cardio'],
+  goals: ['cardio', 'fitness'],
   proOnly: false,
   coverExerciseId: 'mountain-climber',
   weekPhases: ['intro', 'build', 'build', 'peak'],

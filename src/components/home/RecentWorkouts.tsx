@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useHistoryStore } from '../../store/historyStore';
+import { spacing } from '../../theme/tokens';
+import { Section } from '../common/Section';
+import { SessionRow } from '../progress/history/SessionRow';
+
+const MAX_SESSION_COUNT = 3;
+
+export function RecentWorkouts(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sessions = useHistoryStore((history) => history.sessions);
+  if (sessions.length === 0) return null;
+  return (
+    <Section title={t('home:recentWorkouts')}>
+      <View style={styles.rows}>
+        {sessions
+          .slice(-MAX_SESSION_COUNT)
+          .reverse()
+          .map((session) => (
+            <SessionRow
+              key={session.id}
+              session={session}
+              isSelected={false}
+              onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+            />
+          ))}
+      </View>
+    </Section>
+  );
+}
+
+// Cancels the first row's top margin.
+const styles = StyleSheet.create({ rows: { marginTop: -spacing.sm } });

@@ -1,0 +1,60 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useManualLog, type ManualLogOptions } from '../../hooks/manualLog/useManualLog';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Screen } from '../common/Screen';
+import { Sheet } from '../common/Sheet';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { FinishBar } from './FinishBar';
+import { LogDetails, LogUnitSelector } from './LogDetails';
+import { LogExerciseList } from './LogExerciseList';
+
+interface ManualLogFormProps extends ManualLogOptions {
+  onSaved(sessionId: string): void;
+}
+
+export function ManualLogForm({ onSaved, ...options }: ManualLogFormProps): ReactElement {
+  const { t } = useTranslation();
+  const log = useManualLog(options);
+  const mode = options.original ? 'edit' : 'create';
+  return (
+    <FormProvider {...log.form}>
+      <Screen
+        title={t(`manualLog:${mode}.title`)}
+        navigationButton="close"
+        headerActions={<LogUnitSelector />}
+        footer={<FinishBar label={t(`manualLog:${mode}.submit`)} onFinish={log.finishLog} />}
+      >
+        {log.isRestored && <Notice icon={History} message={t('manualLog:restored')} />}
+        <LogDetails />
+        <LogExerciseList />
+      </Screen>
+      <Sheet
+        isOpen={log.uncheckedRowCount > 0}
+        title={t('manualLog:unchecked.title', { count: log.uncheckedRowCount })}
+        message={t('manualLog:unchecked.message')}
+        onClose={log.cancelFinish}
+      >
+        <Button label={t('manualLog:unchecked.saveAll')} onPress={log.saveAllRows} />
+        <Button
+          label={t('manualLog:unchecked.saveChecked')}
+          variant="secondary"
+          onPress={log.saveCheckedRows}
+        />
+      </Sheet>
+      <UnsavedChangesGuard
+        hasChanges={log.hasChanges}
+        isSaved={log.isSaved}
+        title={t(`manualLog:${mode}.discardTitle`)}
+        message={t(`manualLog:${mode}.discardMessage`)}
+        discardLabel={t('manualLog:discard')}
+        onDiscard={log.discardLog}
+        onSaved={() => onSaved(log.form.getValues('sessionId'))}
+      />
+    </FormProvider>
+  );
+}

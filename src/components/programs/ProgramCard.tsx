@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Program } from '../../domain/training/programs/catalogue';
+import { formatProgramEquipment, formatProgramSchedule } from '../../i18n/formatPlan';
+import { spacing } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useTheme';
+import { AppText } from '../common/AppText';
+import { PressableCard } from '../common/Card';
+import { CoverArtwork } from './CoverArtwork';
+import { getProgramColorName } from './goalAppearance';
+import { LevelIndicator } from './LevelIndicator';
+
+interface ProgramCardProps {
+  program: Program;
+  /** Marks the program whose detail is shown beside the list. */
+  isSelected: boolean;
+  onPress(): void;
+  children?: ReactNode;
+}
+
+export function ProgramCard({ program, isSelected, onPress, children }: ProgramCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = t(`programs:catalogue.${program.id}.title`);
+  const details = [formatProgramSchedule(program), formatProgramEquipment(program)];
+  const hints = [
+    ...details,
+    t(`programs:levels.${program.level}`),
+    program.proOnly && t('common:labels.pro'),
+  ];
+  return (
+    <PressableCard
+      accessibilityLabel={title}
+      accessibilityHint={hints.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={isSelected && styles.selected}
+    >
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="subheading">{title}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {details.join('\n')}
+          </AppText>
+          <LevelIndicator program={program} />
+        </View>
+        <View style={styles.artwork}>
+          <CoverArtwork
+            exerciseId={program.coverExerciseId}
+            size={108}
+            color={getProgramColorName(program)}
+          />
+        </View>
+      </View>
+      {children}
+    </PressableCard>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  selected: { borderColor: colors.accent },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, gap: spacing.xs },
+  artwork: { margin: -spacing.xs },
+}));

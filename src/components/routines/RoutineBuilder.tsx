@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import type { ExerciseId } from '../../domain/exercises/catalogue';
+import type { Routine } from '../../domain/training/plan';
+import { parseRoutineRow } from '../../domain/training/routineForm';
+import { useRoutineForm } from '../../hooks/routines/useRoutineForm';
+import { formatPlanSize } from '../../i18n/formatPlan';
+import { hideToast } from '../../store/toastStore';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { StatusMessage } from '../common/StatusMessage';
+import { TextField } from '../common/TextField';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { ExercisePicker } from '../exercises/ExercisePicker';
+import { RoutineRow } from './RoutineRow';
+
+export function RoutineBuilder({ original }: { original: Routine | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useRoutineForm(original);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { rows, rowActions } = form;
+
+  function selectExercise(exerciseId: ExerciseId): void {
+    setIsPickerOpen(false);
+    form.addExercise(exerciseId);
+  }
+
+  const addButton = (
+    <Button
+      label={t('routines:builder.addExercise')}
+      icon={Plus}
+      variant="secondary"
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
+  return (
+    <Screen
+      title={t('routines:builder.title')}
+      subtitle={rows.length > 0 ? formatPlanSize(rows.flatMap(parseRoutineRow)) : undefined}
+      navigationButton="close"
+      isScrollable={false}
+      footer={
+        <>
+          {form.rowsErrorMessage !== undefined && (
+            <AppText role="alert" variant="label" color="error" isCentered>
+              {form.rowsErrorMessage}
+            </AppText>
+          )}
+          <Button label={t('routines:builder.save')} onPress={form.submitRoutine} />
+        </>
+      }
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <TextField
+          {...form.nameField}
+          label={t('routines:builder.name')}
+          placeholder={t('routines:builder.namePlaceholder')}
+          returnKeyType="done"
+        />
+        {rows.length === 0 ? (
+          <StatusMessage
+            icon={ListPlus}
+            title={t('routines:builder.empty.title')}
+            message={t('routines:builder.empty.message')}
+          >
+            {addButton}
+          </StatusMessage>
+        ) : (
+          <>
+            <Sortable.Grid
+              data={rows}
+              customHandle
+              rowGap={spacing.md}
+              overDrag="vertical"
+              activeItemScale={1.02}
+              dragActivationDelay={0}
+              scrollableRef={scrollRef}
+              keyExtractor={(row) => row.id}
+              onDragEnd={({ key, toIndex }) => rowActions.moveRow(key, toIndex)}
+              renderItem={({ item, index }) => (
+                <RoutineRow
+                  row={item}
+                  index={index}
+                  isLast={index === rows.length - 1}
+                  isSubmitted={form.isSubmitted}
+                  actions={rowActions}
+                />
+              )}
+            />
+            {addButton}
+          </>
+        )}
+      </Animated.ScrollView>
+      <ExercisePicker
+        isOpen={isPickerOpen}
+        onSelect={selectExercise}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      <UnsavedChangesGuard
+        hasChanges={form.hasChanges}
+        isSaved={form.isSaved}
+        title={t('routines:discard.title')}
+        message={t('routines:discard.message')}
+        discardLabel={t('routines:discard.confirm')}
+        onDiscard={hideToast}
+        onSaved={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+});

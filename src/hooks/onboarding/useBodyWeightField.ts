@@ -1,0 +1,59 @@
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+
+import { parseNumber } from '../../domain/input/parseNumber';
+import { BODY_WEIGHT_KG_LIMITS } from '../../domain/training/limits';
+import type { Profile } from '../../domain/training/profile';
+import { convertWeightLimits, type WeightUnit } from '../../domain/training/weight';
+import { parseWeightInput } from '../../domain/training/weightInput';
+import { formatNumberError } from '../../i18n/formatNumberError';
+import { formatWeightInput } from '../../i18n/formatWeightInput';
+import { updateProfile, useProfileStore } from '../../store/profileStore';
+
+interface BodyWeightField {
+  text: string;
+  unit: WeightUnit;
+  errorMessage: string | undefined;
+  changeText(text: string): void;
+  changeUnit(unit: WeightUnit): void;
+  /** Returns false, and shows the error, when the text is neither blank nor a valid weight. */
+  saveProfile(): boolean;
+}
+
+function selectInitialUnit({ units, updatedAt }: Profile): WeightUnit {
+  return updatedAt === null && getLocales()[0].measurementSystem === 'us' ? 'lb' : units;
+}
+
+export function useBodyWeightField(): BodyWeightField {
+  const profile = useProfileStore();
+  const [unit, setUnit] = useState(() => selectInitialUnit(profile));
+  const [input, setInput] = useState(() => formatWeightInput(profile.weightKg, unit));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const limits = convertWeightLimits(BODY_WEIGHT_KG_LIMITS, unit);
+  const { error } = parseNumber(input.text, limits);
+  const errorMessage = error === 'empty' ? undefined : formatNumberError(error, limits);
+
+  /** A stored weight is converted. A typed one stays, because the user is saying which unit it is in. */
+  function changeUnit(nextUnit: WeightUnit): void {
+    setUnit(nextUnit);
+    if (input.source?.text === input.text) setInput(formatWeightInput(input.source.weightKg, nextUnit));
+  }
+
+  function saveProfile(): boolean {
+    setIsSubmitted(true);
+    if (errorMessage !== undefined) return false;
+    const weightKg = parseWeightInput(input, unit, BODY_WEIGHT_KG_LIMITS);
+    if (weightKg !== profile.weightKg || unit !== profile.units)
+      void updateProfile({ weightKg, units: unit });
+    return true;
+  }
+
+  return {
+    text: input.text,
+    unit,
+    errorMessage: isSubmitted ? errorMessage : undefined,
+    changeText: (text) => setInput({ ...input, text }),
+    changeUnit,
+    saveProfile,
+  };
+}

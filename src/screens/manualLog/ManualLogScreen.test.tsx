@@ -1,0 +1,249 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createSession, createSetRecord } from '../../../test/createSession';
+import { EmptyScreen, renderStack } from '../../../test/renderStack';
+import { setUpServices } from '../../../test/renderWithServices';
+import { pressLabel, typeText } from '../../../test/userActions';
+import { saveSession, useHistoryStore } from '../../store/historyStore';
+import { hydrateStores } from '../../store/persistence/hydration';
+import { updateProfile } from '../../store/profileStore';
+import { useToastStore } from '../../store/toastStore';
+import { ManualLogScreen } from './ManualLogScreen';
+
+let services;
+
+beforeEach(async () => {
+  services = await setUpServices();
+});
+
+function openLog(params = { exerciseId: 'squat' }) {
+  return renderStack(
+    { ManualLog: ManualLogScreen, WorkoutSummary: EmptyScreen },
+    { name: 'ManualLog', params },
+    services,
+  );
+}
+
+async function restartApp() {
+  screen.unmount();
+  await hydrateStores(services.storage);
+}
+
+function getFieldValues(label) {
+  return screen.getAllByLabelText(label).map((input) => input.props.value);
+}
+
+function getSessions() {
+  return useHistoryStore.getState().sessions;
+}
+
+function saveSquatSession(weightsKg) {
+  const sets = weightsKg.map((weightKg) => createSetRecord({ reps: 8, weightKg }));
+  return saveSession(createSession({ id: 'earlier', sets }));
+}
+
+describe('typing sets', () => {
+  test('a new set repeats the one above', async () => {
+    openLog();
+    await typeText('Weight, set 1', '50');
+
+    await pressLabel('Add set');
+
+    expect(getFieldValues(/^Weight/)).toEqual(['50', '50']);
+  });
+
+  test('a number fills the sets below, up to one that the user typed in', async () => {
+    openLog();
+    await pressLabel('Add set');
+    await pressLabel('Add set');
+    await typeText('Reps, set 3', '6');
+
+    await typeText('Reps, set 1', '8');
+
+    expect(getFieldValues(/^Reps/)).toEqual(['8', '8', '6']);
+  });
+
+  test("last time's sets are shown", async () => {
+    await saveSquatSession([50]);
+
+    openLog();
+
+    expect(screen.getByText('8 × 50')).toBeOnTheScreen();
+  });
+
+  test("editing the first set keeps last time's different weights", async () => {
+    await saveSquatSession([40, 40, 60]);
+    openLog();
+
+    await typeText('Weight, set 1', '45');
+
+    expect(getFieldValues(/^Weight/)).toEqual(['45', '45', '60']);
+  });
+
+  test('undo restores a deleted set at its position', async () => {
+    await saveSquatSession([40, 50, 60]);
+    openLog();
+    fireEvent(screen.getByLabelText('Set 2 done'), 'accessibilityAction');
+
+    await act(async () => useToastStore.getState().toast.action.onPress());
+
+    expect(getFieldValues(/^Weight/)).toEqual(['40', '50', '60']);
+  });
+});
+
+describe('weight input', () => {
+  async function logWeight(text) {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await typeText('Weight, set 1', text);
+    await pressLabel('Finish');
+  }
+
+  test.each(['62,5', '62.5', ' 62.5 ', '٦٢٫٥', '६२.५', '６２．５'])('%j is stored as 62.5', async (text) => {
+    await logWeight(text);
+
+    expect(getSessions()).toMatchObject([{ sets: [{ weightKg: 62.5 }] }]);
+  });
+
+  test.each([
+    ['1,000', /thousands separator/],
+    ['1.2.3', /one decimal point/],
+    ['-5', /can't be negative/],
+    ['abc', /digits only/],
+    ['1001', /from 0 to 1,000/],
+  ])('%j stays in the field with a message that names the cause', async (text, expectedMessage) => {
+    await logWeight(text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(getFieldValues(/^Weight/)).toEqual([text]);
+  });
+
+  test('180 lb is still 180 lb after an unchanged save in kg', async () => {
+    await updateProfile({ units: 'lb' });
+    await logWeight('180');
+    const [{ id: sessionId }] = getSessions();
+
+    openLog({ sessionId });
+    await pressLabel('kg');
+    await pressLabel('Save');
+    openLog({ sessionId });
+    await pressLabel('lb');
+
+    expect(getFieldValues(/^Weight/)).toEqual(['180']);
+  });
+
+  test('the limit follows a change of unit', async () => {
+    openLog();
+    await pressLabel('lb');
+    await typeText('Reps, set 1', '1');
+    await typeText('Weight, set 1', '1100');
+
+    await pressLabel('Finish');
+
+    expect(getSessions()[0].sets[0].weightKg).toBeCloseTo(498.95);
+  });
+});
+
+describe('finishing', () => {
+  test('a double tap gives one session', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    const finishButton = screen.getByLabelText('Finish');
+
+    await act(async () => {
+      fireEvent.press(finishButton);
+      fireEvent.press(finishButton);
+    });
+
+    expect(getSessions()).toHaveLength(1);
+  });
+
+  test.each([
+    ['Save all sets', 2],
+    ['Save checked sets only', 1],
+  ])('with one of two sets checked, %j stores %i', async (answer, expectedSetCount) => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Set 1 done');
+    await pressLabel('Add set');
+
+    await pressLabel('Finish');
+    await pressLabel(answer);
+
+    expect(getSessions()[0].sets).toHaveLength(expectedSetCount);
+  });
+
+  test('the next log starts empty', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Finish');
+
+    await restartApp();
+    openLog({});
+
+    expect(screen.getByText('What did you train?')).toBeOnTheScreen();
+  });
+});
+
+describe('unsaved input', () => {
+  test('closing asks first', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+
+    await pressLabel('Close');
+
+    expect(screen.getByText('Discard this workout?')).toBeOnTheScreen();
+  });
+
+  test('closing an untouched log does not ask', async () => {
+    const navigation = openLog();
+
+    await pressLabel('Close');
+
+    expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  });
+
+  test('survives a restart', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Add set');
+
+    await restartApp();
+    openLog({});
+
+    expect(getFieldValues(/^Reps/)).toEqual(['8', '8']);
+  });
+
+  test('survives a restart after the session failed to be written', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    services.storage.rejectsWrites = true;
+    await pressLabel('Finish');
+
+    await restartApp();
+    services.storage.rejectsWrites = false;
+    openLog({});
+
+    expect(getFieldValues(/^Reps/)).toEqual(['8']);
+  });
+
+  test('does not return after Discard', async () => {
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Close');
+    await pressLabel('Discard');
+
+    openLog({});
+
+    expect(screen.getByText('What did you train?')).toBeOnTheScreen();
+  });
+});
+
+test('set 201 is refused with a message', async () => {
+  await saveSquatSession(Array(200).fill(20));
+  openLog();
+
+  await pressLabel('Add set');
+
+  expect(useToastStore.getState().toast.message).toBe('A workout can have up to 200 sets.');
+});

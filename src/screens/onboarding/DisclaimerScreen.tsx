@@ -1,0 +1,44 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Hand from 'lucide-react-native/icons/hand';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
+import Sofa from 'lucide-react-native/icons/sofa';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { FadeInView } from '../../components/common/FadeInView';
+import { InfoCard } from '../../components/common/InfoCard';
+import { Screen } from '../../components/common/Screen';
+import { StepHeading } from '../../components/onboarding/StepHeading';
+import type { OnboardingParams } from '../../navigation/params/trainingParams';
+
+const TOPICS = [
+  { id: 'doctor', icon: Stethoscope },
+  { id: 'pain', icon: Hand },
+  { id: 'space', icon: Sofa },
+  { id: 'estimates', icon: ScanEye },
+] as const;
+
+export function DisclaimerScreen({ navigation }: NativeStackScreenProps<OnboardingParams>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      navigationButton="back"
+      footer={
+        <Button label={t('onboarding:disclaimer.accept')} onPress={() => navigation.navigate('Quiz')} />
+      }
+    >
+      <StepHeading title={t('onboarding:disclaimer.title')} message={t('onboarding:disclaimer.message')} />
+      {TOPICS.map(({ id, icon }, index) => (
+        <FadeInView key={id} index={index}>
+          <InfoCard
+            icon={icon}
+            title={t(`onboarding:disclaimer.${id}.title`)}
+            message={t(`onboarding:disclaimer.${id}.message`)}
+          />
+        </FadeInView>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { FadeInView } from '../../components/common/FadeInView';
+import { Logo } from '../../components/common/Logo';
+import { Screen } from '../../components/common/Screen';
+import { DemonstrationView } from '../../components/demonstration/DemonstrationView';
+import { FigureBackdrop } from '../../components/programs/FigureBackdrop';
+import type { OnboardingParams } from '../../navigation/params/trainingParams';
+import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingParams>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  return (
+    <Screen
+      footer={
+        <Button label={t('onboarding:welcome.start')} onPress={() => navigation.navigate('Disclaimer')} />
+      }
+    >
+      <View style={[styles.row, styles.brand]}>
+        <Logo size={32} colors={colors} />
+        <AppText variant="heading" weight="bold">
+          {t('common:appName')}
+        </AppText>
+      </View>
+      <View style={styles.figure}>
+        <FigureBackdrop />
+        {isFocused && <DemonstrationView exerciseId="squat" style={StyleSheet.absoluteFill} />}
+      </View>
+      <FadeInView style={styles.text}>
+        <AppText role="heading" variant="largeTitle" isCentered>
+          {t('onboarding:welcome.title')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('onboarding:welcome.message')}
+        </AppText>
+      </FadeInView>
+      <FadeInView index={2} style={styles.row}>
+        <ShieldCheck size={18} color={colors.success} />
+        <AppText variant="label" weight="medium" style={styles.privacy}>
+          {t('onboarding:welcome.privacy')}
+        </AppText>
+      </FadeInView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  brand: { marginTop: spacing.lg },
+  figure: { flex: 1, minHeight: 200 },
+  text: { gap: spacing.sm },
+  privacy: { flexShrink: 1 },
+});
