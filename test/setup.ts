@@ -5,4 +5,5 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: jest.requireActual('node:crypto').randomBytes,
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
