@@ -1,13 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { createLocalesConfig, SOURCE_STRINGS } from './plugins/nativeStrings';
+
 const APP_ID = 'app.formcue';
 const SCHEME = 'formcue';
 const BACKGROUND_COLOR = '#0A0E13';
+const ACCENT_COLOR = '#06B6D4';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS URL in a release build, got ${apiUrl}`);
 }
+
+/** Invite links open the app only over HTTPS, so a development build claims no host. */
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+const LINK_FILTER = { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'] };
 
 /** Returns the images that scripts/generateIcons.ts renders for the icon `name`. */
 function createIconConfig(name: string): { name: string; ios: string; android: Record<string, string> } {
@@ -34,24 +41,33 @@ const config: ExpoConfig = {
   icon: primaryIcon.ios,
   backgroundColor: BACKGROUND_COLOR,
   userInterfaceStyle: 'automatic',
+  locales: createLocalesConfig(),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: {
-      NSCameraUsageDescription:
-        'Formcue uses the camera to count your reps and check your form. Video never leaves your phone.',
-    },
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: { ...SOURCE_STRINGS.permissions },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: primaryIcon.android,
     // An alternate icon's activity alias copies these filters, but not the one that `scheme` adds.
-    intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] }],
-    permissions: ['android.permission.CAMERA'],
+    intentFilters: [
+      { ...LINK_FILTER, data: [{ scheme: SCHEME }] },
+      ...linkHosts.map((host) => ({
+        ...LINK_FILTER,
+        autoVerify: true,
+        data: [{ scheme: 'https', host, pathPrefix: '/invite/' }],
+      })),
+    ],
+    permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
@@ -63,38 +79,23 @@ const config: ExpoConfig = {
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     'expo-asset',
     'expo-font',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',
     'expo-status-bar',
     'expo-video',
-    [
-      'expo-sensors',
-      {
-        motionPermission:
-          'Formcue uses motion to correct for a tilted phone and to pause counting while the phone moves.',
-      },
-    ],
+    'expo-sensors',
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    [
-      'expo-media-library',
-      {
-        granularPermissions: [],
-        savePhotosPermission: 'Formcue adds the set videos that you choose to save to your photo library.',
-      },
-    ],
-    [
-      'expo-image-picker',
-      {
-        microphonePermission: false,
-        photosPermission: 'Formcue shows the photo that you choose as its background.',
-      },
-    ],
+    ['expo-media-library', { granularPermissions: [] }],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-alternate-app-icons', ['Daylight', 'Cobalt', 'Ember', 'Gold'].map(createIconConfig)],
     './plugins/withAsyncStorageSize',
+    './plugins/withWidgets',
+    './plugins/withWearApp',
+    './plugins/withAppleWatchApp',
   ],
 };
 
