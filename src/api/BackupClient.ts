@@ -93,6 +93,7 @@ export class BackupClient {
       if (current) await this.mergeRevision(current);
       return await this.uploadSnapshot(await createSnapshot(), current);
     } catch (error) {
+      if (hasErrorCode(error, 'payload_too_large')) throw new SnapshotError('tooLarge');
       const isConflict = hasErrorCode(error, 'backup_conflict', 'backup_not_found');
       if (isConflict && attemptNumber < MAX_ATTEMPT_COUNT) return this.mergeAndUpload(attemptNumber + 1);
       throw error;

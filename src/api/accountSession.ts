@@ -65,8 +65,10 @@ export async function startAccountSession(
   function handleRequestResult(error: unknown): void {
     if (signal.aborted) return;
     useAccountSessionStore.setState({ isServerReachable: !isTransientError(error) });
-    if (!hasErrorCode(error, 'unauthorized')) return;
     const { hasUnconfirmedDeletion } = useAccountStore.getState();
+    if (error === null && hasUnconfirmedDeletion)
+      void useAccountStore.saveState({ hasUnconfirmedDeletion: false });
+    if (!hasErrorCode(error, 'unauthorized')) return;
     void endAccountSession(services);
     showToast({
       message: i18next.t(

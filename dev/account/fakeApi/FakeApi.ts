@@ -25,7 +25,7 @@ function createErrorResponse({ status, code, details, message }: ApiError): Resp
   return new Response(JSON.stringify(body), { status });
 }
 
-/** The endpoints that the app uses, in memory. e2e/apiContract.spec.ts checks it against the server. */
+/** The endpoints that the app uses, in memory. e2e/contract checks it against the server. */
 export class FakeApi implements ApiTransport {
   readonly baseUrl = 'https://fake-api.invalid';
   readonly database = new FakeDatabase();

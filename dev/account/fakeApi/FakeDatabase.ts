@@ -6,7 +6,6 @@ export interface FakeUser {
   /** Orders users and invites by creation, which timestamps cannot do within a millisecond. */
   sequenceNumber: number;
   isSuspended: boolean;
-  hasInviteeReward: boolean;
   friendIds: Set<string>;
   blockedIds: Set<string>;
   challengeIds: Set<string>;
@@ -31,6 +30,7 @@ export class FakeDatabase {
   readonly codesByEmail = new Map<string, { code: string; failedAttemptCount: number }>();
   readonly emailsBySignupToken = new Map<string, string>();
   readonly invites: FakeInvite[] = [];
+  readonly rewardedEmails = new Set<string>();
   /** Newest first. */
   readonly cheers: { id: string; senderId: string; recipientId: string; createdAt: string }[] = [];
   readonly reportsById = new Map<string, Schemas['ReportCreate']>();
@@ -48,7 +48,6 @@ export class FakeDatabase {
       profile: { id: this.createId(), email, displayName, createdAt, isVisible: false, inviteGrants: [] },
       sequenceNumber: this.sequenceNumber,
       isSuspended: false,
-      hasInviteeReward: false,
       friendIds: new Set(),
       blockedIds: new Set(),
       challengeIds: new Set(),

@@ -19,9 +19,11 @@ export const BACKUP_ROUTES = [
   // Memory cannot corrupt a body, so the checksum is stored without being verified.
   defineRoute<'upload_backup'>('PUT /backup', (request) => {
     const caller = getCaller(request);
-    const currentRevision = caller.backups.at(0)?.metadata.revision ?? 0;
-    if (Number(request.headers.get('X-Backup-Base-Revision')) !== currentRevision)
-      throw new ApiError(409, 'backup_conflict', { currentRevision });
+    const current = caller.backups.at(0);
+    const currentRevision = current?.metadata.revision ?? 0;
+    const baseRevision = Number(request.headers.get('X-Backup-Base-Revision'));
+    if (current?.text === request.body && currentRevision === baseRevision + 1) return current.metadata;
+    if (baseRevision !== currentRevision) throw new ApiError(409, 'backup_conflict', { currentRevision });
     const metadata = {
       revision: currentRevision + 1,
       sizeBytes: new TextEncoder().encode(request.body).length,

@@ -89,12 +89,16 @@ export const INVITE_ROUTES = [
     if (inviter === caller) throw new ApiError(409, 'own_invite');
     if (!database.listReachableUsers(caller).includes(inviter)) throw new ApiError(404, 'invite_not_found');
     if (!invite.grantsByInviteeId.has(caller.profile.id)) {
-      const isRewarded = !caller.hasInviteeReward && caller.sequenceNumber > invite.sequenceNumber;
-      caller.hasInviteeReward ||= isRewarded;
-      if (isRewarded) grantReward(database, inviter);
+      const { email } = caller.profile;
+      const isRewarded = !database.rewardedEmails.has(email) && caller.sequenceNumber > invite.sequenceNumber;
+      if (isRewarded) {
+        database.rewardedEmails.add(email);
+        grantReward(database, inviter);
+      }
       invite.grantsByInviteeId.set(caller.profile.id, isRewarded ? grantReward(database, caller) : null);
       database.addFriendship(caller, inviter);
     }
+    if (!caller.friendIds.has(inviter.profile.id)) throw new ApiError(410, 'invite_expired');
     return {
       friend: convertToPerson(inviter),
       grant: invite.grantsByInviteeId.get(caller.profile.id) ?? null,

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { CODE_LENGTH } from '../../domain/social/signInFields';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
+
+/** On Android, `one-time-code` asks for a code from SMS. */
+const AUTOFILL_HINT = Platform.OS === 'android' ? 'email-otp' : 'one-time-code';
 
 interface CodeFieldProps {
   code: string;
@@ -43,7 +46,7 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
           onChangeText={onChangeText}
           autoFocus
           caretHidden
-          autoComplete="one-time-code"
+          autoComplete={AUTOFILL_HINT}
           inputMode="numeric"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={styles.input}

@@ -3,6 +3,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CODE_LENGTH } from '../../domain/social/signInFields';
 import type { SignInFlow } from '../../hooks/account/useSignIn';
 import { formatClock } from '../../i18n/format';
 import { Button } from '../common/Button';
@@ -42,13 +43,21 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
         message={t('account:code.message', { email: flow.email })}
       />
       <CodeField code={flow.code} errorMessage={flow.errorMessage} onChangeText={flow.changeCode} />
-      <Button
-        label={t('account:code.paste')}
-        variant="secondary"
-        icon={ClipboardPaste}
-        isLoading={flow.isRunning}
-        onPress={flow.pasteCode}
-      />
+      {flow.code.length === CODE_LENGTH ? (
+        <Button
+          label={t('common:actions.continue')}
+          isLoading={flow.isRunning}
+          onPress={() => flow.changeCode(flow.code)}
+        />
+      ) : (
+        <Button
+          label={t('account:code.paste')}
+          variant="secondary"
+          icon={ClipboardPaste}
+          isLoading={flow.isRunning}
+          onPress={flow.pasteCode}
+        />
+      )}
       <ResendButton key={flow.sentCodeCount} onPress={flow.sendCode} />
     </Screen>
   );

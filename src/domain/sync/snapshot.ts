@@ -36,9 +36,8 @@ export function parseTimestamp(timestamp: string | null): number {
 /** Keeps the sum of timestamps below Number.MAX_SAFE_INTEGER. */
 const FINGERPRINT_MODULUS = 2 ** 50;
 
-/** Returns a short value that changes when a record is added, edited, deleted or lost. */
-export function calculateFingerprint(snapshot: Snapshot): string {
-  const records = [
+export function listSyncedRecords(snapshot: Snapshot): { updatedAt: string | null; localDate?: string }[] {
+  return [
     ...snapshot.sessions,
     ...snapshot.sessionTombstones,
     ...snapshot.routines,
@@ -46,6 +45,11 @@ export function calculateFingerprint(snapshot: Snapshot): string {
     snapshot.program,
     snapshot.profile,
   ];
+}
+
+/** Returns a short value that changes when a record is added, edited, deleted or lost. */
+export function calculateFingerprint(snapshot: Snapshot): string {
+  const records = listSyncedRecords(snapshot);
   const timestampSum = records.reduce(
     (sum, { updatedAt }) => (sum + parseTimestamp(updatedAt)) % FINGERPRINT_MODULUS,
     0,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { snapshotSchema, type Snapshot } from './snapshot';
+import { listSyncedRecords, snapshotSchema, type Snapshot } from './snapshot';
 
 const SNAPSHOT_FORMAT = 'formcue-snapshot';
 /** Raise this with any change that an older app would reject or drop, such as a new field or exercise id. */
@@ -9,6 +9,9 @@ const SNAPSHOT_SCHEMA_VERSION = 1;
 /** The server's limit for a backup. Imports have the same one. */
 export const MAX_SNAPSHOT_MEGABYTES = 50;
 export const MAX_SNAPSHOT_BYTES = MAX_SNAPSHOT_MEGABYTES * 1024 * 1024;
+
+/** The schema allows years 0 to 9999, but Day.js reads year 27 as 1927, and an edit cannot follow year 9999. */
+const SUPPORTED_YEAR_PATTERN = /^[12]\d{3}-/;
 
 const headerSchema = z.object({ format: z.literal(SNAPSHOT_FORMAT), schemaVersion: z.int().positive() });
 
@@ -33,6 +36,12 @@ function parseJson(text: string): unknown {
   }
 }
 
+function hasSupportedDates(snapshot: Snapshot): boolean {
+  return listSyncedRecords(snapshot)
+    .flatMap(({ updatedAt, localDate }) => [updatedAt, localDate])
+    .every((date) => !date || SUPPORTED_YEAR_PATTERN.test(date));
+}
+
 /** Throws `SnapshotError` unless the whole of `text` is valid, so that nothing is applied in part. */
 export function parseSnapshot(text: string): Snapshot {
   const json = parseJson(text);
@@ -40,6 +49,6 @@ export function parseSnapshot(text: string): Snapshot {
   if (!header.success) throw new SnapshotError('notSnapshot');
   if (header.data.schemaVersion > SNAPSHOT_SCHEMA_VERSION) throw new SnapshotError('newerVersion');
   const snapshot = snapshotSchema.safeParse(json);
-  if (!snapshot.success) throw new SnapshotError('corrupt');
+  if (!snapshot.success || !hasSupportedDates(snapshot.data)) throw new SnapshotError('corrupt');
   return snapshot.data;
 }

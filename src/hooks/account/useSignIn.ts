@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { signIn } from '../../api/authentication';
 import { createApiClient, readBody } from '../../api/client';
-import { ApiError, hasErrorCode } from '../../api/errors';
+import { ApiError, hasErrorCode, isTransientError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { CODE_LENGTH, extractCode, parseEmail } from '../../domain/social/signInFields';
 import { useServices } from '../../services/ServicesContext';
@@ -68,7 +68,7 @@ export function useSignIn(onComplete: () => void): SignInFlow {
         await readBody(api.POST('/api/v1/auth/sessions', { body: { email, code: completeCode } })),
       );
     } catch (error) {
-      setCode('');
+      if (!isTransientError(error)) setCode('');
       if (!(error instanceof ApiError && error.details.signupToken)) throw error;
       setSignupToken(error.details.signupToken);
       setStep('displayName');
