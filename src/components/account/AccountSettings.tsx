@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -12,24 +13,23 @@ import { useSnapshotFile } from '../../hooks/backup/useSnapshotFile';
 import { useAccountProfile } from '../../hooks/queries/profileQueries';
 import { CloudBackupPanel } from '../backup/CloudBackupPanel';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
+import { ListRow, type ListRowProps } from '../common/ListRow';
 import { Avatar } from '../social/Avatar';
 import { EraseRow } from './EraseRow';
 import { RenameSheet } from './RenameSheet';
 import { SignedIn } from './SignedIn';
 import { SignOutSheet } from './SignOutSheet';
 
+function SignInRow(rowProps: Omit<ListRowProps, 'onPress'>): ReactElement {
+  const navigation = useNavigation();
+  return <ListRow {...rowProps} onPress={() => navigation.navigate('SignIn')} />;
+}
+
 function SignedOutRows(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
-      <ListRow
-        title={t('account:signIn')}
-        subtitle={t('account:settings.signInHint')}
-        icon={UserRound}
-        onPress={() => navigation.navigate('SignIn')}
-      />
+      <SignInRow title={t('account:signIn')} subtitle={t('account:settings.signInHint')} icon={UserRound} />
       <EraseRow />
     </>
   );
@@ -71,7 +71,15 @@ export function AccountSettings(): ReactElement {
   return (
     <>
       <ListGroup title={t('backup:title')}>
-        <SignedIn>
+        <SignedIn
+          fallback={
+            <SignInRow
+              title={t('backup:cloud.title')}
+              subtitle={t('backup:cloud.requiresAccount')}
+              icon={CloudUpload}
+            />
+          }
+        >
           <CloudBackupPanel />
         </SignedIn>
         <ListRow

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CODE_LENGTH } from '../../domain/social/signInFields';
 import type { SignInFlow } from '../../hooks/account/useSignIn';
 import { formatClock } from '../../i18n/format';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { CodeField } from './CodeField';
@@ -26,11 +27,13 @@ function ResendButton({ onPress }: { onPress(): void }): ReactElement {
     return () => clearInterval(timer);
   }, []);
 
-  const isWaiting = remainingSeconds > 0;
-  const label = isWaiting
-    ? t('account:code.resendIn', { time: formatClock(remainingSeconds) })
-    : t('account:code.resend');
-  return <Button label={label} variant="text" disabled={isWaiting} onPress={onPress} />;
+  if (remainingSeconds === 0)
+    return <Button label={t('account:code.resend')} variant="text" onPress={onPress} />;
+  return (
+    <AppText variant="label" color="textSecondary" isNumeric isCentered>
+      {t('account:code.resendIn', { time: formatClock(remainingSeconds) })}
+    </AppText>
+  );
 }
 
 export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {

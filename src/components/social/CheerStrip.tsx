@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { getLocalDate } from '../../domain/dates';
 import { useCheers } from '../../hooks/queries/friendQueries';
 import { useOpenPersonMenu } from '../../hooks/social/useOpenPersonMenu';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/format';
 import { formatMonthAndDay } from '../../i18n/formatSocial';
@@ -20,13 +21,19 @@ export function CheerStrip(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const today = useToday();
   const openPersonMenu = useOpenPersonMenu();
   const cheers = useCheers().data ?? [];
   if (cheers.length === 0) return null;
   return (
     <Section title={t('social:cheers.title')}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={!isTablet && styles.fullBleed}
+        contentContainerStyle={[styles.strip, !isTablet && styles.inset]}
+      >
         {cheers.map(({ id, sender, createdAt }) => (
           <PressableCard
             key={id}
@@ -60,6 +67,8 @@ export function CheerStrip(): ReactElement | null {
 
 const useStyles = createStylesHook(({ colors }) => ({
   strip: { gap: spacing.sm },
+  fullBleed: { marginHorizontal: -spacing.lg },
+  inset: { paddingHorizontal: spacing.lg },
   cheer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,62 +4,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLeaderboard, type LeaderboardFilter } from '../../hooks/queries/rankingQueries';
 import { spacing } from '../../theme/tokens';
-import { Chip } from '../common/Chip';
+import { FilterMenu } from './FilterMenu';
 import { METRICS } from './metricStyles';
 import { RankingList } from './RankingList';
 
 const SCOPES = ['friends', 'everyone'] as const;
 const PERIODS = ['week', 'month'] as const;
+const DEFAULT_FILTER: LeaderboardFilter = { scope: 'friends', period: 'week', metric: 'reps' };
 
 export function LeaderboardPanel(): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<LeaderboardFilter>({
-    scope: 'friends',
-    period: 'week',
-    metric: 'reps',
-  });
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
   const query = useLeaderboard(filter);
-
-  function renderChip<Key extends keyof LeaderboardFilter>(
-    key: Key,
-    value: LeaderboardFilter[Key],
-    label: string,
-  ): ReactElement {
-    return (
-      <Chip
-        key={value}
-        label={label}
-        isSelected={filter[key] === value}
-        onPress={() => setFilter({ ...filter, [key]: value })}
-      />
-    );
-  }
-
   return (
     <>
       <View style={styles.filters}>
-        <View style={styles.group}>
-          {SCOPES.map((scope) => renderChip('scope', scope, t(`social:scopes.${scope}`)))}
-        </View>
-        <View style={styles.group}>
-          {PERIODS.map((period) => renderChip('period', period, t(`social:periods.${period}`)))}
-        </View>
-        <View style={styles.group}>
-          {METRICS.map((metric) => renderChip('metric', metric, t(`social:metrics.${metric}`)))}
-        </View>
+        <FilterMenu
+          title={t('social:leaderboard.scope')}
+          values={SCOPES}
+          selectedValue={filter.scope}
+          formatValue={(scope) => t(`social:scopes.${scope}`)}
+          onSelect={(scope) => setFilter({ ...filter, scope })}
+        />
+        <FilterMenu
+          title={t('social:leaderboard.period')}
+          values={PERIODS}
+          selectedValue={filter.period}
+          formatValue={(period) => t(`social:periods.${period}`)}
+          onSelect={(period) => setFilter({ ...filter, period })}
+        />
+        <FilterMenu
+          title={t('social:leaderboard.metric')}
+          values={METRICS}
+          selectedValue={filter.metric}
+          formatValue={(metric) => t(`social:metrics.${metric}`)}
+          onSelect={(metric) => setFilter({ ...filter, metric })}
+        />
       </View>
       <RankingList query={query} metric={filter.metric} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-    marginTop: -spacing.xs,
-  },
-  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-});
+const styles = StyleSheet.create({ filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

@@ -18,8 +18,8 @@ import { PasteInviteButton } from './PasteInviteButton';
 import { Podium } from './Podium';
 import { ReceivedInvites } from './ReceivedInvites';
 
-const PODIUM_EXERCISE_IDS = ['jumping-jack', 'squat', 'biceps-curl'] as const;
-const ARTWORK_SIZE = 92;
+const PODIUM_EXERCISE_IDS = ['jumping-jack', 'shoulder-press', 'biceps-curl'] as const;
+const ARTWORK_SIZE = 116;
 
 const BENEFITS = [
   { textKey: 'friends', icon: PartyPopper, color: 'accent' },

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { EventSocket } from '../../api/EventSocket';
 import type { ServerEvent } from '../../api/types';
 import { PROFILE_QUERY_KEY } from '../../api/writes';
+import { navigationRef } from '../../navigation/navigationRef';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../store/toastStore';
 import { useAccountSession } from '../account/useAccountSession';
@@ -26,6 +27,8 @@ function formatEvent(event: ServerEvent): string | null {
     case 'cheer_received':
       return i18next.t('social:cheers.received', { name: event.cheer.sender.displayName });
     case 'reward_granted':
+      // The invite screen shows the invitee's reward itself.
+      if (navigationRef.current?.getCurrentRoute()?.name === 'Invite') return null;
       return i18next.t('social:accept.rewardReceived', { count: event.grant.days });
     default:
       return null;

@@ -58,7 +58,10 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
     );
   if (isUnusableInviteError(preview.error))
     return (
-      <Screen navigationButton="close">
+      <Screen
+        navigationButton="close"
+        footer={<Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />}
+      >
         <StatusMessage
           icon={Link2Off}
           color="warning"

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { saveTotals } from '../../../dev/account/fakeApi/totals';
 import {
   advanceTime,
   createAccountFixture,
@@ -81,6 +82,17 @@ test.each(['is dropped', 'times out', 'gets status 500'])(
     expect(screen.getByText('Weekly Rep Race')).toBeOnTheScreen();
   },
 );
+
+test('ranks strangers only when comparing with everyone', async () => {
+  saveTotals(kim, [{ deviceId: 'phone', date: '2027-01-08', reps: 30, minutes: 5, calories: 20 }]);
+  await pressButton('Leaderboard');
+  expect(screen.queryByText('Kim')).toBeNull();
+
+  await pressButton('Compare with');
+  await pressButton('Everyone');
+
+  expect(screen.getByLabelText('Rank 1, Kim, 30 reps')).toBeOnTheScreen();
+});
 
 test('shares an invite link', async () => {
   await pressButton('Share invite link');

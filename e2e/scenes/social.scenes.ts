@@ -1,0 +1,113 @@
+import { hideToast, openSocial, selectFakeApi, signInAsSampleUser } from '../support/account';
+import { test } from '../support/fixtures';
+
+test('social tab', async ({ app, page }) => {
+  await app.openApp('/social');
+  await app.saveScreenshot('social-signed-out');
+  await signInAsSampleUser(app);
+  await app.saveScreenshot('social-friends');
+  await app.getButton(await app.translateKey('social:paste.action')).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('social-invites');
+  await openSocial(app, 'leaderboard');
+  await app.saveScreenshot('social-leaderboard');
+  await app.pressButton('social:leaderboard.metric');
+  await app.saveScreenshot('social-leaderboard-filter');
+  await page.getByRole('radio').first().click();
+  await openSocial(app, 'challenges');
+  await app.saveScreenshot('social-challenges');
+  await page.getByTestId('challenge-card').first().click();
+  await app.saveScreenshot('social-challenge-joined');
+  await openSocial(app);
+  await page.getByTestId('challenge-card').last().click();
+  await app.saveScreenshot('social-challenge-open');
+});
+
+test('social person menu and offline states', async ({ app, page }) => {
+  await app.openApp('/social');
+  await signInAsSampleUser(app);
+  await page.getByTestId('friend-row').first().click();
+  await app.saveScreenshot('social-person-menu');
+  await app.pressButton('social:report.action');
+  await app.pressButton('social:report.reasons.cheating');
+  await app.saveScreenshot('social-report');
+  await app.pressButton('common:actions.cancel');
+
+  await page.evaluate(() => formcue.services.apiTransport.fake.setReachable(false));
+  await page.getByTestId('friend-row').first().click();
+  await app.pressButton('social:block.action');
+  await app.saveScreenshot('social-block');
+  await app.pressButton('social:block.action');
+  await hideToast(app);
+  await page.getByRole('switch').first().click();
+  await app.saveScreenshot('social-offline');
+  await openSocial(app, 'challenges');
+  await app.saveScreenshot('social-offline-uncached');
+
+  await page.evaluate(() => formcue.services.apiTransport.fake.setReachable(true));
+  await app.navigateTo('BlockedPeople');
+  await app.saveScreenshot('social-blocked-people');
+});
+
+test('invite and sign-up', async ({ app, page }) => {
+  await app.openApp('/social');
+  await selectFakeApi(app);
+  const token = await page.evaluate(() => {
+    const { database } = formcue.services.apiTransport.fake;
+    formcue.account.seedSampleUsers(database);
+    return database.invites[0].token;
+  });
+  await app.navigateTo('Invite', { token: 'unknown' });
+  await app.saveScreenshot('invite-unavailable');
+  await app.navigateTo('Invite', { token });
+  await app.saveScreenshot('invite');
+
+  await app.pressButton('social:accept.signIn');
+  await page.getByTestId('email-field').fill('sam@example.com');
+  await app.saveScreenshot('sign-in-email');
+  await app.pressButton('account:email.submit');
+  await page.getByTestId('code-field').fill('482');
+  await app.saveScreenshot('sign-in-code');
+  const { code } = await page.evaluate(() =>
+    formcue.services.apiTransport.fake.database.codesByEmail.get('sam@example.com'),
+  );
+  await page.getByTestId('code-field').fill(code === '000000' ? '111111' : '000000');
+  await app.saveScreenshot('sign-in-code-invalid');
+  await page.getByTestId('code-field').fill(code);
+  await page.getByTestId('display-name-field').fill('Sam Rivera');
+  await app.saveScreenshot('sign-in-display-name');
+  await app.pressButton('account:create.submit');
+  await app.saveScreenshot('invite-accepted');
+});
+
+test('social tab of a new account', async ({ app, page }) => {
+  await app.openApp('/social');
+  await selectFakeApi(app);
+  await page.evaluate(() => {
+    const { database } = formcue.services.apiTransport.fake;
+    const user = database.createUser('sam@example.com', 'Sam Rivera');
+    return formcue.account.signIn(formcue.services, database.createSession(user));
+  });
+  await app.saveScreenshot('social-empty');
+  await app.pressButton('social:paste.action');
+  await app.saveScreenshot('social-paste-invite');
+});
+
+test('social loading and suspension', async ({ app, page }) => {
+  await app.openApp('/social');
+  await signInAsSampleUser(app);
+  await page.getByTestId('friend-row').first().waitFor();
+  await page.evaluate(
+    () => void (formcue.services.apiTransport.sendRequest = () => new Promise(() => undefined)),
+  );
+  await openSocial(app, 'challenges');
+  await app.saveScreenshot('social-loading');
+
+  await page.evaluate(() => {
+    const { apiTransport } = formcue.services;
+    delete apiTransport.sendRequest;
+    apiTransport.fake.database.findUserByEmail('alex@example.com').isSuspended = true;
+    apiTransport.fake.setReachable(false);
+    apiTransport.fake.setReachable(true);
+  });
+  await app.saveScreenshot('social-suspended');
+});
