@@ -64,6 +64,7 @@ export function useCameraSet({ workoutId, exercise, target, isActive }: CameraSe
   const finishSet = useCallback(() => {
     const result = controller.endSet();
     if (!result) return;
+    recorder.stopRecording();
     const { formScore, faultIds, reps, durationMs } = result;
     const record = { ...createSetRecord(exercise.id, controller.count), formScore, cues: faultIds };
     dispatchWorkoutAction({ type: 'finish-camera-set', record, reps, durationMs });

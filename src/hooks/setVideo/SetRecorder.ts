@@ -14,7 +14,7 @@ type Clip = Pick<SetVideo, 'fileName' | 'startMs' | 'durationMs' | 'isLandscape'
 export class SetRecorder {
   private recorder: VideoRecorder | null = null;
   private pendingClip: Promise<Clip | null> | null = null;
-  private requestStop: ((stopMs: number) => void) | null = null;
+  private stopController = new AbortController();
 
   constructor(
     private readonly controller: CameraSetController,
@@ -29,12 +29,13 @@ export class SetRecorder {
   /** Replaces any earlier recording of this set. */
   startRecording(): void {
     void this.discardRecording();
-    const stopRequest = new Promise<number>((resolve) => (this.requestStop = resolve));
-    this.pendingClip = this.recorder && this.recordClip(this.recorder, stopRequest);
+    this.stopController = new AbortController();
+    this.pendingClip = this.recorder && this.recordClip(this.recorder, this.stopController.signal);
   }
 
+  /** Call before the camera unmounts: iOS can fail a recording whose capture session stops first. */
   stopRecording(): void {
-    this.requestStop?.(this.controller.elapsedMs);
+    this.stopController.abort();
   }
 
   async discardRecording(): Promise<void> {
@@ -71,19 +72,16 @@ export class SetRecorder {
     return pendingClip;
   }
 
-  private async recordClip(recorder: VideoRecorder, stopRequest: Promise<number>): Promise<Clip | null> {
+  private async recordClip(recorder: VideoRecorder, stopSignal: AbortSignal): Promise<Clip | null> {
     const fileName = `${createId()}.mp4`;
     try {
       const recording = await recorder.startRecording(fileName);
       const { elapsedMs: startMs, isLandscape } = this.controller;
       this.onRecordingChange(true);
-      const stopMs = await Promise.race([
-        stopRequest,
-        recording.completion.then(() => this.controller.elapsedMs),
-      ]);
-      recording.stopRecording();
+      if (stopSignal.aborted) recording.stopRecording();
+      else stopSignal.addEventListener('abort', () => recording.stopRecording());
       await recording.completion;
-      return { fileName, startMs, durationMs: stopMs - startMs, isLandscape };
+      return { fileName, startMs, durationMs: this.controller.elapsedMs - startMs, isLandscape };
     } catch {
       this.videoFiles.deleteFile(fileName);
       return null;

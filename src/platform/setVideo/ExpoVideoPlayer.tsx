@@ -8,9 +8,14 @@ const TIME_UPDATE_INTERVAL_SECONDS = 0.1;
 
 function configurePlayer(player: VideoPlayer): void {
   player.loop = true;
+  player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+}
+
+/** On iOS each audio property resets the audio session, so setting one on mount would stop the ducking. */
+function startPlayer(player: VideoPlayer): void {
   player.muted = true;
   player.audioMixingMode = 'mixWithOthers';
-  player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+  player.play();
 }
 
 function seekPlayer(player: VideoPlayer, timeMs: number): void {
@@ -31,7 +36,7 @@ export function ExpoVideoPlayer({
   }, [player, seekRequest]);
 
   useEffect(() => {
-    if (isPlaying) player.play();
+    if (isPlaying) startPlayer(player);
     else player.pause();
   }, [isPlaying, player]);
 
