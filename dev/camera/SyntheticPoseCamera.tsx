@@ -15,7 +15,7 @@ import { getPreviewStyle } from './getPreviewStyle';
 import { recordStream, type BrowserCameraProps } from './recordStream';
 import { SCENE_LAYOUTS, SyntheticScene } from './SyntheticScene';
 
-const CANVAS_SCALE = 1.5;
+const CANVAS_SCALE = 2;
 const RECORDING_FPS = 15;
 
 function createScene(steps: AthleteStep[] | null): SyntheticScene {
