@@ -7,3 +7,7 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: jest.requireActual('node:crypto').randomBytes,
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));

@@ -1,7 +1,7 @@
-/** By default the athlete performs ten times faster than real time, and then freezes. */
+/** By default the athlete performs 30 times faster than real time, and then freezes. */
 export async function configureCamera(app, settings) {
   await app.page.evaluate(
-    (values) => formcue.useCameraSourceStore.setState({ playbackRate: 10, freezesAtEnd: true, ...values }),
+    (values) => formcue.useCameraSourceStore.setState({ playbackRate: 30, freezesAtEnd: true, ...values }),
     settings,
   );
 }

@@ -55,7 +55,9 @@ const styles = StyleSheet.create({
     backgroundColor: CAMERA_COLORS.surfaceElevated,
   },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 120,
     minHeight: LARGE_BUTTON_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

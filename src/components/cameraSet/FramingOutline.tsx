@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../i18n/format';
+import { applyOpacity } from '../../theme/themes';
 import { radius } from '../../theme/tokens';
 import { CameraText } from './CameraText';
 import { CAMERA_COLORS } from './cameraTheme';
 
 const COUNTDOWN_SIZE = 168;
+const OUTLINE_WIDTH = 4;
 
 /** Shows where to stand. It turns green, around the countdown, once `countdownSeconds` is set. */
 export function FramingOutline({ countdownSeconds }: { countdownSeconds: number | null }): ReactElement {
   return (
     <View style={[styles.outline, countdownSeconds !== null && styles.ready]}>
+      {countdownSeconds === null && <View style={styles.dashes} />}
       {countdownSeconds !== null && (
         <View style={styles.countdown}>
           <CameraText
@@ -35,11 +38,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sheet,
-    borderWidth: 4,
+    borderWidth: OUTLINE_WIDTH,
+    // Dark between the white dashes, so that the outline shows on any wall.
+    borderColor: applyOpacity(CAMERA_COLORS.background, 0.35),
+  },
+  dashes: {
+    position: 'absolute',
+    inset: -OUTLINE_WIDTH,
+    borderRadius: radius.sheet,
+    borderWidth: OUTLINE_WIDTH,
     borderStyle: 'dashed',
     borderColor: CAMERA_COLORS.textPrimary,
   },
-  ready: { borderWidth: 8, borderStyle: 'solid', borderColor: CAMERA_COLORS.success },
+  ready: { borderWidth: 2 * OUTLINE_WIDTH, borderColor: CAMERA_COLORS.success },
   countdown: {
     width: COUNTDOWN_SIZE,
     height: COUNTDOWN_SIZE,

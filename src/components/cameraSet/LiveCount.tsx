@@ -43,18 +43,30 @@ export function LiveCount({ view, target, isHold, isRecording }: LiveCountProps)
         >
           {formatCount(view.count)}
         </CameraText>
-        {!isHold && targetLabel}
+        {!isHold && (
+          <View style={styles.sideColumn}>
+            <LiveIndicators isRecording={isRecording} />
+            {targetLabel}
+          </View>
+        )}
       </View>
       <View style={styles.detailRow}>
-        {isHold ? targetLabel : <RepDots reps={view.reps} pendingCount={Math.max(0, target - view.count)} />}
-        <LiveIndicators isRecording={isRecording} />
+        {isHold ? (
+          <>
+            {targetLabel}
+            <LiveIndicators isRecording={isRecording} />
+          </>
+        ) : (
+          <RepDots reps={view.reps} pendingCount={Math.max(0, target - view.count)} />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  countRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  countRow: { flexDirection: 'row', gap: spacing.sm },
   count: { flexShrink: 1, letterSpacing: -8, paddingEnd: spacing.sm },
+  sideColumn: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.xs },
   detailRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -41,6 +41,6 @@ export function LiveIndicators({ isRecording }: { isRecording: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginStart: 'auto' },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginStart: 'auto' },
   indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -29,11 +29,15 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
 
   if (width > height)
     return (
-      <SafeAreaView style={styles.landscape}>
-        <View style={[styles.plate, styles.cornerPanel]}>{panel}</View>
-        <View style={styles.column}>
-          {header}
-          {banner}
+      <SafeAreaView style={styles.column}>
+        <View style={styles.topRow}>
+          <View style={styles.headerColumn}>
+            {header}
+            {banner}
+          </View>
+          <View style={[styles.plate, styles.cornerPanel]}>{panel}</View>
+        </View>
+        <View style={styles.fill}>
           {stage}
           <View style={[styles.actions, styles.cornerActions]}>{actions}</View>
         </View>
@@ -42,7 +46,7 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
   return (
     <>
       <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top }} />
-      <View style={[styles.column, styles.portraitColumn]}>
+      <View style={styles.column}>
         {header}
         {banner}
         {stage}
@@ -58,12 +62,13 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
 }
 
 const styles = StyleSheet.create({
-  landscape: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  column: { flex: 1, gap: spacing.md },
-  portraitColumn: { padding: spacing.md },
+  fill: { flex: 1 },
+  column: { flex: 1, gap: spacing.md, padding: spacing.md },
+  topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  headerColumn: { flex: 1, gap: spacing.md },
   plate: { gap: spacing.md, padding: spacing.lg, backgroundColor: CAMERA_COLORS.plate },
-  cornerPanel: { minWidth: 200, maxWidth: '50%', alignSelf: 'flex-start', borderRadius: radius.sheet },
+  cornerPanel: { minWidth: 200, maxWidth: '45%', borderRadius: radius.sheet },
   bottomPanel: { borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  cornerActions: { width: 260, alignSelf: 'flex-end', marginTop: 'auto' },
+  cornerActions: { position: 'absolute', start: spacing.lg, bottom: spacing.lg },
 });

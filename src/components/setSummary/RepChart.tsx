@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import type { RepRecord } from '../../domain/tracking/types';
+import { formatNumber } from '../../i18n/format';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { applyOpacity } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
+import { AppText } from '../common/AppText';
 
 const MAX_BAR_HEIGHT = 64;
 
@@ -13,6 +15,11 @@ export interface RepSelectionProps {
   reps: RepRecord[];
   selectedIndex: number;
   onSelect(index: number): void;
+}
+
+/** Returns the position, from 1, of `reps[index]` among the counted reps. */
+export function getRepNumber(reps: RepRecord[], index: number): number {
+  return reps.slice(0, index + 1).filter((rep) => !rep.isPartial).length;
 }
 
 /**
@@ -40,6 +47,9 @@ export function RepChart({ reps, selectedIndex, onSelect }: RepSelectionProps): 
               isPartial ? styles.partial : { backgroundColor: colors[getScoreColorName(score)] },
             ]}
           />
+          <AppText variant="caption" color="textSecondary" isNumeric isCentered maxFontSizeMultiplier={1}>
+            {isPartial ? '–' : formatNumber(getRepNumber(reps, index))}
+          </AppText>
         </Pressable>
       ))}
     </ScrollView>
@@ -50,13 +60,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   chart: { flexGrow: 1 },
   column: {
     flex: 1,
-    minWidth: 24,
+    minWidth: 26,
     maxWidth: 56,
     justifyContent: 'flex-end',
-    padding: spacing.xs,
+    gap: 2,
+    paddingTop: spacing.xs,
     borderRadius: radius.small,
   },
-  selected: { backgroundColor: applyOpacity(colors.textPrimary, 0.16) },
-  bar: { borderRadius: 5 },
+  selected: { backgroundColor: applyOpacity(colors.textPrimary, 0.1) },
+  bar: { marginHorizontal: spacing.xs, borderRadius: 5 },
   partial: { borderWidth: 2, borderColor: colors.warning },
 }));

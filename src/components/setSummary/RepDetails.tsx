@@ -8,7 +8,7 @@ import { formatNumber } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import type { RepSelectionProps } from './RepChart';
+import { getRepNumber, type RepSelectionProps } from './RepChart';
 
 type RepDetailsProps = RepSelectionProps & { exerciseId: ExerciseId };
 
@@ -16,7 +16,7 @@ export function RepDetails({ exerciseId, reps, selectedIndex, onSelect }: RepDet
   const { t } = useTranslation();
   const { BackIcon, ForwardIcon } = useDirectionalIcons();
   const { isPartial, rangeDegrees, tempoSeconds, score, faultIds } = reps[selectedIndex];
-  const repNumber = reps.slice(0, selectedIndex + 1).filter((rep) => !rep.isPartial).length;
+  const repNumber = getRepNumber(reps, selectedIndex);
   const rule = faultIds.length > 0 ? findFormRule(exerciseId, faultIds[0]) : undefined;
   const measurements = [
     [t('cameraSet:summary.range'), t('cameraSet:degrees', { value: rangeDegrees })],

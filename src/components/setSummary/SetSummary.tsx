@@ -1,3 +1,4 @@
+import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
 import { formatSpokenResult } from '../../i18n/formatCameraSet';
 import { editSetRecord } from '../../store/workoutStore';
 import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
 import { PhotosDeniedSheet } from '../setVideo/PhotosDeniedSheet';
 import { StepColumns } from '../workout/StepColumns';
 import type { StepProps } from '../workout/stepProps';
@@ -27,7 +29,7 @@ interface SetSummaryProps extends StepProps {
 }
 
 export function SetSummary({ record, reps, ...stepProps }: SetSummaryProps): ReactElement {
-  useTranslation();
+  const { t } = useTranslation();
   const hasCount = getRecordCount(record) > 0;
   const [isWeightValid, setIsWeightValid] = useState(true);
   const { remainingSeconds, cancelAutoAdvance } = useAutoAdvance(stepProps.isActive && hasCount);
@@ -50,13 +52,21 @@ export function SetSummary({ record, reps, ...stepProps }: SetSummaryProps): Rea
       <StepScreen
         {...stepProps}
         isWide
+        headerAction={
+          remainingSeconds !== null && (
+            <IconButton
+              icon={Pause}
+              accessibilityLabel={t('cameraSet:summary.stay')}
+              onPress={cancelAutoAdvance}
+            />
+          )
+        }
         footer={
           <SummaryFooter
             hasCount={hasCount}
             canContinue={isWeightValid}
             canFinish={isFreeWorkout(stepProps.workout)}
             remainingSeconds={remainingSeconds}
-            onStay={cancelAutoAdvance}
           />
         }
       >

@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,6 +16,10 @@ import { RingMeter } from '../common/RingMeter';
 import { Tag } from '../common/Tag';
 
 const ADJUSTMENT_SECONDS = 15;
+/** The two adjust buttons with their gaps. */
+const BUTTONS_WIDTH = 136;
+/** The screen's header, progress bar and footer. */
+const CHROME_HEIGHT = 210;
 
 function AdjustButton({ seconds }: { seconds: number }): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +42,13 @@ export function RestTimer({
   pausedAtMs: number | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const [columnWidth, setColumnWidth] = useState(0);
   const bpm = useHeartRateStore((heartRate) => heartRate.bpm);
   const remainingSeconds = useRestTimer(rest, pausedAtMs);
-  const ringSize = clampValue(Math.min(width - 164, height - 200), 150, 256);
+  const ringSize = clampValue(Math.min(columnWidth - BUTTONS_WIDTH, height - CHROME_HEIGHT), 140, 360);
   return (
-    <View style={styles.timer}>
+    <View style={styles.timer} onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)}>
       <AdjustButton seconds={-ADJUSTMENT_SECONDS} />
       <RingMeter
         size={ringSize}

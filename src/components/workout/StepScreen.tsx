@@ -11,6 +11,8 @@ import type { StepProps } from './stepProps';
 interface StepScreenProps extends StepProps {
   /** Replaces the default, which names the current set. */
   heading?: { title: string; subtitle: string };
+  /** Shown before the options button. */
+  headerAction?: ReactNode;
   isWide?: boolean;
   footer?: ReactNode;
   children: ReactNode;
@@ -18,7 +20,7 @@ interface StepScreenProps extends StepProps {
 
 /** The frame of every player step except the live camera. */
 export function StepScreen(props: StepScreenProps): ReactElement {
-  const { workout, heading, isWide, footer, children, onClose, onOpenOptions } = props;
+  const { workout, heading, headerAction, isWide, footer, children, onClose, onOpenOptions } = props;
   const { t } = useTranslation();
   const set = getCurrentSet(workout);
   const defaultHeading = set
@@ -31,11 +33,14 @@ export function StepScreen(props: StepScreenProps): ReactElement {
       onNavigate={onClose}
       headerActions={
         set && (
-          <IconButton
-            icon={Ellipsis}
-            accessibilityLabel={t('workout:options.title')}
-            onPress={onOpenOptions}
-          />
+          <>
+            {headerAction}
+            <IconButton
+              icon={Ellipsis}
+              accessibilityLabel={t('workout:options.title')}
+              onPress={onOpenOptions}
+            />
+          </>
         )
       }
       isWide={isWide}

@@ -8,6 +8,8 @@ import type { CameraFrame, FramingStatus } from './types';
 const MIN_TORSO_LENGTH = 0.07;
 /** The torso's centre stays this fraction of the image width from each side. */
 const SIDE_MARGIN = 0.15;
+/** More gravity than this along the image's x axis means that the interface did not rotate with the phone. */
+const MAX_SIDEWAYS_GRAVITY = 0.75;
 
 function isInsideImage({ x, y }: ImageLandmark): boolean {
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
@@ -38,6 +40,7 @@ export function assessFraming(frame: CameraFrame, exercise: ExerciseDefinition):
   const areFeetHidden = placement.framing === 'full-body' && !isInView(pose, 'ankle');
   const isHeadHidden = !isInView(pose, 'ear');
   if (!isInView(pose, tracking.keyJoint) || (areFeetHidden && isHeadHidden)) return 'too-close';
+  if (Math.abs(frame.gravity?.x ?? 0) > MAX_SIDEWAYS_GRAVITY) return 'rotation-locked';
   if (areFeetHidden) return 'feet-hidden';
   if (isHeadHidden) return 'head-hidden';
 

@@ -10,7 +10,6 @@ import type { BodySide, ImageLandmark, Vector2 } from '../pose/types';
 import { MIN_VISIBILITY } from '../tracking/bodyFrame';
 import {
   createArcLines,
-  getPointOnCircle,
   measureDirection,
   measureDistance,
   subtractCircle,
@@ -51,6 +50,7 @@ const STROKE_CLEARANCE = 8;
 const ARC_RADIUS = 34;
 const FAULT_RING_RADIUS = 22;
 const LABEL_DISTANCE = 78;
+const LABEL_VERTICAL_DISTANCE = 56;
 /** Half of the label's diagonal. */
 const LABEL_CLEARANCE = 42;
 
@@ -99,18 +99,36 @@ function createAngleArc([start, vertex, end]: Vector2[]): Line[] {
   return createArcLines({ ...vertex, radius: ARC_RADIUS }, startRadians, sweepRadians);
 }
 
+function measureExtent(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
 /**
- * The label is beside the joint in portrait and above it in landscape. It does not follow the limb, whose
- * outside changes sides whenever the joint is nearly straight.
+ * Returns positions for the label, best first: beside the joint of an upright body, and above the trunk of a
+ * horizontal one. They do not follow the limb, whose outside changes sides when the joint is nearly straight.
  */
-function findLabelCenter(vertex: Vector2, side: BodySide, face: Circle, preview: Preview): Vector2 | null {
-  const sidewaysRadians = (side === 'left') === preview.isMirrored ? Math.PI : 0;
-  const preferredRadians = preview.width > preview.height ? -Math.PI / 2 : sidewaysRadians;
-  const center = [preferredRadians, preferredRadians + Math.PI]
-    .map((radians) => getPointOnCircle({ ...vertex, radius: LABEL_DISTANCE }, radians))
-    .filter(({ x }) => x >= LABEL_CLEARANCE && x <= preview.width - LABEL_CLEARANCE)
-    .find((candidate) => measureDistance(candidate, face) > face.radius + LABEL_CLEARANCE);
-  return center ?? null;
+function listLabelCenters(
+  points: Vector2[],
+  vertex: Vector2,
+  side: BodySide,
+  isMirrored: boolean,
+): Vector2[] {
+  const bodyPoints = [shoulder, hip, knee, ankle].map((landmark) => points[landmark[side]]);
+  if (measureExtent(bodyPoints.map(({ x }) => x)) < measureExtent(bodyPoints.map(({ y }) => y))) {
+    const offset = (side === 'left') === isMirrored ? -LABEL_DISTANCE : LABEL_DISTANCE;
+    return [offset, -offset].map((offsetX) => ({ x: vertex.x + offsetX, y: vertex.y }));
+  }
+  const [shoulderPoint, hipPoint] = bodyPoints;
+  const top = Math.min(vertex.y, hipPoint.y, (shoulderPoint.y + hipPoint.y) / 2);
+  return [
+    { x: (vertex.x + hipPoint.x) / 2, y: top - LABEL_VERTICAL_DISTANCE },
+    { x: vertex.x, y: vertex.y + LABEL_VERTICAL_DISTANCE },
+  ];
+}
+
+function isLabelClear(center: Vector2, face: Circle, { width }: Preview): boolean {
+  const isOnScreen = center.x >= LABEL_CLEARANCE && center.x <= width - LABEL_CLEARANCE;
+  return isOnScreen && measureDistance(center, face) > face.radius + LABEL_CLEARANCE;
 }
 
 /** Returns the shapes to draw over the body. None of them touches the face. */
@@ -131,6 +149,9 @@ export function createOverlay(
     ? JOINT_LANDMARKS[angle.joint].map((name) => points[LANDMARK_INDEX[name][angle.side]])
     : [];
   const hasAngle = angle && anglePoints.every(isDrawable);
+  const labelCenters = hasAngle
+    ? listLabelCenters(points, anglePoints[1], angle.side, preview.isMirrored)
+    : [];
   const faultSides = fault?.side ? [fault.side] : BODY_SIDES;
   const faultPoints = fault ? faultSides.map((side) => points[LANDMARK_INDEX[fault.landmark][side]]) : [];
 
@@ -143,6 +164,6 @@ export function createOverlay(
         .filter(isDrawable)
         .flatMap((point) => createArcLines({ ...point, radius: FAULT_RING_RADIUS }, 0, 2 * Math.PI)),
     ),
-    angleLabelCenter: hasAngle ? findLabelCenter(anglePoints[1], angle.side, face, preview) : null,
+    angleLabelCenter: labelCenters.find((center) => isLabelClear(center, face, preview)) ?? null,
   };
 }

@@ -9,6 +9,7 @@ export type FramingStatus =
   | 'phone-moving'
   | 'no-person'
   | 'too-close'
+  | 'rotation-locked'
   | 'feet-hidden'
   | 'head-hidden'
   | 'off-center'

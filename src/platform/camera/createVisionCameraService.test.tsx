@@ -18,6 +18,11 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   CommonResolutions: {},
   useFrameOutput: jest.fn(),
+  useOrientation: () => 'up',
+  useVideoOutput: jest.fn(),
+}));
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: () => ({ remove: jest.fn() }) },
 }));
 
 const onPoseFrame = jest.fn();
