@@ -1,9 +1,12 @@
+import type { ReactElement } from 'react';
+
 import { useProEffects } from '../hooks/pro/useProEffects';
 import { useWorkoutEffects } from '../hooks/workout/useWorkoutEffects';
+import { SetVideoExporter } from './setVideo/SetVideoExporter';
 
 /** Runs the work that continues on every screen. */
-export function AppEffects(): null {
+export function AppEffects(): ReactElement {
   useProEffects();
   useWorkoutEffects();
-  return null;
+  return <SetVideoExporter />;
 }
