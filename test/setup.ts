@@ -13,3 +13,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 // The test renderer has no native views, so every open sheet would warn about a missing handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Jest has no GL context.
+jest.mock('../src/components/demonstration/LazyDemonstrationCanvas', () => ({
+  LazyDemonstrationCanvas: 'DemonstrationCanvas',
+}));

@@ -1,6 +1,7 @@
 import { disableWebGl, getFigureCanvas } from '../support/exercises';
 import { test } from '../support/fixtures';
 import { loadSampleHistory } from '../support/history';
+import { grantPro } from '../support/pro';
 
 test('exercise library', async ({ app, page }) => {
   await app.openApp('/exercises');
@@ -18,10 +19,8 @@ test('exercise detail', async ({ app, page }) => {
   await getFigureCanvas(page).waitFor();
   await app.pressButton('demonstration:controls.pause');
   await app.pressButton('coaching:messages.knee-valgus.mistake');
-  await app.pressButton('demonstration:controls.front');
   await app.saveScreenshot('exercise-detail-mistake');
   await app.pressButton('common:actions.close');
-  await app.pressButton('demonstration:controls.resetView');
   await app.saveScreenshot('exercise-detail');
   const scrollView = page.getByTestId('exercise-detail');
   await scrollView.evaluate((element) => (element.scrollTop = 520));
@@ -30,11 +29,12 @@ test('exercise detail', async ({ app, page }) => {
   await app.saveScreenshot('exercise-detail-best');
 });
 
-test('locked BETA exercise', async ({ app, page }) => {
+test('BETA exercise', async ({ app, page }) => {
   await app.openApp('/exercises/side-plank');
+  await grantPro(app);
   await getFigureCanvas(page).waitFor();
   await app.pressButton('demonstration:controls.pause');
-  await app.saveScreenshot('exercise-detail-locked');
+  await app.saveScreenshot('exercise-detail-hold');
   await app.pressButton('library:beta.title');
   await app.saveScreenshot('exercise-detail-beta');
 });

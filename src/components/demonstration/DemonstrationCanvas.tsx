@@ -1,4 +1,3 @@
-/** The only entry point to three. Import it lazily, so that launching the app does not evaluate three. */
 import { Canvas } from '@react-three/fiber/native';
 import { useEffect, useState, type ReactElement } from 'react';
 

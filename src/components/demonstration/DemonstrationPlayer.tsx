@@ -11,6 +11,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { FigureViewport } from './FigureViewport';
+import type { FormVariant } from './MistakeComparison';
 import { OrbitArea } from './OrbitArea';
 import { PlaybackControls } from './PlaybackControls';
 import { usePlayerStore } from './usePlayerStore';
@@ -18,7 +19,9 @@ import { ViewpointPresets } from './ViewpointPresets';
 
 interface DemonstrationPlayerProps {
   exerciseId: ExerciseId;
+  /** The mistake under comparison. It sets the default camera angle of both variants. */
   faultId?: FaultId;
+  variant: FormVariant;
   isScrolledOut?: boolean;
 }
 
@@ -30,6 +33,7 @@ export function usePlayerHeight(): number {
 export function DemonstrationPlayer({
   exerciseId,
   faultId,
+  variant,
   isScrolledOut,
 }: DemonstrationPlayerProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +48,7 @@ export function DemonstrationPlayer({
       <OrbitArea store={store}>
         <FigureViewport
           exerciseId={exerciseId}
-          faultId={faultId}
+          faultId={variant === 'mistake' ? faultId : undefined}
           store={store}
           isScrolledOut={isScrolledOut}
           style={styles.viewport}

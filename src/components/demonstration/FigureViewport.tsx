@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useCallback, type ReactElement } from 'react';
+import { Suspense, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,9 +9,8 @@ import type { FaultId } from '../../domain/exercises/faults';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { ExerciseArtwork } from '../exercises/ExerciseArtwork';
+import { LazyDemonstrationCanvas } from './LazyDemonstrationCanvas';
 import type { PlayerStore } from './playerStore';
-
-const DemonstrationCanvas = lazy(() => import('./DemonstrationCanvas'));
 
 interface FigureViewportProps {
   exerciseId: ExerciseId;
@@ -49,7 +48,7 @@ export function FigureViewport({
       {showsCanvas ? (
         <ErrorBoundary onError={reportFailure} renderFallback={() => placeholder}>
           <Suspense fallback={placeholder}>
-            <DemonstrationCanvas
+            <LazyDemonstrationCanvas
               exerciseId={exerciseId}
               faultId={faultId}
               store={store}

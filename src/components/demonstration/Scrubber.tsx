@@ -41,7 +41,7 @@ export function Scrubber({ store }: { store: PlayerStore }): ReactElement {
     seekToProgress(isRightToLeft ? 1 - x / trackWidth : x / trackWidth);
   }
 
-  const drag = Gesture.Pan().runOnJS(true).activeOffsetX([-2, 2]).onUpdate(seekToTouch);
+  const drag = Gesture.Pan().withTestId('scrub').runOnJS(true).activeOffsetX([-2, 2]).onUpdate(seekToTouch);
   const tap = Gesture.Tap().runOnJS(true).onStart(seekToTouch);
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

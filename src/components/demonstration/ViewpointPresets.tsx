@@ -18,7 +18,7 @@ const PRESET_NAMES = ['front', 'side'] as const;
 export function ViewpointPresets({ store }: { store: PlayerStore }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const defaultViewpoint = store.getInitialState().viewpoint;
+  const defaultViewpoint = useStore(store, (state) => state.defaultViewpoint);
   const isDefault = useStore(store, (state) => state.viewpoint === defaultViewpoint);
   const selectedName = useStore(store, (state) =>
     PRESET_NAMES.find((name) => PRESET_VIEWPOINTS[name] === state.viewpoint),

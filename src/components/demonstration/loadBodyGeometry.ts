@@ -13,6 +13,6 @@ export async function loadBodyGeometry(): Promise<BufferGeometry> {
   const { localUri } = await Asset.fromModule(figureAsset).downloadAsync();
   if (!localUri) throw new Error('figure.glb has no localUri after downloadAsync');
   const response = await fetch(localUri);
-  cachedGeometry = await parseBodyGeometry(await response.arrayBuffer());
+  cachedGeometry = parseBodyGeometry(await response.arrayBuffer());
   return cachedGeometry;
 }

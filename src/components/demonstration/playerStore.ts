@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { Demonstration } from '../../domain/demonstration/Demonstration';
 import type { ExerciseId } from '../../domain/exercises/catalogue';
+import type { FaultId } from '../../domain/exercises/faults';
 import { createViewpoint, type Viewpoint } from './viewpoint';
 
 export interface PlayerState {
@@ -10,6 +11,9 @@ export interface PlayerState {
   /** 0 to 1 through the loop. It changes on every frame, so components subscribe and do not select it. */
   progress: number;
   viewpoint: Viewpoint;
+  defaultViewpoint: Viewpoint;
+  /** The mistake that `defaultViewpoint` was selected for. */
+  faultId?: FaultId;
   /** True once WebGL or the model has failed to load. */
   hasFailed: boolean;
 }
@@ -20,15 +24,26 @@ export type PlayerStore = StoreApi<PlayerState>;
 /** The first frame after a pause reports the whole pause as its duration. */
 const MAX_FRAME_SECONDS = 0.1;
 
+type PosterState = Pick<PlayerState, 'faultId' | 'progress' | 'viewpoint' | 'defaultViewpoint'>;
+
+/** Returns the frame and camera angle that show `faultId`, or correct form, most clearly. */
+function createPosterState(exerciseId: ExerciseId, faultId?: FaultId): PosterState {
+  const demonstration = new Demonstration(exerciseId, faultId);
+  const viewpoint = createViewpoint(demonstration.camera);
+  return { faultId, progress: getPosterProgress(demonstration), viewpoint, defaultViewpoint: viewpoint };
+}
+
 export function createPlayerStore(exerciseId: ExerciseId, isPlaying: boolean): PlayerStore {
-  const demonstration = new Demonstration(exerciseId);
   return createStore<PlayerState>(() => ({
+    ...createPosterState(exerciseId),
     isPlaying,
     speed: 1,
-    progress: getPosterProgress(demonstration),
-    viewpoint: createViewpoint(demonstration.camera),
     hasFailed: false,
   }));
+}
+
+export function selectFault(store: PlayerStore, exerciseId: ExerciseId, faultId?: FaultId): void {
+  if (faultId !== store.getState().faultId) store.setState(createPosterState(exerciseId, faultId));
 }
 
 export function getPosterProgress({ posterSeconds, durationSeconds }: Demonstration): number {

@@ -7,6 +7,8 @@ import { findFormRule, type Exercise } from '../../domain/exercises/catalogue';
 import type { FaultId } from '../../domain/exercises/faults';
 import type { FormRule } from '../../domain/exercises/types';
 import { spacing } from '../../theme/tokens';
+import { PlacementDiagram } from '../cameraSet/PlacementDiagram';
+import { Card } from '../common/Card';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
 import { DemonstrationPlayer, usePlayerHeight } from '../demonstration/DemonstrationPlayer';
@@ -66,7 +68,8 @@ export function ExerciseDetail({
       >
         <DemonstrationPlayer
           exerciseId={exercise.id}
-          faultId={variant === 'mistake' ? selectedRule?.faultId : undefined}
+          faultId={selectedRule?.faultId}
+          variant={variant}
           isScrolledOut={isPlayerScrolledOut}
         />
         {selectedRule !== undefined && (
@@ -84,11 +87,16 @@ export function ExerciseDetail({
         <Section title={t('library:detail.mistakes')}>
           <CommonMistakes rules={exercise.formRules} onSelect={showMistake} />
         </Section>
+        <Section title={t('library:detail.placement')}>
+          <Card>
+            <PlacementDiagram exerciseId={exercise.id} />
+          </Card>
+        </Section>
         <Section title={t('library:best.title')}>
           <PersonalBest exerciseId={exercise.id} />
         </Section>
       </ScrollView>
-      <ExerciseActions exercise={exercise} />
+      <ExerciseActions exerciseId={exercise.id} />
     </>
   );
 }

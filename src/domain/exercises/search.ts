@@ -4,8 +4,19 @@ const WORD_SEPARATORS = /[\s\-\u2010-\u201f'".,/()!?\u30fb]+/;
 /** A query word can be this much longer than an indexed word, so that "lunges" finds "Lunge". */
 const MAX_SUFFIX_LENGTH = 2;
 
+const HIRAGANA = /[\u3041-\u3096]/g;
+const KATAKANA_OFFSET = 0x60;
+
+/** A Japanese keyboard types hiragana, and exercise names are written in katakana. */
+function convertToKatakana(text: string): string {
+  return text.replace(HIRAGANA, (character) =>
+    String.fromCharCode(character.charCodeAt(0) + KATAKANA_OFFSET),
+  );
+}
+
 function splitIntoWords(text: string): string[] {
-  return text.normalize('NFKD').replace(DIACRITICS, '').toLowerCase().split(WORD_SEPARATORS).filter(Boolean);
+  const foldedText = text.normalize('NFKD').replace(DIACRITICS, '').toLowerCase();
+  return convertToKatakana(foldedText).split(WORD_SEPARATORS).filter(Boolean);
 }
 
 function isInflectionOf(queryWord: string, stem: string): boolean {

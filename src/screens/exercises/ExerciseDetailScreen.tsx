@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { ExerciseDetail } from '../../components/exercises/ExerciseDetail';
+import { ProGate } from '../../components/pro/ProGate';
 import { getExercise, isExerciseId } from '../../domain/exercises/catalogue';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -30,14 +31,12 @@ export function ExerciseDetailScreen({ route, navigation }: RootScreenProps<'Exe
       </Screen>
     );
   }
+  const exercise = getExercise(exerciseId);
   return (
-    <Screen isScrollable={false}>
-      <ExerciseDetail
-        key={`${exerciseId}/${faultId}`}
-        exercise={getExercise(exerciseId)}
-        initialFaultId={faultId}
-        hasBackButton
-      />
-    </Screen>
+    <ProGate key={`${exerciseId}/${faultId}`} isRequired={exercise.proOnly}>
+      <Screen isScrollable={false}>
+        <ExerciseDetail exercise={exercise} initialFaultId={faultId} hasBackButton />
+      </Screen>
+    </ProGate>
   );
 }

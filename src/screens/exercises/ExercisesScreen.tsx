@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ExerciseDetail } from '../../components/exercises/ExerciseDetail';
 import { ExerciseList } from '../../components/exercises/ExerciseList';
 import { EXERCISES, type Exercise } from '../../domain/exercises/catalogue';
+import { useProGate } from '../../hooks/pro/useProGate';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { createStylesHook } from '../../theme/useTheme';
 
@@ -16,11 +17,13 @@ export function ExercisesScreen(): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const { requirePro } = useProGate();
   const [selectedExercise, setSelectedExercise] = useState(EXERCISES[0]);
 
   function openExercise(exercise: Exercise): void {
-    if (isTablet) setSelectedExercise(exercise);
-    else navigation.navigate('ExerciseDetail', { exerciseId: exercise.id });
+    if (!isTablet) navigation.navigate('ExerciseDetail', { exerciseId: exercise.id });
+    else if (exercise.proOnly) requirePro(() => setSelectedExercise(exercise));
+    else setSelectedExercise(exercise);
   }
 
   return (

@@ -20,7 +20,7 @@ export function FormCorrectionScreen({ route, navigation }: RootScreenProps<'For
       navigationButton="back"
       footer={<Button label={t('demonstration:closeCorrection')} onPress={() => navigation.goBack()} />}
     >
-      <DemonstrationPlayer exerciseId={exerciseId} faultId={variant === 'mistake' ? faultId : undefined} />
+      <DemonstrationPlayer exerciseId={exerciseId} faultId={faultId} variant={variant} />
       {rule && <MistakeComparison rule={rule} variant={variant} onSelectVariant={setVariant} />}
     </Screen>
   );
