@@ -17,6 +17,8 @@ const ESM_PACKAGE_PREFIXES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/scripts', '<rootDir>/plugins'],
+  // Reading a global through Jest's sandbox is slow, and the geometry code calls Math on every frame.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array'],
   transformIgnorePatterns: [
     `node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
     'node_modules/@react-native/babel-preset/',

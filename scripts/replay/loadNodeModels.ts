@@ -20,9 +20,13 @@ function importScripts(scriptPath: string): void {
   );
 }
 
+function printRuntimeError(line: string): void {
+  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
+}
+
 /** Starts LiteRT, so a process calls it once. */
 export async function loadNodeModels(variant: 'lite' | 'full'): Promise<LiteRtModels> {
-  Object.assign(globalThis, { self: globalThis, importScripts });
+  Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr: printRuntimeError } });
   globalThis.navigator ??= {} as Navigator;
   await loadLiteRt(WASM_DIRECTORY);
   const readModel = (fileName: string): Uint8Array =>

@@ -1,7 +1,6 @@
 import { findFormRule, type ExerciseId } from '../exercises/catalogue';
 import type { FaultId } from '../exercises/faults';
 import type { FormRule } from '../exercises/types';
-import { calculateSum } from '../math';
 import type { Vector3 } from '../pose/types';
 import { locateDumbbells } from './locateDumbbells';
 import { MOVEMENTS } from './movementCatalogue';
@@ -12,10 +11,9 @@ import { solvePosture } from './solver/solvePosture';
 import { calculateDuration, createTimeline, type Timeline } from './timeline';
 import type { CameraAngle, DemonstrationFrame, DumbbellGrip, Keyframe, Movement, Prop } from './types';
 
-/** Scales one rep until its moving time is halfway between the tolerance and the limit of `tempoRule`. */
+/** Scales one rep until its duration is halfway between the tolerance and the limit of `tempoRule`. */
 function applyTempoMistake(keyframes: Keyframe[], tempoRule: FormRule): Keyframe[] {
-  const movingSeconds = calculateSum(keyframes.map((keyframe) => keyframe.moveSeconds));
-  const scale = (tempoRule.tolerance + tempoRule.limit) / 2 / movingSeconds;
+  const scale = (tempoRule.tolerance + tempoRule.limit) / 2 / calculateDuration(keyframes);
   return keyframes.map(({ pauseSeconds = 0, moveSeconds, ...keyframe }) => ({
     ...keyframe,
     pauseSeconds: pauseSeconds * scale,

@@ -9,6 +9,7 @@ const LOOK_ALIKE_GROUPS = [
   ['lunge', 'reverse-lunge', 'split-squat'],
   ['push-up', 'knee-push-up'],
   ['biceps-curl', 'hammer-curl'],
+  ['lateral-raise', 'front-raise'],
   ['sit-up', 'crunch'],
 ];
 

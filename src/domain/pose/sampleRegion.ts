@@ -42,9 +42,10 @@ export function sampleRegion(image: PixelImage, region: Region, tensor: InputTen
   'worklet';
   const { pixels, pixelsPerRow } = image;
   const { values, size, minValue } = tensor;
-  const scale = (1 - minValue) / 255;
-  const redShift = image.channelOrder === 'bgra' ? 16 : 0;
-  const blueShift = 16 - redShift;
+  const [redMask, blueMask] = image.channelOrder === 'bgra' ? [0xff0000, 0xff] : [0xff, 0xff0000];
+  const redScale = (1 - minValue) / redMask;
+  const greenScale = (1 - minValue) / 0xff00;
+  const blueScale = (1 - minValue) / blueMask;
   const origin = locateSample(image, region, size, 0, 0);
   const nextColumn = locateSample(image, region, size, 1, 0);
   const nextRow = locateSample(image, region, size, 0, 1);
@@ -63,9 +64,9 @@ export function sampleRegion(image: PixelImage, region: Region, tensor: InputTen
     let y = rowY + firstColumn * stepY;
     for (let index = (row * size + firstColumn) * 3; index < endIndex; index += 3) {
       const pixel = pixels[(y | 0) * pixelsPerRow + (x | 0)];
-      values[index] = ((pixel >> redShift) & 255) * scale + minValue;
-      values[index + 1] = ((pixel >> 8) & 255) * scale + minValue;
-      values[index + 2] = ((pixel >> blueShift) & 255) * scale + minValue;
+      values[index] = (pixel & redMask) * redScale + minValue;
+      values[index + 1] = (pixel & 0xff00) * greenScale + minValue;
+      values[index + 2] = (pixel & blueMask) * blueScale + minValue;
       x += stepX;
       y += stepY;
     }

@@ -17,6 +17,13 @@ export interface Cycle extends Segment {
   rangeMargin: number;
 }
 
+interface Attempt {
+  start: DepthSample;
+  peak: DepthSample;
+  /** The sample nearest the start position since `peak`. */
+  trough: DepthSample;
+}
+
 /** Frames within this fraction of the excursion from either end represent that end. */
 const END_ZONE_FRACTION = 0.15;
 /** The share of a sinusoidal cycle's duration between leaving the start zone and the return threshold. */
@@ -30,7 +37,7 @@ export class CycleDetector {
   readonly thresholds: RepThresholds;
   private readonly spikeFilter: MedianFilter;
   private samples: DepthSample[] = [];
-  private attempt: { start: DepthSample; peak: DepthSample } | null = null;
+  private attempt: Attempt | null = null;
   rangeProgress = 0;
 
   constructor(private readonly tracking: RepTracking) {
@@ -58,17 +65,30 @@ export class CycleDetector {
     const excursion = sample.depth - start.depth;
     this.rangeProgress = Math.max(0, excursion / thresholds.getRequiredExcursion(start));
 
-    const isNewPeak = this.attempt
-      ? sample.depth > this.attempt.peak.depth
-      : thresholds.isAttempt(start, excursion);
-    if (isNewPeak) this.attempt = { start, peak: sample };
-    if (!this.attempt || sample.depth > thresholds.getReturnDepth(start.depth, this.attempt.peak.depth))
-      return null;
+    if (this.attempt) return this.advanceAttempt(this.attempt, sample, side, body.timestampMs);
+    if (thresholds.isAttempt(start, excursion)) this.attempt = { start, peak: sample, trough: sample };
+    return null;
+  }
 
-    const cycle = this.createCycle(start, this.attempt.peak, side, body.timestampMs);
-    this.samples = [sample];
-    this.attempt = null;
-    return cycle;
+  private advanceAttempt(attempt: Attempt, sample: DepthSample, side: BodySide, nowMs: number): Cycle | null {
+    const { thresholds } = this;
+    const { start, peak, trough } = attempt;
+    if (sample.depth <= thresholds.getReturnDepth(start.depth, peak.depth)) {
+      const cycle = this.createCycle(attempt, sample, side, nowMs);
+      this.samples = [sample];
+      this.attempt = null;
+      return cycle;
+    }
+    // Full reps can turn well short of where the set began. That turn becomes the start position.
+    if (thresholds.isFullExcursion(trough, peak) && thresholds.isFullExcursion(trough, sample)) {
+      const cycle = this.createCycle(attempt, trough, side, trough.body.timestampMs);
+      this.samples = this.samples.slice(this.samples.indexOf(trough));
+      this.attempt = { start: trough, peak: sample, trough: sample };
+      return cycle;
+    }
+    if (sample.depth > peak.depth) this.attempt = { start, peak: sample, trough: sample };
+    else if (sample.depth < trough.depth) this.attempt = { start, peak, trough: sample };
+    return null;
   }
 
   private addSample(sample: DepthSample): void {
@@ -78,14 +98,19 @@ export class CycleDetector {
     this.samples.push(sample);
   }
 
-  private createCycle(start: DepthSample, peak: DepthSample, side: BodySide, endMs: number): Cycle {
+  private createCycle(
+    { start, peak }: Attempt,
+    lastSample: DepthSample,
+    side: BodySide,
+    endMs: number,
+  ): Cycle {
     const rangeDegrees = peak.depth - start.depth;
     const selectFramesNear = (end: DepthSample, samples: DepthSample[]): BodyFrame[] =>
       samples
         .filter(({ depth }) => Math.abs(depth - end.depth) <= END_ZONE_FRACTION * rangeDegrees)
         .map(({ body }) => body);
 
-    const samples = this.samples.slice(this.samples.indexOf(start));
+    const samples = this.samples.slice(this.samples.indexOf(start), this.samples.lastIndexOf(lastSample) + 1);
     const startFrames = selectFramesNear(start, samples.slice(0, samples.indexOf(peak)));
     const startMs = startFrames[startFrames.length - 1].timestampMs;
     return {
@@ -96,8 +121,7 @@ export class CycleDetector {
       startMs,
       turnMs: peak.body.timestampMs,
       endMs,
-      durationSeconds:
-        (samples[samples.length - 1].body.timestampMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
+      durationSeconds: (lastSample.body.timestampMs - startMs) / 1000 / OBSERVED_DURATION_FRACTION,
       rangeDegrees,
       rangeMargin: rangeDegrees - this.thresholds.getRequiredExcursion(start),
     };

@@ -50,6 +50,11 @@ export class RepThresholds {
     );
   }
 
+  isFullExcursion(start: DepthSample, end: DepthSample): boolean {
+    const excursion = end.depth - start.depth;
+    return this.isAttempt(start, excursion) && excursion >= this.getRequiredExcursion(start);
+  }
+
   /** People often begin a set further out than they return between reps, so `startDepth` is capped. */
   getReturnDepth(startDepth: number, peakDepth: number): number {
     const minStartDepth = this.convertToDepth(this.tracking.startDegrees) - this.tracking.minExcursionDegrees;

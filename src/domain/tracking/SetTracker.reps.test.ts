@@ -208,3 +208,9 @@ describe('camera', () => {
     expect(trackSet('squat', frames)).toEqual(expected);
   });
 });
+
+test('reports every cycle that turns short of where the set began', () => {
+  const frames = createRepFrames('glute-bridge', 4, { faultId: 'feet-too-far' });
+
+  expect(trackSet('glute-bridge', frames).reps).toHaveLength(4);
+});

@@ -25,7 +25,7 @@ export const crunch = defineMovement({
   props: [MAT],
   form: { pitch: -94, spineFlexion: 40, neckFlexion: 8 },
   mistakes: {
-    'insufficient-range': { pitch: -90, spineFlexion: 14, neckFlexion: 22 },
+    'insufficient-range': { pitch: -90, spineFlexion: 7, neckFlexion: 18 },
     'excessive-range': { pitch: -56 },
   },
   createKeyframes: (top) =>

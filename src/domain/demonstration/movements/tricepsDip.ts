@@ -39,7 +39,7 @@ export const tricepsDip = defineMovement({
   mistakes: {
     'insufficient-range': { bottomElbowAngle: 134 },
     'excessive-range': { bottomElbowAngle: 60 },
-    'incomplete-lockout': { topElbowAngle: 127, bottomElbowAngle: 85 },
+    'incomplete-lockout': { topElbowAngle: 129, bottomElbowAngle: 85 },
   },
   createKeyframes: ({ topElbowAngle, bottomElbowAngle }) =>
     createRepetition({

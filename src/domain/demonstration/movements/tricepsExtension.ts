@@ -36,7 +36,7 @@ export const tricepsExtension = defineMovement({
     },
     'elbow-drift': {
       middle: createCuppedHands(1.93, -0.115, 0.25, 0.8),
-      end: createCuppedHands(1.65, -0.105, 0.1, 1),
+      end: createCuppedHands(1.75, -0.13, 0.1, 1),
     },
     'torso-lean': { lean: -24 },
   },

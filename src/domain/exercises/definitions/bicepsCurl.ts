@@ -9,7 +9,7 @@ export const bicepsCurl = defineExercise({
   equipment: 'dumbbells',
   primaryMuscles: ['biceps'],
   secondaryMuscles: ['forearms'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.resistanceTraining,
   placement: PLACEMENTS.upperBodySide,

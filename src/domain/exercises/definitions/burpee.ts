@@ -9,7 +9,7 @@ export const burpee = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps', 'chest', 'glutes'],
   secondaryMuscles: ['abs', 'triceps', 'frontDeltoid', 'calves'],
-  beta: true,
+  beta: false,
   proOnly: true,
   metValue: MET_VALUES.vigorousIntervals,
   placement: PLACEMENTS.floorSide,
@@ -37,7 +37,7 @@ export const burpee = defineExercise({
       tolerance: 120,
       limit: 70,
     },
-    { ...HIP_SAG, metric: { measurement: 'hipDeviation', statistic: 'peak' }, tolerance: 14, limit: 35 },
+    { ...HIP_SAG, metric: { measurement: 'hipDeviation', statistic: 'max' }, tolerance: 20, limit: 40 },
     HIP_LOCKOUT,
   ],
 });

@@ -9,7 +9,7 @@ export const dumbbellRow = defineExercise({
   equipment: 'dumbbells',
   primaryMuscles: ['lats', 'upperBack'],
   secondaryMuscles: ['traps', 'rearDeltoid', 'biceps'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.resistanceTraining,
   placement: PLACEMENTS.standingSide,

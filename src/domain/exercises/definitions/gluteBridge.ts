@@ -9,7 +9,7 @@ export const gluteBridge = defineExercise({
   equipment: 'none',
   primaryMuscles: ['glutes'],
   secondaryMuscles: ['hamstrings', 'lowerBack', 'abs'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.lightCalisthenics,
   placement: PLACEMENTS.floorSide,

@@ -9,7 +9,7 @@ export const highKnees = defineExercise({
   equipment: 'none',
   primaryMuscles: ['hipFlexors', 'quadriceps'],
   secondaryMuscles: ['calves', 'abs', 'glutes'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.vigorousCalisthenics,
   placement: PLACEMENTS.standingSide,

@@ -24,10 +24,10 @@ export const jumpingJack = defineExercise({
     minRepIntervalMs: 450,
     posture: [TORSO_UPRIGHT],
     movement: [
-      { measurement: 'stanceWidth', statistic: 'range', min: 0.15 },
+      { measurement: 'stanceWidth', statistic: 'range', min: 0.15, isOptional: true },
       { measurement: 'shoulderAsymmetry', statistic: 'peak', min: -40, max: 40 },
-      { measurement: 'strideLength', statistic: 'max', max: 0.8 },
-      { measurement: 'stanceWidth', statistic: 'change', min: -0.05 },
+      { measurement: 'strideLength', statistic: 'max', max: 0.8, isOptional: true },
+      { measurement: 'stanceWidth', statistic: 'change', min: -0.05, isOptional: true },
       { measurement: 'forearmElevation', statistic: 'start', max: 125 },
       { measurement: 'wristAboveShoulder', statistic: 'start', max: 0.3 },
     ],

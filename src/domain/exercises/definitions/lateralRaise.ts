@@ -9,7 +9,7 @@ export const lateralRaise = defineExercise({
   equipment: 'dumbbells',
   primaryMuscles: ['sideDeltoid'],
   secondaryMuscles: ['frontDeltoid', 'traps'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.resistanceTraining,
   placement: PLACEMENTS.upperBodyFront,

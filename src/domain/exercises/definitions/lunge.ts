@@ -9,7 +9,7 @@ export const lunge = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps', 'glutes'],
   secondaryMuscles: ['hamstrings', 'calves', 'adductors'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.moderateCalisthenics,
   placement: PLACEMENTS.standingSide,

@@ -9,7 +9,7 @@ export const plank = defineExercise({
   equipment: 'none',
   primaryMuscles: ['abs'],
   secondaryMuscles: ['obliques', 'frontDeltoid', 'glutes', 'quadriceps'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.lightCalisthenics,
   placement: PLACEMENTS.floorSide,

@@ -9,7 +9,7 @@ export const shoulderPress = defineExercise({
   equipment: 'dumbbells',
   primaryMuscles: ['frontDeltoid', 'sideDeltoid'],
   secondaryMuscles: ['triceps', 'traps', 'serratus'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.resistanceTraining,
   placement: PLACEMENTS.upperBodyFront,

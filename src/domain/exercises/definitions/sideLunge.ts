@@ -9,7 +9,7 @@ export const sideLunge = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps', 'glutes', 'adductors'],
   secondaryMuscles: ['hamstrings', 'abductors'],
-  beta: true,
+  beta: false,
   proOnly: true,
   metValue: MET_VALUES.moderateCalisthenics,
   placement: PLACEMENTS.standingFront,
@@ -41,6 +41,6 @@ export const sideLunge = defineExercise({
       views: ['front'],
     },
     { ...TORSO_LEAN, tolerance: 58, limit: 80 },
-    createTempoRule(1.2, 'knee'),
+    createTempoRule(1.3, 'knee'),
   ],
 });

@@ -9,7 +9,7 @@ export const sidePlank = defineExercise({
   equipment: 'none',
   primaryMuscles: ['obliques'],
   secondaryMuscles: ['abs', 'abductors', 'sideDeltoid'],
-  beta: true,
+  beta: false,
   proOnly: true,
   metValue: MET_VALUES.lightCalisthenics,
   placement: PLACEMENTS.floorFront,

@@ -9,7 +9,7 @@ export const splitSquat = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps', 'glutes'],
   secondaryMuscles: ['hamstrings', 'adductors', 'calves'],
-  beta: true,
+  beta: false,
   proOnly: true,
   metValue: MET_VALUES.squatsAndDeadlifts,
   placement: PLACEMENTS.standingSide,

@@ -9,7 +9,7 @@ export const squat = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps', 'glutes'],
   secondaryMuscles: ['hamstrings', 'adductors', 'calves', 'lowerBack'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.squatsAndDeadlifts,
   placement: PLACEMENTS.standingFront,

@@ -9,7 +9,7 @@ export const tricepsExtension = defineExercise({
   equipment: 'dumbbells',
   primaryMuscles: ['triceps'],
   secondaryMuscles: ['forearms', 'abs'],
-  beta: true,
+  beta: false,
   proOnly: true,
   metValue: MET_VALUES.resistanceTraining,
   placement: PLACEMENTS.upperBodySide,
@@ -25,7 +25,7 @@ export const tricepsExtension = defineExercise({
     minRepIntervalMs: 800,
     rangeFactorByView: { front: 0.45 },
     posture: [TORSO_UPRIGHT, { measurement: 'upperArmElevation', min: 90 }],
-    movement: [{ measurement: 'upperArmElevation', statistic: 'change', min: -35 }],
+    movement: [{ measurement: 'upperArmElevation', statistic: 'change', min: -45 }],
   },
   formRules: [
     createRangeRule('extension-range', 'wrist'),

@@ -9,7 +9,7 @@ export const wallSit = defineExercise({
   equipment: 'none',
   primaryMuscles: ['quadriceps'],
   secondaryMuscles: ['glutes', 'calves', 'adductors'],
-  beta: true,
+  beta: false,
   proOnly: false,
   metValue: MET_VALUES.moderateCalisthenics,
   placement: PLACEMENTS.standingSide,
@@ -25,6 +25,7 @@ export const wallSit = defineExercise({
     tolerance: [
       { measurement: 'kneeAngle', min: 55, max: 125 },
       { measurement: 'thighInclination', min: 50 },
+      { measurement: 'torsoInclination', max: 30 },
       { measurement: 'thighDifference', max: 35 },
       { measurement: 'hipHeight', min: 0.4 },
     ],
