@@ -13,8 +13,15 @@ const TOKEN_KEY = 'sessionToken';
 const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 function subscribeToConnectivity(onChange: (isOnline: boolean) => void): () => void {
-  const reportState = (state: NetworkState): void => onChange(state.isConnected !== false);
-  void getNetworkStateAsync().then(reportState);
+  let hasReported = false;
+  function reportState(state: NetworkState): void {
+    hasReported = true;
+    onChange(state.isConnected !== false);
+  }
+  // On iOS this reading can take 5 s, by which time an event may have replaced it.
+  void getNetworkStateAsync().then((state) => {
+    if (!hasReported) reportState(state);
+  });
   const subscription = addNetworkStateListener(reportState);
   return () => subscription.remove();
 }
