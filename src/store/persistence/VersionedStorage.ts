@@ -1,30 +1,11 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../../services/storage';
+import { STORAGE_MIGRATIONS, type StorageMigration } from './migrations';
 import { reportReadProblem, useStorageStatusStore, type ReadProblem } from './storageStatusStore';
 import { WriteQueue } from './WriteQueue';
 
-export const STORAGE_SCHEMA_VERSION = 1;
-
-const envelopeSchema = z.object({ schemaVersion: z.int(), data: z.unknown() });
-
-function encodeValue(data: unknown): string {
-  return JSON.stringify({ schemaVersion: STORAGE_SCHEMA_VERSION, data });
-}
-
-function decodeValue<Value>(
-  text: string,
-  schema: z.ZodType<Value>,
-): { value: Value } | { problem: ReadProblem } {
-  try {
-    const { schemaVersion, data } = envelopeSchema.parse(JSON.parse(text));
-    return schemaVersion > STORAGE_SCHEMA_VERSION
-      ? { problem: 'newerVersion' }
-      : { value: schema.parse(data) };
-  } catch {
-    return { problem: 'corrupt' };
-  }
-}
+const envelopeSchema = z.object({ schemaVersion: z.int().positive(), data: z.unknown() });
 
 /** Stores validated JSON with a schema version, and never destroys a value that it cannot read. */
 export class VersionedStorage {
@@ -34,7 +15,10 @@ export class VersionedStorage {
     useStorageStatusStore.setState({ hasFailedWrite }),
   );
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly migrations: readonly StorageMigration[] = STORAGE_MIGRATIONS,
+  ) {}
 
   async listKeys(prefix: string): Promise<string[]> {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -45,7 +29,7 @@ export class VersionedStorage {
     try {
       const text = await this.storage.getItem(key);
       if (text === null) return null;
-      const result = decodeValue(text, schema);
+      const result = this.decodeValue(key, text, schema);
       if ('value' in result) return result.value;
       if (result.problem === 'corrupt') await this.quarantineValue(key, text);
       else this.readOnlyKeys.add(key);
@@ -62,7 +46,7 @@ export class VersionedStorage {
     return this.enqueueWrite(key, async () => {
       if (this.readOnlyKeys.has(key))
         throw new Error(`key=${key} holds a value that this version cannot read`);
-      await this.storage.setItem(key, encodeValue(data));
+      await this.storage.setItem(key, this.encodeValue(data));
     });
   }
 
@@ -70,13 +54,15 @@ export class VersionedStorage {
   async readCache<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
     const text = await this.storage.getItem(key).catch(() => null);
     if (text === null) return null;
-    const result = decodeValue(text, schema);
+    const result = this.decodeValue(key, text, schema);
     return 'value' in result ? result.value : null;
   }
 
   /** Writes a rebuildable value. A failure loses nothing, so it is neither shown nor retried. */
   writeCache(key: string, data: unknown): Promise<void> {
-    return this.enqueueWrite(key, () => this.storage.setItem(key, encodeValue(data)).catch(() => undefined));
+    return this.enqueueWrite(key, () =>
+      this.storage.setItem(key, this.encodeValue(data)).catch(() => undefined),
+    );
   }
 
   /** Resolves once the value is removed. A failure is shown to the user and retried. */
@@ -94,6 +80,31 @@ export class VersionedStorage {
       this.readOnlyKeys.clear();
     } finally {
       this.isErasing = false;
+    }
+  }
+
+  private get schemaVersion(): number {
+    return this.migrations.length + 1;
+  }
+
+  private encodeValue(data: unknown): string {
+    return JSON.stringify({ schemaVersion: this.schemaVersion, data });
+  }
+
+  private decodeValue<Value>(
+    key: string,
+    text: string,
+    schema: z.ZodType<Value>,
+  ): { value: Value } | { problem: ReadProblem } {
+    try {
+      const envelope = envelopeSchema.parse(JSON.parse(text));
+      if (envelope.schemaVersion > this.schemaVersion) return { problem: 'newerVersion' };
+      let { data } = envelope;
+      for (const migrateData of this.migrations.slice(envelope.schemaVersion - 1))
+        data = migrateData(key, data);
+      return { value: schema.parse(data) };
+    } catch {
+      return { problem: 'corrupt' };
     }
   }
 
