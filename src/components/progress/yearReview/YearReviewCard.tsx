@@ -11,19 +11,17 @@ import { radius, spacing } from '../../../theme/tokens';
 import { AppText, type AppTextProps } from '../../common/AppText';
 import { Logo } from '../../common/Logo';
 import { ExerciseArtwork } from '../../exercises/ExerciseArtwork';
-import { REVIEW_COLORS } from './palette';
+import { CardGlow } from './CardGlow';
+import { REVIEW_COLORS, STAT_COLORS } from './palette';
 import { YearRing } from './YearRing';
 
 export const CARD_SIZE = { width: 360, height: 640 };
 
-const MAX_STAT_COUNT = 6;
-
 /** The card is an image of fixed size, so its text ignores the system text size. */
 function CardText({
-  isSecondary,
+  color = REVIEW_COLORS.textPrimary,
   ...textProps
-}: Omit<AppTextProps, 'style'> & { isSecondary?: boolean }): ReactElement {
-  const color = isSecondary ? REVIEW_COLORS.textSecondary : REVIEW_COLORS.textPrimary;
+}: Omit<AppTextProps, 'style' | 'color'> & { color?: string }): ReactElement {
   return (
     <AppText
       allowFontScaling={false}
@@ -49,9 +47,10 @@ export function YearReviewCard({ review }: { review: YearReview }): ReactElement
   ].filter(({ value }) => value > 0);
   return (
     <LinearGradient colors={REVIEW_COLORS.background} style={styles.card}>
+      <CardGlow {...CARD_SIZE} />
       <View style={styles.header}>
         <View style={styles.fill}>
-          <CardText variant="label" weight="medium" isSecondary>
+          <CardText variant="label" weight="medium" color={REVIEW_COLORS.textSecondary}>
             {t('progress:yearReview.headline')}
           </CardText>
           <CardText variant="display">{formatYear(review.year)}</CardText>
@@ -65,16 +64,18 @@ export function YearReviewCard({ review }: { review: YearReview }): ReactElement
         <YearRing dailyXp={review.dailyXp} size={288} />
         <View style={styles.ringLabel}>
           <CardText variant="display">{formatNumber(totals.sessionCount)}</CardText>
-          <CardText variant="label" weight="medium" isSecondary>
+          <CardText variant="label" weight="medium" color={REVIEW_COLORS.textSecondary}>
             {t('progress:yearReview.workouts', { count: totals.sessionCount })}
           </CardText>
         </View>
       </View>
       <View style={styles.stats}>
-        {stats.slice(0, MAX_STAT_COUNT).map(({ label, value }) => (
+        {stats.slice(0, STAT_COLORS.length).map(({ label, value }, index) => (
           <View key={label} accessible style={styles.stat}>
-            <CardText variant="title">{formatNumber(value)}</CardText>
-            <CardText variant="caption" isSecondary>
+            <CardText variant="title" color={STAT_COLORS[index]}>
+              {formatNumber(value)}
+            </CardText>
+            <CardText variant="caption" color={REVIEW_COLORS.textSecondary}>
               {label}
             </CardText>
           </View>
@@ -84,13 +85,13 @@ export function YearReviewCard({ review }: { review: YearReview }): ReactElement
         <View accessible style={styles.topExercise}>
           <ExerciseArtwork exerciseId={topExercise.exerciseId} width={60} height={60} />
           <View style={styles.fill}>
-            <CardText variant="caption" isSecondary>
+            <CardText variant="caption" color={REVIEW_COLORS.textSecondary}>
               {t('progress:yearReview.topExercise')}
             </CardText>
             <CardText variant="subheading" weight="bold">
               {t(`catalogue:exercises.${topExercise.exerciseId}.name`)}
             </CardText>
-            <CardText variant="caption" isSecondary>
+            <CardText variant="caption" color={REVIEW_COLORS.textSecondary}>
               {topExercise.reps > 0
                 ? t('common:amounts.reps', { count: topExercise.reps })
                 : t('common:amounts.minutes', { value: convertToMinutes(topExercise.holdSeconds) })}
@@ -108,8 +109,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   ring: { alignItems: 'center', justifyContent: 'center' },
   ringLabel: { position: 'absolute', maxWidth: 136, alignItems: 'center', paddingBottom: spacing.md },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.md },
-  stat: { width: '33%', alignItems: 'center' },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
+  stat: { width: '33%', alignItems: 'center', paddingHorizontal: spacing.xs },
   topExercise: {
     flexDirection: 'row',
     alignItems: 'center',

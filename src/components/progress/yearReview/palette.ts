@@ -7,6 +7,9 @@ export const REVIEW_COLORS = {
   panel: '#FFFFFF12',
 } as const;
 
+/** One colour for each statistic that fits on the card. */
+export const STAT_COLORS = ['#FDBA74', '#F9A8D4', '#C4B5FD', '#FDE047', '#86EFAC', '#67E8F9'];
+
 /** Clockwise from the top of the ring. */
 export const RING_COLORS = [
   '#22D3EE',
