@@ -18,24 +18,22 @@ test.beforeEach(async ({ app, page }) => {
   await app.openApp();
 });
 
-test.describe('Streak freeze', () => {
-  test('keeps a streak of 7 and uses its freeze when a day is skipped', async ({ app, page }) => {
-    await addSessions(
-      app,
-      createDateRange('2027-01-01', '2027-01-07').map((localDate) => createSession({ localDate })),
-    );
-    await openProgress(app, 'overview');
-    await expect(app.getButton('7-day streak, 1 freeze')).toBeVisible();
+test('acceptance: Streak freeze', async ({ app, page }) => {
+  await addSessions(
+    app,
+    createDateRange('2027-01-01', '2027-01-07').map((localDate) => createSession({ localDate })),
+  );
+  await openProgress(app, 'overview');
+  await expect(app.getButton('7-day streak, 1 freeze')).toBeVisible();
 
-    await page.clock.fastForward('24:00:00');
+  await page.clock.fastForward('24:00:00');
 
-    await expect(app.getButton('7-day streak, 0 freezes')).toBeVisible();
-    await openProgress(app, 'history');
-    await app.getButton('Friday, January 8, freeze used').click();
-    await expect(page.getByRole('alert')).toHaveText(
-      'You missed Friday, January 8, so a freeze kept your streak going.',
-    );
-  });
+  await expect(app.getButton('7-day streak, 0 freezes')).toBeVisible();
+  await openProgress(app, 'history');
+  await app.getButton('Friday, January 8, freeze used').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'You missed Friday, January 8, so a freeze kept your streak going.',
+  );
 });
 
 test('keeps a session from 00:55 at +05:30 on its date after travel west', async ({ app, page }) => {

@@ -21,6 +21,14 @@ test('uses round ticks', () => {
   expect(createChartLayout(createPoints([43.7, 68.2])).ticks).toEqual([40, 50, 60, 70]);
 });
 
+test('extends the axis to both sides of a constant series', () => {
+  expect(createChartLayout(createPoints([10, 10])).ticks).toEqual([8, 9, 10, 11, 12]);
+});
+
+test('ends the axis at upperLimit', () => {
+  expect(createChartLayout(createPoints([98]), 100).ticks.at(-1)).toBe(100);
+});
+
 test('keeps every point of a series inside the plot', () => {
   const valuesArbitrary = fc.array(
     fc.nat(100_000).map((value) => value / 10),

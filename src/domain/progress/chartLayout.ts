@@ -5,6 +5,8 @@ import type { SeriesPoint } from './series';
 
 const TARGET_INTERVAL_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5];
+/** The axis of a constant series extends this fraction of the value to each side. */
+const CONSTANT_SERIES_MARGIN = 0.15;
 
 /** Both coordinates are 0 to 1. `x` grows with time and `y` with the value. */
 export interface ChartPosition {
@@ -18,21 +20,22 @@ export interface ChartLayout {
   positions: ChartPosition[];
 }
 
-function createTicks(minValue: number, maxValue: number): number[] {
-  // A constant series has no extent of its own.
-  const lowValue = minValue === maxValue ? minValue * 0.7 : minValue;
-  const minStep = Math.max(1, (maxValue - lowValue) / TARGET_INTERVAL_COUNT);
+function createTicks(lowValue: number, highValue: number): number[] {
+  const minStep = Math.max(1, (highValue - lowValue) / TARGET_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * (STEP_FACTORS.find((factor) => factor * magnitude >= minStep) ?? 10);
   const firstIndex = Math.floor(lowValue / step);
-  const intervalCount = Math.max(1, Math.ceil(maxValue / step) - firstIndex);
+  const intervalCount = Math.max(1, Math.ceil(highValue / step) - firstIndex);
   return Array.from({ length: intervalCount + 1 }, (_, index) => (firstIndex + index) * step);
 }
 
-/** `points` is not empty, and has ascending distinct dates. */
-export function createChartLayout(points: readonly SeriesPoint[]): ChartLayout {
+/** `points` is not empty, and has ascending distinct dates. `upperLimit` is the highest possible value. */
+export function createChartLayout(points: readonly SeriesPoint[], upperLimit = Infinity): ChartLayout {
   const values = points.map((point) => point.value);
-  const ticks = createTicks(Math.min(...values), Math.max(...values));
+  const minValue = Math.min(...values);
+  const maxValue = Math.max(...values);
+  const margin = minValue === maxValue ? maxValue * CONSTANT_SERIES_MARGIN : 0;
+  const ticks = createTicks(minValue - margin, Math.min(upperLimit, maxValue + margin));
   const valueSpan = ticks[ticks.length - 1] - ticks[0];
   const days = points.map((point) => convertToEpochDay(point.date));
   const daySpan = days[days.length - 1] - days[0];

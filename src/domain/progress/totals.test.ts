@@ -1,16 +1,26 @@
-import { createSession, createSetRecord } from '../../../test/createSession';
+import { createSetRecord } from '../../../test/createSession';
+import { createWorkoutSession } from '../workout/createWorkoutSession';
+import { reduceWorkout } from '../workout/reduceWorkout';
+import { createWorkout } from '../workout/workout';
 import { calculateDailyTotals, calculateMeanFormScore, calculateSetTotals } from './totals';
 
 test('counts a workout from 23:55 to 00:20 once, on its start date', () => {
-  const session = createSession({
-    localDate: '2027-01-07',
-    startedAt: '2027-01-07T23:55:00.000Z',
-    endedAt: '2027-01-08T00:20:00.000Z',
-  });
+  const workout = createWorkout(
+    { items: [{ exerciseId: 'squat', targetReps: 10, restSec: 0 }] },
+    'workout-1',
+    Date.parse('2027-01-07T23:55'),
+  );
+  const finishedWorkout = reduceWorkout(
+    workout,
+    { type: 'log-manual-set', record: createSetRecord({ reps: 10 }) },
+    Date.parse('2027-01-08T00:20'),
+  );
+
+  const session = createWorkoutSession(finishedWorkout, { deviceId: 'device-a', bodyWeightKg: 70 });
 
   expect(calculateDailyTotals([session], '2027-01-07', '2027-01-08')).toMatchObject([
-    { date: '2027-01-07', sessionCount: 1, calories: 100 },
-    { date: '2027-01-08', sessionCount: 0, calories: 0 },
+    { date: '2027-01-07', sessionCount: 1, reps: 10 },
+    { date: '2027-01-08', sessionCount: 0, reps: 0 },
   ]);
 });
 

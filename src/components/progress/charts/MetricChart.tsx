@@ -21,7 +21,10 @@ import { IconTile } from '../../common/IconTile';
 import { ChangeTag } from './ChangeTag';
 import { CHART_HEIGHT, LineChart } from './LineChart';
 
+const MAX_FORM_SCORE = 100;
+
 function SeriesChart({ points, metric }: { points: SeriesPoint[]; metric: ChartMetric }): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const unit = useWeightUnit();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
@@ -29,6 +32,7 @@ function SeriesChart({ points, metric }: { points: SeriesPoint[]; metric: ChartM
     const scale = isWeightMetric(metric) ? convertFromKg(1, unit) : 1;
     return createChartLayout(
       points.map(({ date, value }) => ({ date, value: Number((value * scale).toFixed(2)) })),
+      metric === 'formScore' ? MAX_FORM_SCORE : Infinity,
     );
   }, [points, metric, unit]);
   const firstPoint = points[0];
@@ -59,7 +63,11 @@ function SeriesChart({ points, metric }: { points: SeriesPoint[]; metric: ChartM
         selectedIndex={points.indexOf(selectedPoint)}
         onSelectIndex={(index) => setSelectedDate(points[index].date)}
       />
-      {points.length > 1 && (
+      {points.length === 1 ? (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('progress:chart.singlePoint')}
+        </AppText>
+      ) : (
         <View style={styles.row}>
           {[firstPoint, lastPoint].map(({ date }) => (
             <AppText key={date} variant="caption" color="textSecondary">
