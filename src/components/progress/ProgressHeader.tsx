@@ -1,10 +1,11 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useStreak } from '../../hooks/progress/useStreak';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { PressableCard } from '../common/Card';
@@ -13,17 +14,21 @@ import { LevelRing } from './LevelRing';
 import { LevelSheet } from './LevelSheet';
 import { StreakSheet } from './StreakSheet';
 
+/** Below this window width, only compact tiles fit side by side. */
+const REGULAR_MIN_WIDTH = 375;
+
 interface HeaderTileProps {
   testID: string;
   title: string;
   subtitle: string;
+  style: StyleProp<ViewStyle>;
   onPress(): void;
   children: ReactNode;
 }
 
 function HeaderTile({ title, subtitle, children, ...pressableProps }: HeaderTileProps): ReactElement {
   return (
-    <PressableCard accessibilityLabel={[title, subtitle].join(', ')} style={styles.tile} {...pressableProps}>
+    <PressableCard accessibilityLabel={[title, subtitle].join(', ')} {...pressableProps}>
       {children}
       <View style={styles.text}>
         <AppText variant="label" weight="semibold">
@@ -43,23 +48,29 @@ export function ProgressHeader(): ReactElement {
   const { level } = useProgress();
   const streak = useStreak();
   const [openSheet, setOpenSheet] = useState<'level' | 'streak' | null>(null);
+  const isTablet = useIsTablet();
+  const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const iconSize = isCompact ? 30 : 40;
+  const tileStyle = [styles.tile, isCompact && styles.compactTile, isTablet && styles.tabletTile];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
       <HeaderTile
         testID="level-tile"
         title={t('progress:level.title', { level: level.level })}
         subtitle={t('progress:level.remainingXp', { xp: level.xpToNextLevel })}
+        style={tileStyle}
         onPress={() => setOpenSheet('level')}
       >
-        <LevelRing level={level.level} fraction={level.fraction} size={40} />
+        <LevelRing level={level.level} fraction={level.fraction} size={iconSize} />
       </HeaderTile>
       <HeaderTile
         testID="streak-tile"
         title={t('progress:streak.title', { count: streak.current })}
         subtitle={t('progress:streak.freezeCount', { count: streak.freezes })}
+        style={tileStyle}
         onPress={() => setOpenSheet('streak')}
       >
-        <IconTile icon={Flame} color={streak.current > 0 ? 'warning' : 'textSecondary'} size={40} />
+        <IconTile icon={Flame} color={streak.current > 0 ? 'warning' : 'textSecondary'} size={iconSize} />
       </HeaderTile>
       {openSheet === 'level' && <LevelSheet progress={level} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'streak' && <StreakSheet streak={streak} onClose={() => setOpenSheet(null)} />}
@@ -70,5 +81,8 @@ export function ProgressHeader(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
+  compactTile: { gap: 6, paddingHorizontal: spacing.sm },
+  tabletRow: { gap: spacing.lg },
+  tabletTile: { flexBasis: 0 },
   text: { flexShrink: 1 },
 });
