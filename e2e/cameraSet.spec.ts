@@ -68,15 +68,26 @@ test.describe('Plank hold', () => {
 });
 
 test.describe('Photos denied', () => {
-  test('acceptance: explains the permission in a sheet that links to Settings', async ({ app, page }) => {
+  test.beforeEach(async ({ app }) => {
     await setPhotoPermission(app, 'denied');
     await performSquats(app, 3);
-
     await app.getButton('Save to Photos').click();
+  });
+
+  test('acceptance: explains the permission in a sheet that links to Settings', async ({ app, page }) => {
     await expect(page.getByText('Allow access to Photos')).toBeVisible();
     await app.getButton('Open Settings').click();
 
     expect(await page.evaluate(() => formcue.services.systemSettings.openCount)).toBe(1);
+  });
+
+  test('saves the kept video once access is granted', async ({ app, page }) => {
+    await app.getButton('Open Settings').click();
+    await setPhotoPermission(app, 'granted');
+
+    await app.getButton('Save to Photos').click();
+
+    await expect(page.getByText('Saved to Photos')).toBeVisible();
   });
 });
 
