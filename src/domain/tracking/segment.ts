@@ -59,14 +59,17 @@ export function matchesPosture(
   );
 }
 
+function isOutOfView(segment: Segment, { measurement, statistic }: MovementCondition): boolean {
+  const readValue = (body: BodyFrame): number => readVisibleMeasurement(measurement, body, segment.side);
+  return Number.isNaN(calculateStatistic(segment, statistic, readValue));
+}
+
 export function matchesMovement(segment: Segment, conditions: readonly MovementCondition[]): boolean {
   return conditions.every((condition) => {
-    const { measurement, statistic, isOptional } = condition;
-    const value = calculateStatistic(segment, statistic, (body) =>
-      isOptional
-        ? readVisibleMeasurement(measurement, body, segment.side)
-        : MEASUREMENTS[measurement].calculateValue(body, segment.side),
+    const { calculateValue } = MEASUREMENTS[condition.measurement];
+    const value = calculateStatistic(segment, condition.statistic, (body) =>
+      calculateValue(body, segment.side),
     );
-    return isWithinLimits(value, condition) || (isOptional && Number.isNaN(value));
+    return isWithinLimits(value, condition) || (condition.isOptional && isOutOfView(segment, condition));
   });
 }
