@@ -12,7 +12,7 @@ const MIN_TORSO_SIZE = 0.035;
 /** Between two frames, hips and shoulders move at most the jitter plus the speed, in torso sizes. */
 const MAX_POSITION_JITTER = 0.5;
 const MAX_SPEED_PER_SECOND = 5;
-const MAX_SIZE_RATIO = 2;
+const MAX_SIZE_RATIO = 3;
 
 interface Torso {
   timestampMs: number;
