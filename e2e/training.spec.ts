@@ -1,132 +1,136 @@
+import { denyCamera } from './support/cameraSet';
 import { expect, test } from './support/fixtures';
 import { grantPro, setBillingOutcome, uninstallApp } from './support/pro';
-import {
-  answerQuestions,
-  dragElement,
-  enrollInProgram,
-  getEnrollment,
-  pickExercise,
-} from './support/training';
+import { answerQuestions, dragElement, getEnrollment, pickExercise } from './support/training';
 
 const BEGINNER_ANSWERS = { goal: 'fitness', level: 'beginner', daysPerWeek: 2, equipment: 'none' };
+const FIRST_DAY_SET_COUNT = 8;
 
 async function acceptDisclaimer(app) {
   await app.getButton('Get started').click();
   await app.getButton('I understand and agree').click();
 }
 
-test.describe('Onboarding', () => {
-  test('a link opened on a fresh install opens after the quiz is skipped', async ({ app, page }) => {
-    await app.launchApp('/programs/core-360');
-    await acceptDisclaimer(app);
-
-    await app.getButton('Skip quiz').click();
-
-    await expect(page.getByRole('heading', { name: 'Core 360' })).toBeVisible();
-  });
-
-  test('retaking the quiz switches the program after a confirmation', async ({ app }) => {
-    await app.openApp('/programs');
-    await enrollInProgram(app, 'core-control', { currentDay: 3 });
-    await app.getButton('Take the quiz').click();
-    await answerQuestions(app, BEGINNER_ANSWERS);
-    await app.getButton('Skip').click();
-
-    await app.getButton('Start program').click();
-    await app.getButton('Switch program').click();
-
-    await expect(app.getButton('First Steps')).toContainText('0 of 8 days');
-  });
-});
-
-test.describe('Manual log', () => {
-  test.beforeEach(async ({ app, page, context }) => {
-    await app.openApp();
-    await context.setOffline(true);
-    await app.getButton('Log manually').click();
-    await pickExercise(app, 'manualLog:addExercise', 'chest-press');
-    await page.getByLabel('Reps, set 1').pressSequentially('8');
-    await page.getByLabel('Weight, set 1').pressSequentially('50');
-    await app.getButton('Add set').click();
-    await app.getButton('Add set').click();
-  });
-
-  test('3×8 at 50 kg logged offline appears in History with an est1RM record of 63.3', async ({
-    app,
-    page,
-  }) => {
-    await app.getButton('Finish').click();
-    await app.getButton('Done').click();
-
-    await page.getByRole('tab', { name: 'Progress' }).click();
-    await page.getByRole('tab', { name: 'History' }).click();
-    await expect(page.getByRole('button', { name: /Chest Press/ })).toContainText('3 sets');
-    await page.getByRole('tab', { name: 'Records' }).click();
-    await expect(page.getByText('63.3 kg')).toBeVisible();
-  });
-
-  test('a swipe deletes a set', async ({ page }) => {
-    await dragElement(page, page.getByLabel('Set 2 done'), { x: -200, y: 0 });
-
-    await expect(page.getByTestId('log-totals')).toContainText('2 sets');
-  });
-});
-
-test.describe('Pro gate', () => {
-  test.beforeEach(({ app }) => app.openApp('/programs'));
-
-  test('Routine Builder opens the paywall, and the builder after a purchase', async ({ app, page }) => {
-    await app.getButton('Routine Builder').click();
-    await app.pressButton('pro:paywall.purchase');
-
-    await expect(page.getByLabel('Routine name')).toBeVisible();
-  });
-
-  test('Restore opens the builder after a reinstall', async ({ app, page }) => {
-    await grantPro(app);
-    // A reachable store would restore the purchase at launch, before the paywall could open.
-    await setBillingOutcome(app, 'unreachable');
-    await uninstallApp(app);
-    await app.openApp('/programs');
-    await app.getButton('Routine Builder').click();
-    await setBillingOutcome(app, 'granted');
-
-    await app.getButton('Restore purchases').click();
-
-    await expect(page.getByLabel('Routine name')).toBeVisible();
-  });
-
-  test('a Pro program starts only after a purchase', async ({ app }) => {
-    await app.getButton('Core 360').click();
-    await app.getButton('Start with Pro').click();
-    expect(await getEnrollment(app)).toBeNull();
-
-    await app.pressButton('pro:paywall.purchase');
-
-    await expect(app.getButton('Start day 1')).toBeVisible();
-  });
-});
-
-test.describe('Routine Builder', () => {
-  async function saveRoutine(app) {
-    await app.getButton('Save routine').click();
-    await app.getButton('Start Legs').waitFor();
-    const [routine] = await app.page.evaluate(() => formcue.useRoutineStore.getState().routines);
-    return routine;
+async function logPlannedSets(app, setCount) {
+  await app.getButton('Log manually').click();
+  for (let setNumber = 1; setNumber <= setCount; setNumber++) {
+    await app.getButton('Save set').click();
+    if (setNumber < setCount) await app.getButton('Skip rest').click();
   }
+}
 
-  test.beforeEach(async ({ app, page }) => {
-    await app.openApp('/programs');
-    await grantPro(app);
-    await app.getButton('Routine Builder').click();
-    await page.getByLabel('Routine name').fill('Legs');
-    await pickExercise(app, 'routines:builder.addExercise', 'squat');
-    await pickExercise(app, 'routines:builder.addExercise', 'wall-sit');
-  });
+/** Enters 3×8 at 50 kg, typing each number once. */
+async function enterThreeSets(app) {
+  await app.getButton('Log manually').click();
+  await pickExercise(app, 'manualLog:addExercise', 'chest-press');
+  await app.page.getByLabel('Reps, set 1').fill('8');
+  await app.page.getByLabel('Weight, set 1').fill('50');
+  await app.getButton('Add set').click();
+  await app.getButton('Add set').click();
+}
 
-  test('dragging reorders the exercises', async ({ app, page }) => {
-    await dragElement(page, page.getByTestId('drag-handle').first(), { x: 0, y: 200 });
+test('a fresh install goes through the quiz to a finished program day', async ({ app, page }) => {
+  await app.launchApp();
+  await denyCamera(app);
+  await acceptDisclaimer(app);
+  await answerQuestions(app, BEGINNER_ANSWERS);
+  await app.getButton('Skip').click();
+  await app.getButton('Start program').click();
 
-    expect((await saveRoutine(app)).items[0].exerciseId).toBe('wall-sit');
-  });
+  await app.getButton('Start workout').click();
+  await logPlannedSets(app, FIRST_DAY_SET_COUNT);
+
+  await expect(page.getByText('1 of 8 days')).toBeVisible();
+  await app.getButton('Done').click();
+  await expect(page.getByText('Done for today')).toBeVisible();
+});
+
+test('acceptance: Manual log, 3×8 at 50 kg offline is in History with an est1RM record of 63.3', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.openApp();
+  await context.setOffline(true);
+
+  await enterThreeSets(app);
+  await app.getButton('Finish').click();
+  await app.getButton('Done').click();
+
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByRole('button', { name: /Chest Press/ })).toContainText('3 sets');
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await expect(page.getByText('63.3 kg')).toBeVisible();
+});
+
+test('a swipe deletes a logged set', async ({ app, page }) => {
+  await app.openApp();
+  await enterThreeSets(app);
+
+  await dragElement(page, page.getByLabel('Set 2 done'), { x: -200, y: 0 });
+
+  await expect(page.getByTestId('log-totals')).toContainText('2 sets');
+});
+
+test('acceptance: Pro gate, Routine Builder opens the paywall and then the builder', async ({ app, page }) => {
+  await app.openApp('/programs');
+  await app.getButton('Routine Builder').click();
+  await expect(app.getButton('Unlock Pro')).toBeVisible();
+  await expect(page.getByLabel('Routine name')).toBeHidden();
+
+  await app.getButton('Unlock Pro').click();
+
+  await expect(page.getByLabel('Routine name')).toBeVisible();
+});
+
+test('acceptance: Pro gate, Restore opens the builder after a reinstall', async ({ app, page }) => {
+  await app.openApp();
+  await grantPro(app);
+  // A reachable store would restore the purchase at launch, before the paywall could open.
+  await setBillingOutcome(app, 'unreachable');
+  await uninstallApp(app);
+  await app.openApp('/programs');
+  await app.getButton('Routine Builder').click();
+  await setBillingOutcome(app, 'granted');
+
+  await app.getButton('Restore purchases').click();
+
+  await expect(page.getByLabel('Routine name')).toBeVisible();
+});
+
+test('a link to the builder on a fresh install opens the paywall after onboarding', async ({ app }) => {
+  await app.launchApp('/routines/new');
+  await acceptDisclaimer(app);
+
+  await app.getButton('Skip quiz').click();
+
+  await expect(app.getButton('Unlock Pro')).toBeVisible();
+});
+
+test('a linked Pro program starts only after a purchase', async ({ app }) => {
+  await app.openApp('/programs/core-360');
+  await app.getButton('Start with Pro').click();
+  expect(await getEnrollment(app)).toBeNull();
+
+  await app.getButton('Unlock Pro').click();
+
+  await expect(app.getButton('Start day 1')).toBeVisible();
+});
+
+test('a routine runs in the order that its exercises were dragged into', async ({ app, page }) => {
+  await app.openApp('/programs');
+  await grantPro(app);
+  await denyCamera(app);
+  await app.getButton('Routine Builder').click();
+  await page.getByLabel('Routine name').fill('Legs');
+  await pickExercise(app, 'routines:builder.addExercise', 'squat');
+  await pickExercise(app, 'routines:builder.addExercise', 'wall-sit');
+
+  await dragElement(page, page.getByTestId('drag-handle').first(), { x: 0, y: 200 });
+  await app.getButton('Save routine').click();
+  await app.getButton('Start Legs').click();
+  await app.getButton('Log manually').click();
+
+  await expect(page.getByRole('heading', { name: 'Wall Sit' })).toBeVisible();
 });

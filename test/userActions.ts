@@ -7,3 +7,10 @@ export async function pressLabel(label) {
 export async function typeText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
+
+export async function answerQuiz(optionLabels) {
+  for (const label of optionLabels) {
+    await pressLabel(label);
+    await pressLabel('Continue');
+  }
+}

@@ -1,3 +1,5 @@
+const DRAG_STEP_COUNT = 20;
+
 export async function enrollInProgram(app, programId, overrides = {}) {
   const enrollment = {
     programId,
@@ -35,6 +37,11 @@ export async function dragElement(page, locator, offset) {
   const start = { x: x + 20, y: y + height / 2 };
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 30 });
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = step / DRAG_STEP_COUNT;
+    await page.mouse.move(start.x + offset.x * fraction, start.y + offset.y * fraction);
+    // Gestures are evaluated once per frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
   await page.mouse.up();
 }

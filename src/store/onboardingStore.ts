@@ -1,7 +1,9 @@
+import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import { quizAnswersSchema } from '../domain/training/quiz';
 import { createPersistedStore } from './persistence/createPersistedStore';
+import { useProfileStore } from './profileStore';
 
 const onboardingSchema = z.object({
   /** True once the disclaimer is accepted and the quiz is finished or skipped. */
@@ -13,6 +15,12 @@ export const useOnboardingStore = createPersistedStore('onboarding', onboardingS
   isFinished: false,
   quizAnswers: null,
 });
+
+/** Selects the region's weight unit for a new profile. `updatedAt` stays null, so a backup's unit wins a merge. */
+export async function applyRegionalUnit(): Promise<void> {
+  if (useProfileStore.getState().updatedAt !== null) return;
+  await useProfileStore.saveState({ units: getLocales()[0].measurementSystem === 'us' ? 'lb' : 'kg' });
+}
 
 export function finishOnboarding(): Promise<void> {
   return useOnboardingStore.saveState({ isFinished: true });

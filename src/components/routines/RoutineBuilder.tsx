@@ -13,7 +13,7 @@ import { parseRoutineRow } from '../../domain/training/routineForm';
 import { useRoutineForm } from '../../hooks/routines/useRoutineForm';
 import { formatPlanSize } from '../../i18n/formatPlan';
 import { hideToast } from '../../store/toastStore';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
@@ -89,6 +89,7 @@ export function RoutineBuilder({ original }: { original: Routine | undefined }):
               overDrag="vertical"
               activeItemScale={1.02}
               dragActivationDelay={0}
+              dragActivationFailOffset={MIN_TOUCH_SIZE}
               scrollableRef={scrollRef}
               keyExtractor={(row) => row.id}
               onDragEnd={({ key, toIndex }) => rowActions.moveRow(key, toIndex)}

@@ -1,9 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { parseNumber } from '../../domain/input/parseNumber';
 import { BODY_WEIGHT_KG_LIMITS } from '../../domain/training/limits';
-import type { Profile } from '../../domain/training/profile';
 import { convertWeightLimits, type WeightUnit } from '../../domain/training/weight';
 import { parseWeightInput } from '../../domain/training/weightInput';
 import { formatNumberError } from '../../i18n/formatNumberError';
@@ -20,13 +18,9 @@ interface BodyWeightField {
   saveProfile(): boolean;
 }
 
-function selectInitialUnit({ units, updatedAt }: Profile): WeightUnit {
-  return updatedAt === null && getLocales()[0].measurementSystem === 'us' ? 'lb' : units;
-}
-
 export function useBodyWeightField(): BodyWeightField {
   const profile = useProfileStore();
-  const [unit, setUnit] = useState(() => selectInitialUnit(profile));
+  const unit = profile.units;
   const [input, setInput] = useState(() => formatWeightInput(profile.weightKg, unit));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const limits = convertWeightLimits(BODY_WEIGHT_KG_LIMITS, unit);
@@ -35,7 +29,7 @@ export function useBodyWeightField(): BodyWeightField {
 
   /** A stored weight is converted. A typed one stays, because the user is saying which unit it is in. */
   function changeUnit(nextUnit: WeightUnit): void {
-    setUnit(nextUnit);
+    void updateProfile({ units: nextUnit });
     if (input.source?.text === input.text) setInput(formatWeightInput(input.source.weightKg, nextUnit));
   }
 
@@ -43,8 +37,7 @@ export function useBodyWeightField(): BodyWeightField {
     setIsSubmitted(true);
     if (errorMessage !== undefined) return false;
     const weightKg = parseWeightInput(input, unit, BODY_WEIGHT_KG_LIMITS);
-    if (weightKg !== profile.weightKg || unit !== profile.units)
-      void updateProfile({ weightKg, units: unit });
+    if (weightKg !== profile.weightKg) void updateProfile({ weightKg });
     return true;
   }
 

@@ -10,6 +10,6 @@ export const TRAINING_ROUTES: RouteTable<TrainingParams> = {
   ManualLog: { component: ManualLogScreen },
   WorkoutSummary: { component: WorkoutSummaryScreen, options: { gestureEnabled: false } },
   ProgramDetail: { component: ProgramDetailScreen, path: 'programs/:programId' },
-  RoutineBuilder: { component: RoutineBuilderScreen },
+  RoutineBuilder: { component: RoutineBuilderScreen, path: 'routines/new' },
   Quiz: { component: QuizScreen },
 };

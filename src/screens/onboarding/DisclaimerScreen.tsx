@@ -12,6 +12,7 @@ import { InfoCard } from '../../components/common/InfoCard';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { OnboardingParams } from '../../navigation/params/trainingParams';
+import { applyRegionalUnit } from '../../store/onboardingStore';
 
 const TOPICS = [
   { id: 'doctor', icon: Stethoscope },
@@ -22,11 +23,17 @@ const TOPICS = [
 
 export function DisclaimerScreen({ navigation }: NativeStackScreenProps<OnboardingParams>): ReactElement {
   const { t } = useTranslation();
+
+  function startQuiz(): void {
+    void applyRegionalUnit();
+    navigation.navigate('Quiz');
+  }
+
   return (
     <Screen
       navigationButton="back"
       footer={
-        <Button label={t('onboarding:disclaimer.accept')} onPress={() => navigation.navigate('Quiz')} />
+        <Button label={t('onboarding:disclaimer.accept')} onPress={startQuiz} />
       }
     >
       <StepHeading title={t('onboarding:disclaimer.title')} message={t('onboarding:disclaimer.message')} />

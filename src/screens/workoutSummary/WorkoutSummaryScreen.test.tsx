@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSession, createSetRecord } from '../../../test/createSession';
+import { renderStack } from '../../../test/renderStack';
+import { setUpServices } from '../../../test/renderWithServices';
+import { saveSession } from '../../store/historyStore';
+import { WorkoutSummaryScreen } from './WorkoutSummaryScreen';
+
+let services;
+
+beforeEach(async () => {
+  services = await setUpServices();
+});
+
+async function openSummary(setOverrides) {
+  const session = createSession({ sets: setOverrides.map((overrides) => createSetRecord(overrides)) });
+  await saveSession(session);
+  const route = { name: 'WorkoutSummary', params: { sessionId: session.id } };
+  renderStack({ WorkoutSummary: WorkoutSummaryScreen }, route, services);
+}
+
+test('averages the form of scored sets only', async () => {
+  await openSummary([{ formScore: 90 }, { formScore: 80 }, { formScore: null }]);
+
+  expect(screen.getByTestId('average-form')).toHaveTextContent('85');
+});
+
+test('shows no form score for a manual session', async () => {
+  await openSummary([{ formScore: null }]);
+
+  expect(screen.queryByTestId('average-form')).toBeNull();
+});
+
+test('names the default body weight of the calorie estimate', async () => {
+  await openSummary([{}]);
+
+  expect(screen.getByText(/Calories are estimated for 70\skg/)).toBeOnTheScreen();
+});
+
+test('shows a new record', async () => {
+  const earlierSet = createSetRecord({ reps: 8, weightKg: 40 });
+  await saveSession(createSession({ localDate: '2027-01-01', sets: [earlierSet] }));
+
+  await openSummary([{ reps: 8, weightKg: 50 }]);
+
+  expect(screen.getByText(/63\.3\skg/)).toBeOnTheScreen();
+});
