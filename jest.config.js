@@ -42,8 +42,12 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   testPathIgnorePatterns: ['<rootDir>/src/domain/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver',
-  // Metro resolves this package's src directory; its CommonJS build breaks worklet closures.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  // Metro resolves these packages' src directories; their CommonJS builds break worklet closures.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
 }));
 

@@ -75,6 +75,8 @@ test('programs and workout summary', async ({ app }) => {
   await app.saveScreenshot('home-trained-today');
   await app.navigateTo('WorkoutSummary', { sessionId: 'day-3' });
   await app.saveScreenshot('workout-summary');
+  await app.getButton(await app.translateKey('workoutSummary:editSets')).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('workout-summary-exercises');
   await app.pressButton('workoutSummary:editSets');
   await app.saveScreenshot('manual-log-edit');
   await app.openApp('/programs');

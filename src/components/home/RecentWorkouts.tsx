@@ -7,14 +7,15 @@ import { useHistoryStore } from '../../store/historyStore';
 import { spacing } from '../../theme/tokens';
 import { Section } from '../common/Section';
 import { SessionRow } from '../progress/history/SessionRow';
+import { StarterExercises } from './StarterExercises';
 
 const MAX_SESSION_COUNT = 3;
 
-export function RecentWorkouts(): ReactElement | null {
+export function RecentWorkouts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sessions = useHistoryStore((history) => history.sessions);
-  if (sessions.length === 0) return null;
+  if (sessions.length === 0) return <StarterExercises />;
   return (
     <Section title={t('home:recentWorkouts')}>
       <View style={styles.rows}>

@@ -70,7 +70,7 @@ export function TodayWorkoutCard({ program, day, plan, status }: TodayWorkout): 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  progress: { maxWidth: 220, gap: spacing.xs, marginTop: spacing.sm, marginEnd: spacing.xl },
+  progress: { maxWidth: 220, gap: spacing.xs, marginTop: spacing.sm, marginEnd: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
   startButton: { flex: 1 },
   programButton: {

@@ -62,7 +62,7 @@ export function DateField({ localDate, onChange }: DateFieldProps): ReactElement
         <CalendarDays size={18} color={colors.textSecondary} />
       </PressableScale>
       <Sheet isOpen={isOpen} title={t('manualLog:date.pickerTitle')} onClose={() => setIsOpen(false)}>
-        <HistoryCalendar selection={{ month, date: localDate }} onSelect={applySelection} />
+        <HistoryCalendar selection={{ month, date: localDate }} isPastUnlimited onSelect={applySelection} />
       </Sheet>
     </View>
   );

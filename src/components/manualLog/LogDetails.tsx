@@ -35,7 +35,9 @@ export function LogDetails(): ReactElement {
       <TextField
         {...durationField}
         label={t('manualLog:duration')}
-        placeholder={formatNumberInput(rowCount * DEFAULT_MINUTES_PER_SET)}
+        placeholder={
+          rowCount > 0 ? formatNumberInput(rowCount * DEFAULT_MINUTES_PER_SET) : t('manualLog:optional')
+        }
         selectTextOnFocus
         returnKeyType="done"
         containerStyle={styles.field}

@@ -120,7 +120,7 @@ export function LogExerciseCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  card: { padding: 0, paddingVertical: spacing.md },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,10 +12,13 @@ import { PressableCard } from '../common/Card';
 export interface OptionContent {
   title: string;
   description: string;
-  illustration: ReactNode;
+  renderIllustration(size: number): ReactNode;
 }
 
 interface OptionCardProps extends OptionContent {
+  illustrationSize: number;
+  /** Puts the illustration above the text, not beside it. */
+  isTile: boolean;
   isSelected: boolean;
   onSelect(): void;
 }
@@ -23,7 +26,9 @@ interface OptionCardProps extends OptionContent {
 export function OptionCard({
   title,
   description,
-  illustration,
+  renderIllustration,
+  illustrationSize,
+  isTile,
   isSelected,
   onSelect,
 }: OptionCardProps): ReactElement {
@@ -36,26 +41,33 @@ export function OptionCard({
       accessibilityLabel={title}
       accessibilityHint={description}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, isTile ? styles.tile : styles.row, isSelected && styles.selected]}
     >
-      {illustration}
-      <View style={styles.text}>
-        <AppText variant="subheading">{title}</AppText>
-        <AppText variant="label" color="textSecondary">
+      {renderIllustration(illustrationSize)}
+      <View style={!isTile && styles.rowText}>
+        <AppText variant="subheading" isCentered={isTile}>
+          {title}
+        </AppText>
+        <AppText variant="label" color="textSecondary" isCentered={isTile}>
           {description}
         </AppText>
       </View>
-      {isSelected ? (
-        <CircleCheck size={24} color={colors.accent} />
-      ) : (
-        <Circle size={24} strokeWidth={1} color={colors.textSecondary} />
-      )}
+      <View style={isTile && styles.tileIndicator}>
+        {isSelected ? (
+          <CircleCheck size={24} color={colors.accent} />
+        ) : (
+          <Circle size={24} strokeWidth={1} color={colors.textSecondary} />
+        )}
+      </View>
     </PressableCard>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, borderRadius: radius.button },
+  card: { alignItems: 'center', padding: spacing.md, borderRadius: radius.button },
+  row: { flexDirection: 'row' },
+  rowText: { flex: 1 },
+  tile: { flexGrow: 1, gap: spacing.sm },
+  tileIndicator: { position: 'absolute', top: spacing.sm, end: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, TINT_OPACITY) },
-  text: { flex: 1, gap: 2 },
 }));

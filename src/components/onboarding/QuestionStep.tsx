@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { QuizAnswers } from '../../domain/training/quiz';
 import { spacing } from '../../theme/tokens';
@@ -8,6 +8,10 @@ import { FadeInView } from '../common/FadeInView';
 import { createQuizOptions } from './createQuizOptions';
 import { OptionCard } from './OptionCard';
 import { QuizStep, type QuizStepPosition } from './QuizStep';
+
+/** Two columns of tiles need this window width, in points at the default text size. */
+const MIN_GRID_WIDTH = 350;
+const GRID_QUESTIONS: (keyof QuizAnswers)[] = ['goal', 'equipment'];
 
 interface QuestionStepProps extends QuizStepPosition {
   question: keyof QuizAnswers;
@@ -19,6 +23,11 @@ interface QuestionStepProps extends QuizStepPosition {
 
 export function QuestionStep({ question, answers, onChange, ...stepProps }: QuestionStepProps): ReactElement {
   const { t } = useTranslation();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isGrid = GRID_QUESTIONS.includes(question) && width / fontScale >= MIN_GRID_WIDTH;
+  const illustrationSize = isGrid
+    ? Math.min(width * 0.36, height * 0.17)
+    : Math.min(width * 0.24, height * 0.14) / fontScale;
   return (
     <QuizStep
       {...stepProps}
@@ -27,11 +36,18 @@ export function QuestionStep({ question, answers, onChange, ...stepProps }: Ques
       skipLabel={t('onboarding:quiz.skip')}
       canContinue={answers[question] !== undefined}
     >
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" style={[styles.options, isGrid && styles.grid]}>
         {createQuizOptions()[question].map(({ value, ...content }, index) => (
-          <FadeInView key={value} index={index} testID={`quiz-${question}-${value}`}>
+          <FadeInView
+            key={value}
+            index={index}
+            testID={`quiz-${question}-${value}`}
+            style={isGrid && styles.cell}
+          >
             <OptionCard
               {...content}
+              illustrationSize={illustrationSize}
+              isTile={isGrid}
               isSelected={value === answers[question]}
               onSelect={() => onChange({ ...answers, [question]: value })}
             />
@@ -42,4 +58,8 @@ export function QuestionStep({ question, answers, onChange, ...stepProps }: Ques
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  options: { gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexBasis: '40%', flexGrow: 1 },
+});

@@ -15,6 +15,7 @@ import { Section } from '../common/Section';
 import { EnrollButton } from '../programs/EnrollButton';
 import { ProgramHero } from '../programs/ProgramHero';
 import { ProgramStats } from '../programs/ProgramStats';
+import { ThumbnailRow } from '../programs/ThumbnailRow';
 
 export function SuggestionStep({
   answers,
@@ -59,6 +60,9 @@ export function SuggestionStep({
             <AppText style={styles.reasonText}>{reason}</AppText>
           </FadeInView>
         ))}
+      </Section>
+      <Section title={t('onboarding:suggestion.firstWorkout')}>
+        <ThumbnailRow items={program.days[0].items} />
       </Section>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { ColorName } from '../../theme/themes';
@@ -14,9 +14,11 @@ interface CoverArtworkProps {
 
 export function CoverArtwork({ exerciseId, size, color }: CoverArtworkProps): ReactElement {
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       <FigureBackdrop color={color} />
-      <ExerciseArtwork exerciseId={exerciseId} width={size} height={size} />
+      <ExerciseArtwork exerciseId={exerciseId} width="90%" height="90%" />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { alignItems: 'center', justifyContent: 'center' } });

@@ -10,8 +10,9 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CoverArtwork } from './CoverArtwork';
 
-const MAX_ARTWORK_SIZE = 148;
-const ARTWORK_WIDTH_FRACTION = 0.37;
+const MAX_ARTWORK_SIZE = 160;
+/** The part of the window's width that the padding and the title need. */
+const RESERVED_WIDTH = 204;
 
 interface HeroCardProps {
   /** A short label above the title. */
@@ -34,11 +35,11 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_FRACTION) / Math.max(1, fontScale);
+  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width - RESERVED_WIDTH) / Math.max(1, fontScale);
   return (
     <Card style={styles.card}>
       <LinearGradient
-        colors={[applyOpacity(colors[color], 0), applyOpacity(colors[color], 0.1)]}
+        colors={[applyOpacity(colors[color], 0), applyOpacity(colors[color], 0.07)]}
         start={{ x: 0.3, y: 0.7 }}
         end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}

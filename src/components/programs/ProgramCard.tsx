@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Program } from '../../domain/training/programs/catalogue';
 import { formatProgramEquipment, formatProgramSchedule } from '../../i18n/formatPlan';
@@ -11,6 +11,10 @@ import { PressableCard } from '../common/Card';
 import { CoverArtwork } from './CoverArtwork';
 import { getProgramColorName } from './goalAppearance';
 import { LevelIndicator } from './LevelIndicator';
+
+const MAX_ARTWORK_SIZE = 112;
+/** The part of the window's width that the padding and the text need. */
+const RESERVED_WIDTH = 236;
 
 interface ProgramCardProps {
   program: Program;
@@ -23,6 +27,7 @@ interface ProgramCardProps {
 export function ProgramCard({ program, isSelected, onPress, children }: ProgramCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const title = t(`programs:catalogue.${program.id}.title`);
   const details = [formatProgramSchedule(program), formatProgramEquipment(program)];
   const hints = [
@@ -49,7 +54,7 @@ export function ProgramCard({ program, isSelected, onPress, children }: ProgramC
         <View style={styles.artwork}>
           <CoverArtwork
             exerciseId={program.coverExerciseId}
-            size={108}
+            size={Math.min(MAX_ARTWORK_SIZE, width - RESERVED_WIDTH)}
             color={getProgramColorName(program)}
           />
         </View>

@@ -11,8 +11,8 @@ import { spacing } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
 import { FadeInView } from '../common/FadeInView';
 import { Section } from '../common/Section';
+import { ChipRow } from '../progress/ChipRow';
 import { RoutineList } from '../routines/RoutineList';
-import { ChipRow } from './ChipRow';
 import { ProgramCard } from './ProgramCard';
 import { ProgramProgress } from './ProgramProgress';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
 import { ActivityTiles } from '../../components/home/ActivityTiles';
+import { FeaturedPrograms } from '../../components/home/FeaturedPrograms';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { ProgramStatus } from '../../components/home/ProgramStatus';
 import { QuickActions } from '../../components/home/QuickActions';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
           </>
         }
       />
+      {isTablet && <FeaturedPrograms />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -10,8 +9,7 @@ import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
 import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
-import { DemonstrationView } from '../../components/demonstration/DemonstrationView';
-import { FigureBackdrop } from '../../components/programs/FigureBackdrop';
+import { WelcomeFigure } from '../../components/onboarding/WelcomeFigure';
 import type { OnboardingParams } from '../../navigation/params/trainingParams';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -19,7 +17,6 @@ import { useTheme } from '../../theme/useTheme';
 export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingParams>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isFocused = useIsFocused();
   return (
     <Screen
       footer={
@@ -32,10 +29,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingP
           {t('common:appName')}
         </AppText>
       </View>
-      <View style={styles.figure}>
-        <FigureBackdrop />
-        {isFocused && <DemonstrationView exerciseId="squat" style={StyleSheet.absoluteFill} />}
-      </View>
+      <WelcomeFigure />
       <FadeInView style={styles.text}>
         <AppText role="heading" variant="largeTitle" isCentered>
           {t('onboarding:welcome.title')}
@@ -57,7 +51,6 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingP
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   brand: { marginTop: spacing.lg },
-  figure: { flex: 1, minHeight: 200 },
   text: { gap: spacing.sm },
   privacy: { flexShrink: 1 },
 });

@@ -35,5 +35,5 @@ export function ProgramsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '40%', minWidth: 336 },
+  listPane: { width: '40%', minWidth: 352 },
 });
