@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../src/services/storage';
 import type { Services } from '../src/services/types';
 import { createBrowserAccountServices } from './account/createBrowserAccountServices';
 import { createBrowserCameraSetServices } from './camera/createBrowserCameraSetServices';
+import { createBrowserDeviceServices } from './devices/createBrowserDeviceServices';
 import { createBrowserIntegrationServices } from './integration/createBrowserIntegrationServices';
 import { createBrowserProServices } from './pro/createBrowserProServices';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
@@ -27,6 +28,7 @@ export function createBrowserServices(): Services {
     systemSettings: new FakeSystemSettings(),
     ...createBrowserAccountServices(),
     ...createBrowserCameraSetServices(),
+    ...createBrowserDeviceServices(),
     ...createBrowserIntegrationServices(),
     ...createBrowserProServices(),
     ...createBrowserSharingServices(),

@@ -1,12 +1,14 @@
 import { createAccountFakes, type AccountFakes } from '../account/createAccountFakes';
 import { createCameraSetFakes, type CameraSetFakes } from '../camera/createCameraSetFakes';
+import { createDeviceFakes, type DeviceFakes } from '../devices/createDeviceFakes';
 import { createIntegrationFakes, type IntegrationFakes } from '../integration/createIntegrationFakes';
 import { createProFakes, type ProFakes } from '../pro/createProFakes';
 import { createSharingFakes, type SharingFakes } from '../sharing/createSharingFakes';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
-export interface FakeServices extends AccountFakes, CameraSetFakes, IntegrationFakes, ProFakes, SharingFakes {
+export interface FakeServices
+  extends AccountFakes, CameraSetFakes, DeviceFakes, IntegrationFakes, ProFakes, SharingFakes {
   storage: FakeStorage;
   systemSettings: FakeSystemSettings;
 }
@@ -18,6 +20,7 @@ export function createFakeServices(): FakeServices {
     systemSettings: new FakeSystemSettings(),
     ...createAccountFakes(),
     ...createCameraSetFakes(),
+    ...createDeviceFakes(),
     ...createIntegrationFakes(),
     ...createProFakes(),
     ...createSharingFakes(),

@@ -7,6 +7,7 @@ import { Sheet } from '../../src/components/common/Sheet';
 import { AccountControls } from './AccountControls';
 import { BillingControls } from './BillingControls';
 import { CameraControls } from './CameraControls';
+import { DeviceControls } from './DeviceControls';
 import { HistoryControls } from './HistoryControls';
 
 export function DevPanel(): ReactElement {
@@ -25,6 +26,7 @@ export function DevPanel(): ReactElement {
         <BillingControls />
         <HistoryControls />
         <AccountControls />
+        <DeviceControls />
       </Sheet>
     </>
   );

@@ -34,6 +34,8 @@ export function assertIncludesAll(actual: string | string[], expectedItems: stri
 /** A temporary copy of the repository for `expo prebuild` to write into. */
 export class PrebuiltProject {
   readonly directory = mkdtempSync(path.join(tmpdir(), 'formcue-prebuild-'));
+  /** The directory of every autolinked Expo module and React Native library, by its name. */
+  linkedPackages = { ios: new Map<string, string>(), android: new Map<string, string>() };
 
   /** The copy leaves out what Git ignores, such as a developer's Firebase files. */
   constructor() {
@@ -50,6 +52,10 @@ export class PrebuiltProject {
       writeFileSync(this.resolvePath(filePath), contents);
     }
     this.runTool('expo', ['prebuild', '--no-install', '--clean']);
+    this.linkedPackages = {
+      ios: this.findLinkedPackages('ios'),
+      android: this.findLinkedPackages('android'),
+    };
   }
 
   resolvePath(filePath: string): string {
@@ -60,8 +66,7 @@ export class PrebuiltProject {
     return readFileSync(this.resolvePath(filePath), 'utf8');
   }
 
-  /** Returns the directory of every autolinked Expo module and React Native library, by its name. */
-  findLinkedPackages(platform: 'ios' | 'android'): Map<string, string> {
+  private findLinkedPackages(platform: 'ios' | 'android'): Map<string, string> {
     const runAutolinking = <Result>(command: string, platformName: string): Result =>
       JSON.parse(this.runTool('expo-modules-autolinking', [command, '--json', '--platform', platformName]));
     const expoModules = runAutolinking<ExpoModules>('search', platform === 'ios' ? 'apple' : platform);

@@ -25,7 +25,7 @@ function listPermissions(project: PrebuiltProject, manifestPaths: string[]): str
 
 /** Includes the autolinked libraries, but not their Maven dependencies, which only Gradle resolves. */
 function listPhonePermissions(project: PrebuiltProject): string[] {
-  const libraryManifests = [...project.findLinkedPackages('android').values()]
+  const libraryManifests = [...project.linkedPackages.android.values()]
     .map((directory) => path.join(directory, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync);
   return listPermissions(project, [APP_MANIFEST, ...libraryManifests]);

@@ -80,11 +80,11 @@ describe('the repository as it is', () => {
           existsSync(`modules/${name}/${platform}`),
         );
         const expectedNames = [...localModules, ...SHARED_PACKAGES, ...LINKED_PACKAGES[platform]];
-        assertIncludesAll([...project.findLinkedPackages(platform).keys()], expectedNames);
+        assertIncludesAll([...project.linkedPackages[platform].keys()], expectedNames);
       });
 
       test("links neither Firebase nor the other platform's libraries", () => {
-        const linkedPackages = project.findLinkedPackages(platform);
+        const linkedPackages = project.linkedPackages[platform];
         const names = [...FIREBASE_PACKAGES, ...UNLINKED_PACKAGES[platform]];
         assert.deepEqual(
           names.filter((name) => linkedPackages.has(name)),
@@ -107,7 +107,7 @@ describe('with Firebase files and another language', () => {
 
   for (const platform of PLATFORMS)
     test(`links Crashlytics on ${platform}`, () => {
-      assertIncludesAll([...project.findLinkedPackages(platform).keys()], FIREBASE_PACKAGES);
+      assertIncludesAll([...project.linkedPackages[platform].keys()], FIREBASE_PACKAGES);
     });
 
   test('initializes Firebase', () => {

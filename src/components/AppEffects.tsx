@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDeviceEffects } from '../hooks/devices/useDeviceEffects';
 import { useProEffects } from '../hooks/pro/useProEffects';
 import { useWorkoutEffects } from '../hooks/workout/useWorkoutEffects';
 import { SetVideoExporter } from './setVideo/SetVideoExporter';
@@ -8,5 +9,6 @@ import { SetVideoExporter } from './setVideo/SetVideoExporter';
 export function AppEffects(): ReactElement {
   useProEffects();
   useWorkoutEffects();
+  useDeviceEffects();
   return <SetVideoExporter />;
 }

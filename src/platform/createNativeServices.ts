@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import type { Services } from '../services/types';
 import { createAccountServices } from './createAccountServices';
 import { createCameraSetServices } from './createCameraSetServices';
+import { createDeviceServices } from './createDeviceServices';
 import { createIntegrationServices } from './createIntegrationServices';
 import { createProServices } from './createProServices';
 import { createSharingServices } from './createSharingServices';
@@ -14,6 +15,7 @@ export function createNativeServices(): Services {
     systemSettings: { openAppSettings: () => Linking.openSettings() },
     ...createAccountServices(),
     ...createCameraSetServices(),
+    ...createDeviceServices(),
     ...createIntegrationServices(),
     ...createProServices(),
     ...createSharingServices(),

@@ -1,5 +1,6 @@
 import type { AccountServices } from './accountServices';
 import type { CameraSetServices } from './cameraSetServices';
+import type { DeviceServices } from './deviceServices';
 import type { IntegrationServices } from './integrationServices';
 import type { SystemSettings } from './permissions';
 import type { ProServices } from './proServices';
@@ -8,7 +9,13 @@ import type { KeyValueStorage } from './storage';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface Services
-  extends AccountServices, CameraSetServices, IntegrationServices, ProServices, SharingServices {
+  extends
+    AccountServices,
+    CameraSetServices,
+    DeviceServices,
+    IntegrationServices,
+    ProServices,
+    SharingServices {
   storage: KeyValueStorage;
   systemSettings: SystemSettings;
 }

@@ -9,6 +9,7 @@ import { AboutSettings } from '../../components/settings/AboutSettings';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
 import { AppVersion } from '../../components/settings/AppVersion';
 import { CameraSettings } from '../../components/settings/CameraSettings';
+import { DeviceSettings } from '../../components/settings/DeviceSettings';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <ProStatusCard />
             <CameraSettings />
+            <DeviceSettings />
             <ProfileSettings />
           </>
         }

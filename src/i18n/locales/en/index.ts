@@ -6,6 +6,7 @@ import catalogue from './catalogue.json';
 import coaching from './coaching.json';
 import common from './common.json';
 import demonstration from './demonstration.json';
+import devices from './devices.json';
 import home from './home.json';
 import library from './library.json';
 import manualLog from './manualLog.json';
@@ -29,6 +30,7 @@ export const resources = {
   coaching,
   common,
   demonstration,
+  devices,
   home,
   library,
   manualLog,
