@@ -1,4 +1,3 @@
-import Film from 'lucide-react-native/icons/film';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
@@ -7,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSettingsStore } from '../../store/settingsStore';
 import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
+import { AutoSaveRow } from './AutoSaveRow';
 
 const SWITCHES = [
   { name: 'voice', icon: Volume2 },
   { name: 'overlay', icon: PersonStanding },
-  { name: 'autoSaveVideo', icon: Film },
 ] as const;
 
 export function CameraSettings(): ReactElement {
@@ -29,6 +28,7 @@ export function CameraSettings(): ReactElement {
           onChange={(isOn) => void useSettingsStore.saveState({ [name]: isOn })}
         />
       ))}
+      <AutoSaveRow />
     </ListGroup>
   );
 }
