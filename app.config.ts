@@ -71,6 +71,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Plugins modify native files in reverse order, and expo-build-properties would undo this one's Podfile properties.
+    './plugins/withIntegrations',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',

@@ -24,8 +24,16 @@ export class FakePush implements Push {
     this.notificationsById.set(notification.id, notification);
   }
 
+  async listScheduledIds(): Promise<string[]> {
+    return [...this.notificationsById.keys()];
+  }
+
   async cancel(notificationId: string): Promise<void> {
     this.notificationsById.delete(notificationId);
+  }
+
+  setPermissionStatus(status: PermissionStatus): void {
+    this.permissionStatus = status;
   }
 
   /** Acts as the user tapping a notification. */

@@ -9,6 +9,7 @@ import { BillingControls } from './BillingControls';
 import { CameraControls } from './CameraControls';
 import { DeviceControls } from './DeviceControls';
 import { HistoryControls } from './HistoryControls';
+import { IntegrationControls } from './IntegrationControls';
 
 export function DevPanel(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -27,6 +28,7 @@ export function DevPanel(): ReactElement {
         <HistoryControls />
         <AccountControls />
         <DeviceControls />
+        <IntegrationControls />
       </Sheet>
     </>
   );

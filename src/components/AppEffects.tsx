@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useDeviceEffects } from '../hooks/devices/useDeviceEffects';
+import { useIntegrationEffects } from '../hooks/integrations/useIntegrationEffects';
 import { useProEffects } from '../hooks/pro/useProEffects';
 import { useWorkoutEffects } from '../hooks/workout/useWorkoutEffects';
 import { SetVideoExporter } from './setVideo/SetVideoExporter';
 
 /** Runs the work that continues on every screen. */
 export function AppEffects(): ReactElement {
+  useIntegrationEffects();
   useProEffects();
   useWorkoutEffects();
   useDeviceEffects();

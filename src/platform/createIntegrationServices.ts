@@ -1,5 +1,14 @@
 import type { IntegrationServices } from '../services/integrationServices';
+import { createCrashReporter } from './integrations/createCrashReporter';
+import { SystemTimePicker } from './integrations/SystemTimePicker';
+import { healthStore, languageModel, platformCloud } from './integrations/vendorServices';
 
 export function createIntegrationServices(): IntegrationServices {
-  return {};
+  return {
+    healthStore,
+    platformCloud,
+    languageModel,
+    crashReporter: createCrashReporter(),
+    TimePicker: SystemTimePicker,
+  };
 }

@@ -1,6 +1,8 @@
+import dayjs from 'dayjs';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { DAYS_PER_WEEK } from '../domain/progress/calendar';
 import type { PermissionStatus } from '../services/permissions';
 import type { Push, ScheduledNotification } from '../services/push';
 
@@ -11,10 +13,19 @@ function convertPermission(response: Notifications.NotificationPermissionsStatus
 }
 
 function convertTrigger({ trigger, channel }: ScheduledNotification): Notifications.NotificationTriggerInput {
-  const { DATE, DAILY } = Notifications.SchedulableTriggerInputTypes;
-  return trigger.type === 'date'
-    ? { type: DATE, date: trigger.timestampMs, channelId: channel.id }
-    : { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: channel.id };
+  const { DATE, WEEKLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
+  const channelId = channel.id;
+  if (trigger.type === 'date') return { type: DATE, date: trigger.timestampMs, channelId };
+
+  const { hour, minute } = trigger;
+  if (trigger.type === 'weekly') {
+    // `weekday` is 1 for Sunday, and `weekdayIndex` is 0 for Monday.
+    const weekday = ((trigger.weekdayIndex + 1) % DAYS_PER_WEEK) + 1;
+    return { type: WEEKLY, weekday, hour, minute, channelId };
+  }
+  // YEARLY is the only wall-clock trigger for a date that Android supports.
+  const date = dayjs(trigger.date);
+  return { type: YEARLY, month: date.month(), day: date.date(), hour, minute, channelId };
 }
 
 export const localPush: Push = {
@@ -42,6 +53,9 @@ export const localPush: Push = {
       trigger: convertTrigger(notification),
     });
   },
+
+  listScheduledIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map((request) => request.identifier),
 
   async cancel(notificationId) {
     await Notifications.cancelScheduledNotificationAsync(notificationId);

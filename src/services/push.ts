@@ -1,7 +1,7 @@
+import type { ReminderTrigger } from '../domain/integrations/reminders';
 import type { PermissionStatus } from './permissions';
 
-export type NotificationTrigger =
-  { type: 'date'; timestampMs: number } | { type: 'daily'; hour: number; minute: number };
+export type NotificationTrigger = { type: 'date'; timestampMs: number } | ReminderTrigger;
 
 export interface ScheduledNotification {
   /** Scheduling an id again replaces the earlier notification. */
@@ -21,6 +21,7 @@ export interface Push {
   /** Calls `listener` when the user opens a notification. Returns a function that unsubscribes. */
   onMessage(listener: (notificationId: string) => void): () => void;
   schedule(notification: ScheduledNotification): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
   /** Removes the notification, whether it is pending or delivered. */
   cancel(notificationId: string): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endAccountSession } from '../api/accountSession';
 import type { Services } from '../services/types';
+import { eraseWithCloudCopy } from './integrations/cloudSync';
 import { createPersistedStore } from './persistence/createPersistedStore';
 import { eraseStores, getStorage } from './persistence/hydration';
 
@@ -31,6 +32,8 @@ export async function eraseLocalData(services: Services): Promise<void> {
   // Unlike `saveState`, a flush also resolves when storage is full.
   await getStorage().writeQueue.flushWrites();
   await endAccountSession(services);
-  await removeUserValues(services);
-  await eraseStores();
+  await eraseWithCloudCopy(async () => {
+    await removeUserValues(services);
+    await eraseStores();
+  });
 }

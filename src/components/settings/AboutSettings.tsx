@@ -12,6 +12,7 @@ import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { CrashReportRow } from '../integrations/CrashReportRow';
 
 export function AboutSettings(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function AboutSettings(): ReactElement {
         subtitle={t('settings:about.privacySummary')}
         onPress={() => openServerPage('privacy')}
       />
+      <CrashReportRow />
       <ListRow icon={FileText} title={t('settings:about.terms')} onPress={() => openServerPage('terms')} />
       <ListRow icon={Mail} title={t('settings:about.contact')} onPress={() => openServerPage('contact')} />
       <ListRow

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountSettings } from '../../components/account/AccountSettings';
 import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
+import { ReminderSettings } from '../../components/integrations/ReminderSettings';
+import { SyncSettings } from '../../components/integrations/SyncSettings';
 import { ProStatusCard } from '../../components/pro/ProStatusCard';
 import { AboutSettings } from '../../components/settings/AboutSettings';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
@@ -25,6 +27,8 @@ export function SettingsScreen(): ReactElement {
             <CameraSettings />
             <DeviceSettings />
             <ProfileSettings />
+            <ReminderSettings />
+            <SyncSettings />
           </>
         }
         end={

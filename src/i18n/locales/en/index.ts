@@ -8,6 +8,7 @@ import common from './common.json';
 import demonstration from './demonstration.json';
 import devices from './devices.json';
 import home from './home.json';
+import integrations from './integrations.json';
 import library from './library.json';
 import manualLog from './manualLog.json';
 import onboarding from './onboarding.json';
@@ -32,6 +33,7 @@ export const resources = {
   demonstration,
   devices,
   home,
+  integrations,
   library,
   manualLog,
   onboarding,

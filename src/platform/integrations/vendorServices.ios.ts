@@ -1,0 +1,3 @@
+export { appleLanguageModel as languageModel } from './appleLanguageModel';
+export { healthKitStore as healthStore } from './healthKitStore';
+export { iCloud as platformCloud } from './iCloud';

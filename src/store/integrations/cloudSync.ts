@@ -1,0 +1,152 @@
+import {
+  createEraseMarker,
+  findLatestErase,
+  mergeCloudCopies,
+  omitHealthData,
+} from '../../domain/integrations/cloudCopies';
+import { calculateFingerprint, parseTimestamp, type Snapshot } from '../../domain/sync/snapshot';
+import { serializeSnapshot } from '../../domain/sync/snapshotFile';
+import { CloudError, type CloudFile, type PlatformCloud } from '../../services/platformCloud';
+import type { Services } from '../../services/types';
+import { getDeviceId } from '../deviceStore';
+import { getStorage } from '../persistence/hydration';
+import { applySnapshot, createSnapshot } from '../snapshot';
+import {
+  eraseCloudFiles,
+  getDeviceFileName,
+  listSnapshotFiles,
+  readCloudCopies,
+  type CloudCopy,
+} from './cloudFiles';
+import {
+  useCloudStatusStore,
+  useCloudSyncStore,
+  type PendingErase,
+  type SyncProblem,
+} from './cloudSyncStore';
+import { createTaskQueue } from './createTaskQueue';
+
+type CloudServices = Pick<Services, 'platformCloud' | 'crashReporter'>;
+
+const enqueueTask = createTaskQueue();
+
+/** Leaves out the time of this device's own file, which changes with each upload. */
+function createSyncFingerprint(files: readonly CloudFile[], ownFileName: string, local: Snapshot): string {
+  const otherFiles = files.filter(({ name }) => name !== ownFileName);
+  const fileVersions = otherFiles.map(({ name, modifiedAtMs }) => `${name}@${modifiedAtMs}`);
+  return [calculateFingerprint(local), ...fileVersions.sort()].join();
+}
+
+/** Merges `copies` into the stores, and returns the snapshot that this device's file should hold. */
+async function applyCloudCopies(copies: readonly Snapshot[]): Promise<Snapshot> {
+  const state = useCloudSyncStore.getState();
+  const erasedAt = findLatestErase([state, ...copies]);
+  if (erasedAt !== state.erasedAt) {
+    if (parseTimestamp(erasedAt) > parseTimestamp(state.joinedAt))
+      await applySnapshot(createEraseMarker(erasedAt));
+    await useCloudSyncStore.saveState({ erasedAt });
+  }
+  await applySnapshot(mergeCloudCopies(copies, erasedAt));
+  return { ...(await createSnapshot()), erasedAt };
+}
+
+function needsUpload(ownCopy: CloudCopy | undefined, merged: Snapshot): boolean {
+  if (ownCopy?.problem) return false;
+  if (!ownCopy?.snapshot) return true;
+  const { snapshot } = ownCopy;
+  return (
+    snapshot.erasedAt !== merged.erasedAt || calculateFingerprint(snapshot) !== calculateFingerprint(merged)
+  );
+}
+
+/** Returns the problem of a file that had to be left out, or null after a complete sync. */
+async function exchangeSnapshots(cloud: PlatformCloud): Promise<SyncProblem | null> {
+  const ownFileName = getDeviceFileName(getDeviceId());
+  const files = await listSnapshotFiles(cloud);
+  let fingerprint = createSyncFingerprint(files, ownFileName, await createSnapshot());
+  const hasOwnFile = files.some(({ name }) => name === ownFileName);
+
+  if (!hasOwnFile || fingerprint !== useCloudSyncStore.getState().syncedFingerprint) {
+    // This device's own file is merged too, so that it restores a quarantined month instead of losing it.
+    const copies = await readCloudCopies(cloud, files);
+    // The user can erase all data during the download, which must not bring it back.
+    if (!useCloudSyncStore.getState().isEnabled) return null;
+    const merged = await applyCloudCopies(copies.flatMap(({ snapshot }) => snapshot ?? []));
+
+    const ownCopy = copies.find(({ name }) => name === ownFileName);
+    if (needsUpload(ownCopy, merged)) {
+      const upload = cloud.provider === 'iCloud' ? omitHealthData(merged) : merged;
+      await cloud.writeFile(ownFileName, serializeSnapshot(upload));
+    }
+    const skippedCopy = copies.find(({ problem }) => problem !== null);
+    if (skippedCopy) return skippedCopy.problem;
+    fingerprint = createSyncFingerprint(files, ownFileName, merged);
+  }
+  await useCloudSyncStore.saveState({
+    syncedFingerprint: fingerprint,
+    lastSyncedAt: new Date().toISOString(),
+  });
+  return null;
+}
+
+async function sendPendingChanges(cloud: PlatformCloud): Promise<SyncProblem | null> {
+  const { pendingErase } = useCloudSyncStore.getState();
+  if (pendingErase) {
+    await eraseCloudFiles(cloud, pendingErase);
+    await useCloudSyncStore.saveState({ pendingErase: null });
+  }
+  return useCloudSyncStore.getState().isEnabled ? exchangeSnapshots(cloud) : null;
+}
+
+/** Runs `performSync` after any running sync, and shows its outcome in `useCloudStatusStore`. */
+function enqueueSync(
+  { crashReporter }: CloudServices,
+  performSync: () => Promise<SyncProblem | null>,
+): Promise<void> {
+  return enqueueTask(async () => {
+    useCloudStatusStore.setState({ isSyncing: true });
+    const problem = await performSync().catch((error: unknown): SyncProblem => {
+      if (error instanceof CloudError) return error.problem;
+      crashReporter.reportError(error, 'cloudSync');
+      return 'unreachable';
+    });
+    useCloudStatusStore.setState({ isSyncing: false, problem });
+  });
+}
+
+/** Completes a pending erase, then syncs if sync is on. It never rejects. */
+export function syncWithCloud(services: CloudServices): Promise<void> {
+  return enqueueSync(services, () => sendPendingChanges(services.platformCloud));
+}
+
+/** Switches sync on, signs in and syncs. Call it only at the user's request. */
+export function enableCloudSync(services: CloudServices): Promise<void> {
+  const joinedAt = useCloudSyncStore.getState().joinedAt ?? new Date().toISOString();
+  useCloudStatusStore.setState({ problem: null });
+  void useCloudSyncStore.saveState({ isEnabled: true, joinedAt });
+  return enqueueSync(services, async () => {
+    await services.platformCloud.signIn();
+    return sendPendingChanges(services.platformCloud);
+  });
+}
+
+export function disableCloudSync(): void {
+  void useCloudSyncStore.saveState({ isEnabled: false });
+}
+
+function planCloudErase(): PendingErase | null {
+  const { isEnabled, joinedAt, pendingErase } = useCloudSyncStore.getState();
+  if (isEnabled) return { deviceId: getDeviceId(), erasedAt: new Date().toISOString() };
+  if (pendingErase) return pendingErase;
+  return joinedAt === null ? null : { deviceId: getDeviceId(), erasedAt: null };
+}
+
+/** Stops sync, runs `eraseStores`, and leaves the cloud copy to be erased as soon as the cloud is reachable. */
+export async function eraseWithCloudCopy(eraseStores: () => Promise<void>): Promise<void> {
+  const pendingErase = planCloudErase();
+  void useCloudSyncStore.saveState({ isEnabled: false, pendingErase });
+  await eraseStores();
+  if (pendingErase) void useCloudSyncStore.saveState({ pendingErase });
+  // Unlike `saveState`, a flush also resolves when storage is full.
+  await getStorage().writeQueue.flushWrites();
+}
