@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { createDateRange } from '../src/domain/progress/calendar';
 import { createSession, createSetRecord } from '../test/createSession';
 import { expect, test } from './support/fixtures';
-import { addSessions, loadSampleHistory, openProgress } from './support/history';
+import { addSessions, getSessionRows, loadSampleHistory, openProgress } from './support/history';
 
 function createLiftSession(localDate, weightKg, setValues = {}) {
   return createSession({ localDate, sets: [createSetRecord({ reps: 8, weightKg, ...setValues })] });
@@ -43,7 +43,7 @@ test('keeps a session from 00:55 at +05:30 on its date after travel west', async
   await app.getButton('Previous month').click();
 
   await expect(page.getByTestId('calendar-day-active')).toHaveText('18');
-  await expect(page.getByTestId('session-row')).toHaveAccessibleName(/December 18/);
+  await expect(getSessionRows(app)).toHaveAccessibleName(/December 18/);
 });
 
 test.describe('with 500 kg logged by mistake', () => {
@@ -97,6 +97,18 @@ test.describe('with two camera sessions', () => {
     await expect(chart.getByTestId('chart-readout')).toHaveText('38 kgJan 4, 2027');
   });
 
+  test('follows a drag across a chart', async ({ page }) => {
+    const chart = page.getByTestId('chart-est1RM');
+
+    await chart.dragTo(chart, {
+      sourcePosition: { x: 250, y: 150 },
+      targetPosition: { x: 20, y: 150 },
+      steps: 8,
+    });
+
+    await expect(chart.getByTestId('chart-readout')).toHaveText('38 kgJan 4, 2027');
+  });
+
   test('links a fault to its correction', async ({ page }) => {
     await page.getByTestId('fault-trend').click();
 
@@ -138,13 +150,21 @@ test.describe('with two camera sessions', () => {
   });
 });
 
+test('reports a corrupt month at launch', async ({ app, page }) => {
+  await app.storeValue('history/2026-12', { sessions: 'corrupt' });
+
+  await app.openApp();
+
+  await expect(page.getByRole('alert')).toContainText('Some saved data was damaged');
+});
+
 test('shows a session beside the list on a tablet', async ({ app, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await addSessions(app, [createSession({ avgHeartRate: 131, note: 'A steady tempo.' })]);
 
   await openProgress(app, 'history');
 
-  await expect(page.getByTestId('session-row')).toBeVisible();
+  await expect(getSessionRows(app)).toBeVisible();
   await expect(page.getByText('131Avg. heart rate')).toBeVisible();
 });
 
@@ -154,6 +174,6 @@ test('renders only the visible rows of ten years of history', async ({ app, page
 
   await openProgress(app, 'history');
 
-  await expect(page.getByTestId('session-row').first()).toBeVisible();
-  expect(await page.getByTestId('session-row').count()).toBeLessThan(40);
+  await expect(getSessionRows(app).first()).toBeVisible();
+  expect(await getSessionRows(app).count()).toBeLessThan(40);
 });

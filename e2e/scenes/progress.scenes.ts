@@ -2,7 +2,7 @@ import { getLocalDate } from '../../src/domain/dates';
 import { addDays, createDateRange } from '../../src/domain/progress/calendar';
 import { createSession, createSetRecord } from '../../test/createSession';
 import { test } from '../support/fixtures';
-import { addSessions, loadSampleHistory, openProgress } from '../support/history';
+import { addSessions, getSessionRows, loadSampleHistory, openProgress } from '../support/history';
 
 function scrollToElement(locator, block = 'center') {
   return locator.evaluate((element, position) => element.scrollIntoView({ block: position }), block);
@@ -41,8 +41,13 @@ test('records, badges and history', async ({ app, page }) => {
   await captureSheet(app, 'badge-graduate', 'progress-badge-locked');
   await openProgress(app, 'history');
   await app.saveScreenshot('progress-history');
-  await page.getByTestId('session-row').first().click();
+  await getSessionRows(app).first().click();
   await app.saveScreenshot('session-detail');
+  await app.pressButton('common:actions.delete');
+  await app.saveScreenshot('session-deleted');
+  await getSessionRows(app).first().click();
+  await app.pressButton('common:actions.edit');
+  await app.saveScreenshot('session-edit');
 });
 
 test('ten years of progress', async ({ app, page }) => {
@@ -53,7 +58,7 @@ test('ten years of progress', async ({ app, page }) => {
   await openProgress(app, 'history');
   await app.pressButton('progress:history.previousMonth');
   await page.getByTestId('calendar-day-active').first().click();
-  await scrollToElement(page.getByTestId('session-row').first());
+  await scrollToElement(getSessionRows(app).first());
   await app.saveScreenshot('progress-history-day');
   await openProgress(app, 'overview');
   await page.getByRole('tab', { name: await app.translateKey('progress:ranges.all'), exact: true }).click();

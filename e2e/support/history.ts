@@ -13,3 +13,8 @@ export async function openProgress(app, segment: 'overview' | 'records' | 'histo
   await app.navigateTo('Tabs', { screen: 'Progress' });
   await app.page.getByRole('tab', { name: await app.translateKey(`progress:segments.${segment}`) }).click();
 }
+
+/** The role filter excludes Home's rows, which stay mounted under `aria-hidden`. */
+export function getSessionRows(app) {
+  return app.page.getByTestId('session-row').and(app.page.getByRole('button'));
+}
