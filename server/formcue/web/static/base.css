@@ -7,6 +7,7 @@
   --border: rgb(255 255 255 / 8%);
   --text-primary: #f1f5f9;
   --text-secondary: #94a3b8;
+  --field-border: #64748b;
   --accent: #06b6d4;
   --text-on-accent: #0b0f14;
   --success: #22c55e;
@@ -91,12 +92,17 @@ main {
   padding: 16px 0 40px;
 }
 
-.narrow {
-  max-width: 420px;
+main,
+.site-header {
+  max-width: var(--content-width, 420px);
 }
 
-.prose {
-  max-width: 680px;
+body:has(.prose) {
+  --content-width: 680px;
+}
+
+body:has(.wide) {
+  --content-width: 880px;
 }
 
 .prose h2 {
@@ -106,11 +112,6 @@ main {
 .prose p,
 .secondary {
   color: var(--text-secondary);
-}
-
-.wide,
-.site-header {
-  max-width: 880px;
 }
 
 .site-header,

@@ -9,8 +9,9 @@
   display: grid;
   justify-items: center;
   gap: 12px;
-  padding-block: 24px;
+  padding-block: 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .avatar {
@@ -116,6 +117,7 @@ blockquote {
   font-size: 1rem;
 }
 
+.field input { border-color: var(--field-border); background: var(--background); }
 .field input[aria-invalid] { border-color: var(--error); }
 .field-error { margin-top: -8px; color: var(--error); font-size: 0.875rem; }
 .copyable { font-size: 0.875rem; -webkit-user-select: all; user-select: all; }

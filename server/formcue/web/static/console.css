@@ -9,10 +9,11 @@
 
 .actions { justify-content: end; }
 .summary { gap: 12px 16px; }
-.summary-text { flex: 1 1 180px; }
+.summary-text { flex: 1 1 150px; }
 .summary-text a { color: var(--text-primary); text-decoration-color: var(--text-secondary); }
 .summary-text h3 a:not(:hover) { text-decoration: none; }
 .caption { color: var(--text-secondary); font-size: 0.875rem; }
+.caption :is(a, time) { display: inline-block; }
 .caption .tag { margin-inline-end: 4px; }
 blockquote { white-space: pre-line; }
 
@@ -53,4 +54,18 @@ blockquote { white-space: pre-line; }
   border-color: var(--accent);
   background: var(--tint);
   color: var(--accent);
+}
+
+@media (width < 600px) {
+  main > .chips {
+    flex-wrap: nowrap;
+    margin: -4px -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+
+  .summary > form,
+  .summary > form .button { width: 100%; }
+  .tile { padding: 12px; }
 }

@@ -18,7 +18,7 @@
       <a class="brand" href="{% block home_path %}/{% endblock %}">{{ components.render_logo() }} Formcue</a>
       {% block navigation %}{% endblock %}
     </header>
-    <main class="{% block layout %}narrow{% endblock %}">
+    <main class="{% block layout %}{% endblock %}">
       {% block content %}{% endblock %}
     </main>
     <footer class="site-footer">

@@ -6,4 +6,9 @@
     <h1>{{ self.title() }}</h1>
     <p class="secondary" role="alert">{{ error_text }}</p>
   </section>
+  {% if request.scope.path.startswith("/console") %}
+    <a class="button primary" href="/console">Back to reports</a>
+  {% else %}
+    <a class="button primary" href="/">Go to the home page</a>
+  {% endif %}
 {% endblock %}

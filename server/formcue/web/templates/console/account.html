@@ -11,8 +11,7 @@
         {% else %}
           <span class="tag error" role="status">Suspended</span>
         {% endif %}
-        Joined {{ account.created_at | format_date }} ·
-        <a href="/console/audit-log?user_id={{ account.id }}">Past decisions</a>
+        Joined {{ account.created_at | format_date }}
       </p>
     </div>
     {% if account.is_active %}
@@ -26,7 +25,10 @@
       <p class="card tile"><strong>{{ report_counts[status] }}</strong> {{ label }}</p>
     {% endfor %}
   </div>
-  <h2>Report history</h2>
+  <div class="summary">
+    <h2 class="summary-text">Report history</h2>
+    <a class="button plain" href="/console/audit-log?user_id={{ account.id }}">Past decisions</a>
+  </div>
   {% for report in reports.items %}
     {{ console.render_report(report, has_suspend_button=false) }}
   {% else %}

@@ -39,7 +39,7 @@
       <div class="summary-text">
         <h3>{{ render_account_link(account) }}</h3>
         <p class="caption">
-          Reported by {{ render_account_link(report.reporter) }} · {{ render_time(report.created_at) }}
+          Reported by {{ render_account_link(report.reporter) }} on {{ render_time(report.created_at) }}
           {% if report.reported_name != account.display_name %}
             · Then named “<bdi>{{ report.reported_name }}</bdi>”
           {% endif %}

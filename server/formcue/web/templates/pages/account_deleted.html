@@ -9,4 +9,7 @@
       Erasing your data usually takes a few minutes, and never more than 30 days.
     </p>
   </section>
+  <ul class="card rows">
+    <li><strong>Do you have a subscription?</strong> Cancel it in the App Store or Google Play.</li>
+  </ul>
 {% endblock %}
