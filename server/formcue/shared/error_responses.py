@@ -64,7 +64,8 @@ async def create_error_response(request: Request, error: Exception) -> Response:
         details=api_error.details,
         request_id=request.state.request_id,
     )
-    response = JSONResponse(body.model_dump(mode="json", exclude_none=True), body.status)
+    headers = error.headers if isinstance(error, HTTPException) else None
+    response = JSONResponse(body.model_dump(mode="json", exclude_none=True), body.status, headers)
     if body.code is ErrorCode.UNAUTHORIZED:
         response.headers["WWW-Authenticate"] = "Bearer"
     if body.details.retry_after_seconds is not None:

@@ -5,10 +5,11 @@ them than PostgreSQL takes to run them.
 """
 
 from collections.abc import Mapping, Sequence
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import BindParameter, Integer, Uuid, bindparam, inspect
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from formcue.shared.models import Base
@@ -24,17 +25,19 @@ def bind_page(caller_id: UUID, page_request: PageRequest) -> dict[str, object]:
     return {"caller_id": caller_id, "offset": page_request.offset, "fetch_count": page_request.fetch_count}
 
 
-async def upsert_rows(
-    db_session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]
-) -> None:
-    """Inserts rows, replacing those with the same primary key."""
-    if not rows:
-        return
+@cache
+def create_upsert_statement(model: type[Base]) -> Insert:
     mapper = inspect(model)
     statement = insert(model)
     new_values = {
         column: statement.excluded[column.name] for column in mapper.columns if not column.primary_key
     }
-    await db_session.execute(
-        statement.on_conflict_do_update(index_elements=mapper.primary_key, set_=new_values), rows
-    )
+    return statement.on_conflict_do_update(index_elements=mapper.primary_key, set_=new_values)
+
+
+async def upsert_rows(
+    db_session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Inserts rows, replacing those with the same primary key."""
+    if rows:
+        await db_session.execute(create_upsert_statement(model), rows)

@@ -13,6 +13,8 @@ from formcue.modules.users.models import User
 from formcue.shared.errors import ApiError, ErrorCode
 from formcue.web.rendering import render_error_page, render_page
 
+FINAL_ERROR_CODES = {ErrorCode.ACCOUNT_NOT_FOUND, ErrorCode.CODE_EXPIRED, ErrorCode.FORBIDDEN}
+
 FormText = Annotated[str, Form(max_length=320)]
 
 
@@ -50,3 +52,9 @@ async def verify_code_form(request: Request, db_session: AsyncSession, raw_email
     if user is None:
         raise ApiError(404, ErrorCode.ACCOUNT_NOT_FOUND, "No account has this email address")
     return user
+
+
+def render_code_error(request: Request, template_name: str, error: ApiError, email: str) -> HTMLResponse:
+    """Renders the code step again, or the email step if error leaves no code that could succeed."""
+    step = "email" if error.code in FINAL_ERROR_CODES else "code"
+    return render_error_page(request, template_name, error, step=step, email=email)

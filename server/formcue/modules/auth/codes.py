@@ -45,7 +45,9 @@ async def send_code(request: Request, db_session: AsyncSession, email: str, lang
         "expires_at": get_now() + CODE_LIFETIME,
     }
     try:
-        # Sending comes first, so that a slow SMTP server holds no database connection.
+        # Emails no code that cannot be stored, and holds no connection while the SMTP server answers.
+        await db_session.connection()
+        await db_session.commit()
         await send_code_email(settings, email, code, language)
         await upsert_rows(db_session, SignInCode, [row])
     except Exception:

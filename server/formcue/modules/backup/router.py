@@ -1,7 +1,7 @@
+import asyncio
 from typing import Annotated
 
-import aiofiles.os
-from fastapi import APIRouter, Header, Query, Request
+from fastapi import APIRouter, Header, Query, Request, Response
 from fastapi.responses import FileResponse
 
 from formcue.modules.auth.dependencies import CurrentUser
@@ -12,6 +12,8 @@ from formcue.shared.dependencies import AppSettings, DbSession
 
 router = APIRouter(prefix="/backup", tags=["backup"])
 
+# Streaming a file takes at least four thread switches, which double the cost of a typical download.
+MAX_BUFFERED_BYTES = 1024 * 1024
 MEDIA_TYPE = "application/octet-stream"
 BINARY_CONTENT = {"content": {MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 
@@ -27,13 +29,15 @@ async def download_backup(
     db_session: DbSession,
     settings: AppSettings,
     revision: Annotated[int | None, Query(description="Defaults to the current revision.")] = None,
-) -> FileResponse:
+) -> Response:
     """The response has the headers X-Backup-Revision and X-Backup-Sha256. Errors: backup_not_found."""
     backup = await service.get_backup(db_session, current_user.id, revision)
     path = BackupStorage(settings.backup_directory).get_revision_path(current_user.id, backup.revision)
     headers = {"X-Backup-Revision": str(backup.revision), "X-Backup-Sha256": backup.sha256}
+    if backup.size_bytes <= MAX_BUFFERED_BYTES:
+        return Response(await asyncio.to_thread(path.read_bytes), headers=headers, media_type=MEDIA_TYPE)
     return FileResponse(
-        path, headers=headers, media_type=MEDIA_TYPE, stat_result=await aiofiles.os.stat(path)
+        path, headers=headers, media_type=MEDIA_TYPE, stat_result=await asyncio.to_thread(path.stat)
     )
 
 

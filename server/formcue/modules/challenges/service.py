@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from formcue.modules.challenges.models import Challenge, ChallengeParticipant
 from formcue.modules.challenges.schemas import ChallengeRead
 from formcue.modules.leaderboards.models import Score
-from formcue.modules.leaderboards.queries import count_participants
+from formcue.modules.leaderboards.queries import MIN_BOARD_KEY, count_participants
 from formcue.modules.leaderboards.scores import refresh_scores
 from formcue.modules.users.locks import lock_caller
 from formcue.shared.errors import ApiError, ErrorCode
@@ -18,15 +18,17 @@ from formcue.shared.queries import CALLER_ID, FETCH_COUNT, OFFSET, bind_page
 is_joined = exists().where(
     ChallengeParticipant.user_id == CALLER_ID, ChallengeParticipant.challenge_id == Challenge.id
 )
+# An expired challenge stays until the next expiry job, but its scores no longer follow visibility.
+is_retained = Challenge.board_key >= MIN_BOARD_KEY
 caller_score = select(Score.value).where(Score.user_id == CALLER_ID, Score.board_key == Challenge.board_key)
 challenge_details = select(
     *Challenge.__table__.columns,
     count_participants(Challenge.board_key).label("participant_count"),
     is_joined.label("is_joined"),
     caller_score.label("progress"),
-)
+).where(is_retained)
 
-CHALLENGE_QUERY = select(Challenge).where(Challenge.id == bindparam("challenge_id"))
+CHALLENGE_QUERY = select(Challenge).where(Challenge.id == bindparam("challenge_id"), is_retained)
 CHALLENGE_DETAILS_QUERY = challenge_details.where(Challenge.id == bindparam("challenge_id"))
 CHALLENGE_LIST_QUERY = (
     challenge_details.where(

@@ -67,8 +67,7 @@ class EventBroker:
         while True:
             with suppress(RedisError, OSError):
                 await self._receive_messages()
-            if self._is_subscribed.is_set():
-                self._report_disconnection()
+            self._report_disconnection()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_messages(self) -> None:
@@ -77,6 +76,8 @@ class EventBroker:
             while True:
                 match await pubsub.get_message(timeout=POLL_TIMEOUT_SECONDS):
                     case {"type": "subscribe"}:
+                        # The client library reconnects and subscribes again without raising an error.
+                        self._report_disconnection()
                         self._is_subscribed.set()
                     case {"type": "message", "data": data}:
                         self._dispatch_message(data)
@@ -95,6 +96,8 @@ class EventBroker:
                 queue.put_nowait(message.payload)
 
     def _report_disconnection(self) -> None:
+        if not self._is_subscribed.is_set():
+            return
         logger.warning("event_subscription_lost")
         self._is_subscribed.clear()
         for user_queues in self._queues_by_user_id.values():

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from formcue.modules.auth.dependencies import CurrentUser
+from formcue.modules.auth.dependencies import CurrentUser, OptionalUser
 from formcue.modules.invites import service
 from formcue.modules.invites.schemas import InviteAcceptanceRead, InvitePreviewRead, InviteRead
 from formcue.shared.dependencies import AppSettings, DbSession
@@ -33,9 +33,9 @@ async def revoke_invite(invite_id: UUID, current_user: CurrentUser, db_session: 
 
 
 @router.get("/invite-links/{token}")
-async def preview_invite(token: str, db_session: DbSession) -> InvitePreviewRead:
+async def preview_invite(token: str, caller: OptionalUser, db_session: DbSession) -> InvitePreviewRead:
     """Needs no account. Errors: invite_not_found, invite_expired, invite_full."""
-    return await service.preview_invite(db_session, token)
+    return await service.preview_invite(db_session, token, caller)
 
 
 @router.post("/invite-links/{token}/accept")

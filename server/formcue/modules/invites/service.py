@@ -77,7 +77,7 @@ async def create_invite(db_session: AsyncSession, settings: Settings, inviter_id
 async def revoke_invite(db_session: AsyncSession, inviter_id: UUID, invite_id: UUID) -> None:
     await db_session.execute(
         update(Invite)
-        .where(Invite.id == invite_id, Invite.inviter_id == inviter_id)
+        .where(Invite.id == invite_id, Invite.inviter_id == inviter_id, Invite.expires_at > get_now())
         .values(expires_at=get_now())
     )
 
@@ -102,8 +102,10 @@ def check_usable(invite: Invite) -> None:
         raise ApiError(410, ErrorCode.INVITE_FULL, f"{MAX_ACCEPTED_COUNT} users have accepted the invite")
 
 
-async def preview_invite(db_session: AsyncSession, token: str) -> InvitePreviewRead:
+async def preview_invite(db_session: AsyncSession, token: str, caller: User | None) -> InvitePreviewRead:
     invite, inviter = await get_invite_and_inviter(db_session, token)
+    if caller and await is_blocked(db_session, caller.id, inviter.id):
+        raise create_not_found_error()
     check_usable(invite)
     return InvitePreviewRead(
         inviter_name=inviter.display_name, reward_days=REWARD_DAYS, expires_at=invite.expires_at
@@ -129,7 +131,7 @@ async def accept_invite(db_session: AsyncSession, invitee: User, token: str) -> 
     if invite.inviter_id == invitee.id:
         raise ApiError(409, ErrorCode.OWN_INVITE, "The caller created this invite")
     inviter = await lock_user_pair(db_session, invitee.id, invite.inviter_id)
-    if inviter is None or await is_blocked(db_session, invitee.id, inviter.id):
+    if inviter is None or not inviter.is_active or await is_blocked(db_session, invitee.id, inviter.id):
         raise create_not_found_error()
 
     acceptance = await db_session.get(InviteAcceptance, (invite.id, invitee.id))

@@ -5,11 +5,13 @@ from sqlalchemy.orm import aliased
 
 from formcue.modules.blocks.queries import BLOCKED_IDS_QUERY
 from formcue.modules.friends.queries import FRIEND_IDS_QUERY
+from formcue.modules.leaderboards.boards import get_min_board_key
 from formcue.modules.leaderboards.models import WIDE_BUCKET_WIDTH, Score, ScoreBucket
 from formcue.modules.users.models import User
 from formcue.shared.queries import CALLER_ID, FETCH_COUNT, OFFSET
 
 BOARD_KEY = bindparam("board_key", type_=Text())
+MIN_BOARD_KEY = bindparam("min_board_key", type_=Text(), callable_=get_min_board_key)
 
 
 def select_user_score(board_key: SQLColumnExpression[str]) -> ColumnElement[int]:
@@ -69,16 +71,19 @@ top_scores = (
     .limit(OFFSET + FETCH_COUNT)
     .subquery()
 )
-BOARD_PAGE_QUERY = (
-    select(
-        func.rank().over(order_by=top_scores.c.value.desc()),
-        top_scores.c.user_id,
-        select(User.display_name).where(User.id == top_scores.c.user_id).scalar_subquery(),
-        top_scores.c.value,
-    )
+page_scores = (
+    select(top_scores, func.rank().over(order_by=top_scores.c.value.desc()).label("rank"))
     .order_by(top_scores.c.value.desc(), top_scores.c.user_id)
     .offset(OFFSET)
+    .subquery()
 )
+# Names are selected last, because PostgreSQL would also look them up for the rows that OFFSET skips.
+BOARD_PAGE_QUERY = select(
+    page_scores.c.rank,
+    page_scores.c.user_id,
+    select(User.display_name).where(User.id == page_scores.c.user_id).scalar_subquery(),
+    page_scores.c.value,
+).order_by(page_scores.c.value.desc(), page_scores.c.user_id)
 
 friend_scores = (
     select(User.id, User.display_name, select_user_score(BOARD_KEY).label("value"))

@@ -13,9 +13,9 @@ from formcue.modules.users.manager import get_user_manager
 from formcue.modules.users.models import User
 from formcue.shared.dependencies import AppSettings, DbSession
 from formcue.shared.errors import ApiError, ErrorCode
-from formcue.web.code_forms import FormText, submit_email_form, verify_code_form
+from formcue.web.code_forms import FormText, render_code_error, submit_email_form, verify_code_form
 from formcue.web.csrf import CSRF_PROTECTION, SESSION_COOKIE_NAME
-from formcue.web.rendering import render_error_page, render_page
+from formcue.web.rendering import render_page
 
 CONSOLE_PATH = "/console"
 SIGN_IN_PATH = f"{CONSOLE_PATH}/sign-in"
@@ -73,10 +73,10 @@ async def sign_in_to_console(
 ) -> Response:
     try:
         user = await verify_code_form(request, db_session, email, code)
+        if not (user.is_superuser and user.is_active):
+            raise ApiError(403, ErrorCode.FORBIDDEN, "This account is not a moderator.")
     except ApiError as error:
-        return render_error_page(request, SIGN_IN_TEMPLATE, error, step="code", email=email)
-    if not (user.is_superuser and user.is_active):
-        raise ApiError(403, ErrorCode.FORBIDDEN, "This account is not a moderator.")
+        return render_code_error(request, SIGN_IN_TEMPLATE, error, email)
 
     response = RedirectResponse(CONSOLE_PATH, status_code=303)
     token = await strategy.write_token(user)

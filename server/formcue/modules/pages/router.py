@@ -9,9 +9,9 @@ from formcue.modules.invites.service import preview_invite
 from formcue.modules.users.service import delete_account
 from formcue.shared.dependencies import AppSettings, DbSession
 from formcue.shared.errors import ApiError
-from formcue.web.code_forms import FormText, submit_email_form, verify_code_form
+from formcue.web.code_forms import FormText, render_code_error, submit_email_form, verify_code_form
 from formcue.web.csrf import CSRF_PROTECTION
-from formcue.web.rendering import render_error_page, render_page
+from formcue.web.rendering import render_page
 
 router = APIRouter()
 
@@ -40,9 +40,8 @@ async def show_contact(request: Request) -> HTMLResponse:
 
 @router.get("/invite/{token}")
 async def show_invite(token: str, request: Request, db_session: DbSession) -> HTMLResponse:
-    return render_page(
-        request, "pages/invite.html", invite=await preview_invite(db_session, token), token=token
-    )
+    invite = await preview_invite(db_session, token, caller=None)
+    return render_page(request, "pages/invite.html", invite=invite, token=token)
 
 
 @router.get("/delete-account")
@@ -69,6 +68,6 @@ async def confirm_deletion(
     try:
         user = await verify_code_form(request, db_session, email, code)
     except ApiError as error:
-        return render_error_page(request, DELETION_TEMPLATE, error, step="code", email=email)
+        return render_code_error(request, DELETION_TEMPLATE, error, email)
     await delete_account(db_session, settings, user.id)
     return render_page(request, "pages/account_deleted.html")

@@ -9,7 +9,8 @@ from formcue.shared.schemas import ApiModel
 
 DisplayName = Annotated[
     str,
-    Field(min_length=1, description="1 to 40 characters after whitespace is collapsed."),
+    # Unicode normalization takes quadratic time in the number of combining marks, so max_length comes first.
+    Field(min_length=1, max_length=200, description="1 to 40 characters after whitespace is collapsed."),
     AfterValidator(normalize_display_name),
 ]
 
