@@ -111,3 +111,26 @@ test('social loading and suspension', async ({ app, page }) => {
   });
   await app.saveScreenshot('social-suspended');
 });
+
+test('social long names', async ({ app, page }) => {
+  await app.openApp('/social');
+  await page.evaluate(() => {
+    const { database } = formcue.services.apiTransport.fake;
+    formcue.account.seedSampleUsers(database);
+    const displayNames = {
+      maya: 'W'.repeat(40),
+      diego: 'Maximiliane von Hohenzollern-Sigmaringen',
+      priya: 'ليلى عبد الرحمن',
+      jonas: '<b>Jonas</b> $t(common:tabs.Home) 💪',
+    };
+    for (const [name, displayName] of Object.entries(displayNames))
+      database.findUserByEmail(`${name}@example.com`).profile.displayName = displayName;
+  });
+  await signInAsSampleUser(app);
+  await app.saveScreenshot('social-long-names-friends');
+  await openSocial(app, 'leaderboard');
+  await app.saveScreenshot('social-long-names-leaderboard');
+  await page.getByTestId('ranking-entry').filter({ hasText: 'Jonas' }).click();
+  await app.pressButton('social:block.action');
+  await app.saveScreenshot('social-long-names-block');
+});

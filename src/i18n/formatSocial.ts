@@ -1,12 +1,23 @@
 import i18next from 'i18next';
 
-import type { Challenge, Metric } from '../api/types';
+import type { Challenge, Metric, Schemas } from '../api/types';
 import { formatDate, formatNumber } from './format';
 
 export function formatAmount(value: number, metric: Metric): string {
   return metric === 'reps'
     ? i18next.t('common:amounts.reps', { count: value })
     : i18next.t(`common:amounts.${metric}`, { value });
+}
+
+/** Lines can break between the amounts, but not inside one. */
+export function formatTotals(totals: Schemas['Totals']): string {
+  const formatTotal = (metric: Metric): string =>
+    formatAmount(totals[metric], metric).replaceAll(' ', '\u00a0');
+  return i18next.t('social:friends.totals', {
+    reps: formatTotal('reps'),
+    minutes: formatTotal('minutes'),
+    calories: formatTotal('calories'),
+  });
 }
 
 export function formatChallengeTitle({ period, metric }: Challenge): string {

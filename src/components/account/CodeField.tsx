@@ -64,7 +64,7 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
 const useStyles = createStylesHook(({ colors }) => ({
   field: { gap: spacing.sm },
   // Digits read left to right in every language.
-  boxes: { flexDirection: 'row', direction: 'ltr', gap: spacing.sm, maxWidth: 420 },
+  boxes: { flexDirection: 'row', direction: 'ltr', gap: spacing.sm },
   box: {
     flex: 1,
     height: 60,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Friend } from '../../api/types';
 import { useCheer } from '../../hooks/social/useCheer';
 import { useOpenPersonMenu } from '../../hooks/social/useOpenPersonMenu';
-import { formatAmount } from '../../i18n/formatSocial';
+import { formatTotals } from '../../i18n/formatSocial';
 import { spacing } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -22,13 +22,7 @@ export function FriendRow({ friend, maxRepCount }: { friend: Friend; maxRepCount
   const openPersonMenu = useOpenPersonMenu();
   const { isCheeredToday, sendCheer } = useCheer(friend);
   const { displayName, weekTotals } = friend;
-  const totalsText = weekTotals
-    ? t('social:friends.totals', {
-        reps: formatAmount(weekTotals.reps, 'reps'),
-        minutes: formatAmount(weekTotals.minutes, 'minutes'),
-        calories: formatAmount(weekTotals.calories, 'calories'),
-      })
-    : t('social:friends.hidden');
+  const totalsText = weekTotals ? formatTotals(weekTotals) : t('social:friends.hidden');
   return (
     <View style={styles.row}>
       <PressableScale

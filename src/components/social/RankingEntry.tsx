@@ -49,7 +49,8 @@ export function RankingEntry({
       <AppText
         variant={isRow ? 'body' : 'label'}
         weight="semibold"
-        numberOfLines={1}
+        numberOfLines={isRow ? 1 : 2}
+        isCentered={!isRow}
         style={isRow ? styles.rowName : styles.podiumName}
       >
         {name}
@@ -100,5 +101,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   own: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, TINT_OPACITY) },
   rank: { minWidth: 28 },
   rowName: { flex: 1 },
-  podiumName: { marginTop: spacing.xs },
+  podiumName: { maxWidth: '100%', marginTop: spacing.xs },
 }));

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -19,7 +20,8 @@ import { Podium } from './Podium';
 import { ReceivedInvites } from './ReceivedInvites';
 
 const PODIUM_EXERCISE_IDS = ['jumping-jack', 'shoulder-press', 'biceps-curl'] as const;
-const ARTWORK_SIZE = 116;
+const PHONE_ARTWORK_SIZE = 116;
+const TABLET_ARTWORK_SIZE = 184;
 
 const BENEFITS = [
   { textKey: 'friends', icon: PartyPopper, color: 'accent' },
@@ -32,17 +34,17 @@ const BENEFITS = [
 export function SocialIntroduction(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const artworkSize = isTablet ? TABLET_ARTWORK_SIZE : PHONE_ARTWORK_SIZE;
+  const signInButton = <Button label={t('account:signIn')} onPress={() => navigation.navigate('SignIn')} />;
   return (
-    <Screen
-      title={t('common:tabs.Social')}
-      footer={<Button label={t('account:signIn')} onPress={() => navigation.navigate('SignIn')} />}
-    >
+    <Screen title={t('common:tabs.Social')} isWide={isTablet} footer={!isTablet && signInButton}>
       <ReceivedInvites />
       <View style={styles.content}>
         <Podium
           entries={PODIUM_EXERCISE_IDS.map((exerciseId, index) => ({
             rank: index + 1,
-            content: <ExerciseArtwork exerciseId={exerciseId} width={ARTWORK_SIZE} height={ARTWORK_SIZE} />,
+            content: <ExerciseArtwork exerciseId={exerciseId} width={artworkSize} height={artworkSize} />,
           }))}
         />
         <View style={styles.heading}>
@@ -63,6 +65,7 @@ export function SocialIntroduction(): ReactElement {
             </FadeInView>
           ))}
         </View>
+        {isTablet && signInButton}
         <PasteInviteButton />
       </View>
     </Screen>
@@ -70,7 +73,14 @@ export function SocialIntroduction(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   heading: { gap: spacing.xs },
   benefits: { maxWidth: '100%', alignSelf: 'center', gap: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -3,8 +3,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useVisibility } from '../../hooks/queries/profileQueries';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -29,11 +32,17 @@ export function VisibilitySwitch(): ReactElement {
     <ListGroup>
       <SwitchRow
         title={t('social:visibility.title')}
-        subtitle={t(`social:visibility.${status}`)}
         icon={STATUS_ICONS[status]}
         isOn={isVisible}
         onChange={setIsVisible}
       />
+      <AppText variant="label" color="textSecondary" style={styles.status}>
+        {t(`social:visibility.${status}`)}
+      </AppText>
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginTop: -spacing.xs, marginBottom: spacing.md, marginHorizontal: spacing.lg },
+});

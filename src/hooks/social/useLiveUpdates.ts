@@ -28,7 +28,7 @@ function formatEvent(event: ServerEvent): string | null {
       return i18next.t('social:cheers.received', { name: event.cheer.sender.displayName });
     case 'reward_granted':
       // The invite screen shows the invitee's reward itself.
-      if (navigationRef.current?.getCurrentRoute()?.name === 'Invite') return null;
+      if (navigationRef.current?.getRootState()?.routes.some(({ name }) => name === 'Invite')) return null;
       return i18next.t('social:accept.rewardReceived', { count: event.grant.days });
     default:
       return null;

@@ -30,17 +30,16 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
   const standings = useStandings(challengeId);
   const isRunning = useToday() <= challenge.endDate;
 
-  const joinButton = (
+  const joinButton = isRunning && !isJoined && (
     <Button
       label={t('social:challenges.join')}
       onPress={() => enqueueWrite({ type: 'joinChallenge', challengeId })}
     />
   );
-  const leaveButton = (
+  const leaveButton = isRunning && isJoined && (
     <Button
       label={t('social:challenges.leave')}
       variant="secondary"
-      isCompact
       onPress={() => enqueueWrite({ type: 'leaveChallenge', challengeId }, t('social:challenges.left'))}
     />
   );
@@ -53,13 +52,17 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
       })}
       navigationButton="back"
       isWide={isTablet}
-      headerActions={isRunning && isJoined && leaveButton}
-      footer={isRunning && !isJoined && joinButton}
+      footer={!isTablet && joinButton}
     >
       <OfflineNotice />
       <PersonMenuProvider>
         <Columns
-          start={<ChallengeOverview challenge={challenge} />}
+          start={
+            <>
+              <ChallengeOverview challenge={challenge} />
+              {isTablet && (joinButton || leaveButton)}
+            </>
+          }
           end={
             <Section title={t('social:challenges.standings')}>
               <RankingList query={standings} metric={challenge.metric} />
@@ -67,6 +70,7 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
           }
         />
       </PersonMenuProvider>
+      {!isTablet && leaveButton}
     </Screen>
   );
 }
