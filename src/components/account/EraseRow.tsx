@@ -13,6 +13,7 @@ import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { CloudEraseNotice } from '../integrations/CloudEraseNotice';
 
 /** Erases local data. With `session` it deletes that account first. */
 export function EraseRow({ session }: { session?: AccountSession }): ReactElement {
@@ -46,6 +47,7 @@ export function EraseRow({ session }: { session?: AccountSession }): ReactElemen
         onConfirm={() => runAction(eraseData)}
         onClose={() => setIsOpen(false)}
       >
+        <CloudEraseNotice />
         <Notice icon={Info} message={t('account:delete.subscription')} />
         {errorMessage !== undefined && <Notice icon={TriangleAlert} color="error" message={errorMessage} />}
       </ConfirmSheet>
