@@ -33,7 +33,7 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
       <Card>
         <StatGrid stats={stats} />
       </Card>
-      {session.note !== undefined && (
+      {Boolean(session.note) && (
         <Section title={t('progress:session.note')}>
           <Card>
             <AppText selectable>{session.note}</AppText>
