@@ -50,7 +50,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 100,
+    minWidth: 96,
     gap: 2,
     padding: spacing.sm,
     borderRadius: radius.small,
