@@ -55,6 +55,7 @@ module.exports = function withIntegrations(config) {
     ],
     [AndroidConfig.Permissions.withPermissions, HEALTH_CONNECT_PERMISSIONS],
     withPrivacyPolicyUrl,
+    // Adds the entitlements that modules/icloud-files needs.
     'react-native-cloud-storage',
     withCrashlytics,
   ]);

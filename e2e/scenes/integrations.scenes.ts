@@ -46,6 +46,6 @@ test('coaching note', async ({ app, page }) => {
   await page
     .getByText(await app.translateKey('progress:session.note'))
     .last()
-    .scrollIntoViewIfNeeded();
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await app.saveScreenshot('coaching-note');
 });

@@ -11,8 +11,10 @@ export class CloudError extends Error {
 
 export interface CloudFile {
   name: string;
-  /** Null for an iCloud file that is not on this device yet, and therefore cannot be read. */
+  /** Null for an iCloud file whose latest version is not on this device yet. */
   modifiedAtMs: number | null;
+  /** iCloud uploads after `writeFile` has resolved, so it reports a full account here. */
+  isOverQuota?: boolean;
 }
 
 /** The app's private directory in the user's cloud account. Failures reject with `CloudError`. */

@@ -1,15 +1,11 @@
-/** Import this before react-native-cloud-storage, which looks its native module up when it loads. */
-import { NativeModules } from 'react-native';
-
+/** Import this before modules/icloud-files, which looks its native module up when it loads. */
 export const nativeICloud = {
-  isCloudAvailable: jest.fn(),
-  listFiles: jest.fn(),
-  statFile: jest.fn(),
-  triggerSync: jest.fn(),
-  fileExists: jest.fn(),
+  openContainer: jest.fn(),
+  listItems: jest.fn(),
+  startDownload: jest.fn(),
   readFile: jest.fn(),
-  createFile: jest.fn(),
+  writeFile: jest.fn(),
   deleteFile: jest.fn(),
 };
 
-NativeModules.CloudStorageCloudKit = nativeICloud;
+globalThis.expo.modules.ICloudFiles = nativeICloud;

@@ -130,6 +130,15 @@ describe('while sync is on', () => {
     expect(useProfileStore.getState()).toMatchObject({ units: 'lb', weightKg: 62 });
   });
 
+  test('shows full when iCloud refuses the upload of a written file', async () => {
+    const [file] = await phone.platformCloud.listFiles();
+    jest.spyOn(phone.platformCloud, 'listFiles').mockResolvedValue([{ ...file, isOverQuota: true }]);
+
+    await syncWithCloud(phone);
+
+    expect(useCloudStatusStore.getState().problem).toBe('full');
+  });
+
   test('downloads nothing when nothing has changed', async () => {
     const readFile = jest.spyOn(phone.platformCloud, 'readFile');
 

@@ -59,7 +59,7 @@ function needsUpload(ownCopy: CloudCopy | undefined, merged: Snapshot): boolean 
   );
 }
 
-/** Returns the problem of a file that had to be left out, or null after a complete sync. */
+/** Returns what kept the sync from completing, or null. */
 async function exchangeSnapshots(cloud: PlatformCloud): Promise<SyncProblem | null> {
   const ownFileName = getDeviceFileName(getDeviceId());
   const files = await listSnapshotFiles(cloud);
@@ -82,6 +82,7 @@ async function exchangeSnapshots(cloud: PlatformCloud): Promise<SyncProblem | nu
     if (skippedCopy) return skippedCopy.problem;
     fingerprint = createSyncFingerprint(files, ownFileName, merged);
   }
+  if (files.some(({ isOverQuota }) => isOverQuota)) return 'full';
   await useCloudSyncStore.saveState({
     syncedFingerprint: fingerprint,
     lastSyncedAt: new Date().toISOString(),
