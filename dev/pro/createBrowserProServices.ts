@@ -4,7 +4,7 @@ import type { ProServices } from '../../src/services/proServices';
 import { createId } from '../../src/store/createId';
 import * as entitlement from '../../src/store/entitlementStore';
 import { exposeToTests } from '../exposeToTests';
-import { FakeAppIcons } from './fakeAppearance';
+import { FakeAppIcons, FakeSystemAppearance } from './fakeAppearance';
 import { FakeBilling } from './FakeBilling';
 
 async function readDataUrl(uri: string): Promise<string> {
@@ -36,5 +36,6 @@ export function createBrowserProServices(): ProServices {
     billing: new FakeBilling(localStorage),
     appIcons: new FakeAppIcons(),
     backgroundPhotos: localStoragePhotos,
+    systemAppearance: new FakeSystemAppearance(),
   };
 }

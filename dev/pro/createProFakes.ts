@@ -1,10 +1,11 @@
-import { FakeAppIcons, FakeBackgroundPhotos } from './fakeAppearance';
+import { FakeAppIcons, FakeBackgroundPhotos, FakeSystemAppearance } from './fakeAppearance';
 import { FakeBilling } from './FakeBilling';
 
 export interface ProFakes {
   billing: FakeBilling;
   appIcons: FakeAppIcons;
   backgroundPhotos: FakeBackgroundPhotos;
+  systemAppearance: FakeSystemAppearance;
 }
 
 export function createProFakes(): ProFakes {
@@ -12,5 +13,6 @@ export function createProFakes(): ProFakes {
     billing: new FakeBilling(),
     appIcons: new FakeAppIcons(),
     backgroundPhotos: new FakeBackgroundPhotos(),
+    systemAppearance: new FakeSystemAppearance(),
   };
 }

@@ -1,4 +1,6 @@
-import type { AppIcons, BackgroundPhotos } from '../../src/services/appearance';
+import type { ColorSchemeName } from 'react-native';
+
+import type { AppIcons, BackgroundPhotos, SystemAppearance } from '../../src/services/appearance';
 import { DEFAULT_APP_ICON_ID, type AppIconId } from '../../src/theme/appIcons';
 
 export class FakeAppIcons implements AppIcons {
@@ -12,6 +14,14 @@ export class FakeAppIcons implements AppIcons {
 
   async setIcon(iconId: AppIconId): Promise<void> {
     this.iconId = iconId;
+  }
+}
+
+export class FakeSystemAppearance implements SystemAppearance {
+  colorScheme: ColorSchemeName = 'unspecified';
+
+  setColorScheme(colorScheme: ColorSchemeName): void {
+    this.colorScheme = colorScheme;
   }
 }
 

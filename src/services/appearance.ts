@@ -1,3 +1,5 @@
+import type { ColorSchemeName } from 'react-native';
+
 import type { AppIconId } from '../theme/appIcons';
 
 export interface AppIcons {
@@ -6,6 +8,12 @@ export interface AppIcons {
   closesAppOnChange: boolean;
   getIconId(): AppIconId;
   setIcon(iconId: AppIconId): Promise<void>;
+}
+
+/** The light or dark look of views that the system draws, such as pickers and share sheets. */
+export interface SystemAppearance {
+  /** `unspecified` follows the device. */
+  setColorScheme(colorScheme: ColorSchemeName): void;
 }
 
 /** Photos are identified by file name, because iOS moves the app's directory on each update. */

@@ -25,6 +25,16 @@ beforeEach(async () => {
   await act(async () => {});
 });
 
+test.each([
+  ['daylight', 'light'],
+  ['cobalt', 'dark'],
+  ['system', 'unspecified'],
+])('the %s theme sets the color scheme of system views to %s', async (theme, expectedColorScheme) => {
+  await pressElement(screen.getByTestId(`theme-${theme}`));
+
+  expect(services.systemAppearance.colorScheme).toBe(expectedColorScheme);
+});
+
 describe('background photo', () => {
   test('a new photo deletes the file of the previous one', async () => {
     await pressElement(screen.getByLabelText('Your photo'));

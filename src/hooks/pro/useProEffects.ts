@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { refreshEntitlement, updateProStatus, useProStatusStore } from '../../store/entitlementStore';
 import { usePhotoCleanup } from '../settings/usePhotoCleanup';
+import { useSystemAppearance } from '../settings/useSystemAppearance';
 import { useIsForeground } from '../useIsForeground';
 
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
@@ -31,4 +32,5 @@ function useEntitlementRefresh(): void {
 export function useProEffects(): void {
   useEntitlementRefresh();
   usePhotoCleanup();
+  useSystemAppearance();
 }
