@@ -48,3 +48,14 @@ test('leaves a corrupt value under its key when it cannot be quarantined', async
 
   expect([...rawStorage.valuesByKey.keys()]).toEqual(['profile']);
 });
+
+test('stores a pending write to a kept key and erases the other keys', async () => {
+  const rawStorage = createStorage({ schemaVersion: 1, data: 'data' });
+  const storage = new VersionedStorage(rawStorage);
+  void storage.writeValue('settings', 'data');
+  void storage.writeValue('cloudSync', 'data');
+
+  await storage.eraseAllValues(['cloudSync']);
+
+  expect([...rawStorage.valuesByKey.keys()]).toEqual(['cloudSync']);
+});

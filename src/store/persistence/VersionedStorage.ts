@@ -70,14 +70,20 @@ export class VersionedStorage {
     return this.enqueueWrite(key, () => this.storage.removeItem(key));
   }
 
-  /** Removes every key, including quarantined values, and drops pending and concurrent writes. */
-  async eraseAllValues(): Promise<void> {
+  /**
+   * Removes every key outside `keptKeys`, including quarantined values, and drops its pending write.
+   * Pending writes to `keptKeys` are attempted first. Every write that starts meanwhile is dropped.
+   */
+  async eraseAllValues(keptKeys: readonly string[]): Promise<void> {
     this.isErasing = true;
     try {
-      this.writeQueue.cancelWrites();
+      this.writeQueue.cancelWrites(keptKeys);
       await this.writeQueue.flushWrites();
-      await Promise.all((await this.storage.getAllKeys()).map((key) => this.storage.removeItem(key)));
-      this.readOnlyKeys.clear();
+      const erasedKeys = (await this.storage.getAllKeys()).filter((key) => !keptKeys.includes(key));
+      await Promise.all(erasedKeys.map((key) => this.storage.removeItem(key)));
+      for (const key of this.readOnlyKeys) {
+        if (!keptKeys.includes(key)) this.readOnlyKeys.delete(key);
+      }
     } finally {
       this.isErasing = false;
     }

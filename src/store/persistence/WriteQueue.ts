@@ -28,9 +28,11 @@ export class WriteQueue {
     return this.currentFlush;
   }
 
-  cancelWrites(): void {
+  cancelWrites(keptKeys: readonly string[] = []): void {
     clearTimeout(this.retryTimer);
-    this.pendingWritesByKey.clear();
+    for (const key of this.pendingWritesByKey.keys()) {
+      if (!keptKeys.includes(key)) this.pendingWritesByKey.delete(key);
+    }
   }
 
   private async attemptPendingWrites(): Promise<void> {

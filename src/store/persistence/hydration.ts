@@ -30,8 +30,8 @@ export function hydrateStores(storage: KeyValueStorage): Promise<void> {
   return loadAllStores();
 }
 
-/** Empties storage and returns every store to its initial state. */
-export async function eraseStores(): Promise<void> {
-  await getStorage().eraseAllValues();
+/** Empties storage and returns every store to its initial state, except for `keptKeys`. */
+export async function eraseStores(keptKeys: readonly string[] = []): Promise<void> {
+  await getStorage().eraseAllValues(keptKeys);
   await loadAllStores();
 }
