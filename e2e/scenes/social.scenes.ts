@@ -121,7 +121,7 @@ test('social long names', async ({ app, page }) => {
       maya: 'W'.repeat(40),
       diego: 'Maximiliane von Hohenzollern-Sigmaringen',
       priya: 'ليلى عبد الرحمن',
-      jonas: '<b>Jonas</b> $t(common:tabs.Home) 💪',
+      jonas: '<b>Jonas</b> $t(common:tabs.Home)',
     };
     for (const [name, displayName] of Object.entries(displayNames))
       database.findUserByEmail(`${name}@example.com`).profile.displayName = displayName;
