@@ -10,12 +10,7 @@ import { assertIncludesAll, PrebuiltProject } from './PrebuiltProject';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const FIREBASE_PACKAGES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
-const SHARED_PACKAGES = [
-  'expo-notifications',
-  'react-native-cloud-storage',
-  'react-native-fast-tflite',
-  'react-native-vision-camera',
-];
+const SHARED_PACKAGES = ['expo-notifications', 'react-native-fast-tflite', 'react-native-vision-camera'];
 
 const LINKED_PACKAGES = {
   ios: [
@@ -28,6 +23,7 @@ const LINKED_PACKAGES = {
   android: [
     '@react-native-google-signin/google-signin',
     'react-native-android-widget',
+    'react-native-cloud-storage',
     'react-native-health-connect',
   ],
 };
@@ -113,6 +109,10 @@ describe('with Firebase files and another language', () => {
   test('initializes Firebase', () => {
     assertIncludesAll(project.readText('ios/Formcue/AppDelegate.swift'), ['FirebaseApp.configure()']);
     assertIncludesAll(project.readText('android/app/build.gradle'), ['google-services', 'crashlytics']);
+  });
+
+  test("builds the static frameworks that Firebase's pods need", () => {
+    assert.equal(JSON.parse(project.readText('ios/Podfile.properties.json'))['ios.useFrameworks'], 'static');
   });
 
   test('requests no microphone, location or media-read permission', () => {

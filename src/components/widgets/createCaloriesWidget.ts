@@ -35,7 +35,10 @@ export function createCaloriesWidget(days: DayCalories[], streakDayCount: number
     createIcon('flame', streakDayCount > 0 ? 'warning' : 'textSecondary'),
     createHeading(formatNumber(streakDayCount), 14),
   ];
-  const streakText = i18next.t('devices:widgets.streak', { count: streakDayCount });
+  const streakText =
+    streakDayCount > 0
+      ? i18next.t('devices:widgets.streak', { count: streakDayCount })
+      : i18next.t('devices:widgets.noStreak');
   return {
     url: 'formcue://progress',
     accessibilityLabel: i18next.t('devices:widgets.caloriesSummary', { today, week, count: streakDayCount }),

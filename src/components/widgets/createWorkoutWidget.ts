@@ -15,14 +15,16 @@ const STATUS_STYLES: Record<TodayWorkout['status'], { iconName: WidgetIconName; 
   restDay: { iconName: 'moon', color: 'textSecondary' },
 };
 
-function createHeader(status: TodayWorkout['status'], title: string, detail: WidgetNode): WidgetNode {
+function createOverline(status: TodayWorkout['status']): WidgetNode {
   const { iconName, color } = STATUS_STYLES[status];
-  const overline = createHeading(i18next.t('devices:widgets.today'), 13, { color });
-  return createColumn([
-    createRow([createIcon(iconName, color), overline]),
-    createHeading(title, 19, { maxLines: 2 }),
-    detail,
+  return createRow([
+    createIcon(iconName, color),
+    createHeading(i18next.t('devices:widgets.today'), 13, { color }),
   ]);
+}
+
+function createTitle(title: string): WidgetNode {
+  return createHeading(title, 19, { maxLines: 2 });
 }
 
 /** Lists the first exercises after the warm-up. */
@@ -41,7 +43,7 @@ function createExerciseList({ day }: TodayWorkout): WidgetNode {
 function createNoProgramWidget(): WidgetContent {
   const title = i18next.t('devices:widgets.noProgram.title');
   const message = createCaption(i18next.t('devices:widgets.noProgram.message'), { maxLines: 3 });
-  const nodes = [createRow([createHeader('due', title, message)]), SPACER];
+  const nodes = [createOverline('due'), SPACER, createRow([createColumn([createTitle(title), message])])];
   return { url: 'formcue://programs', accessibilityLabel: title, small: nodes, medium: nodes };
 }
 
@@ -54,7 +56,7 @@ export function createWorkoutWidget(workout: TodayWorkout | null): WidgetContent
       ? [workoutName, formatPlanSize(plan.items)]
       : [i18next.t(`home:${status}.title`), i18next.t('devices:widgets.next', { workout: workoutName })];
   const position = i18next.t('home:workout.position', { day: day.index + 1, total: program.days.length });
-  const header = createHeader(status, title, createCaption(detail));
+  const header = createColumn([createOverline(status), createTitle(title), createCaption(detail)]);
   const meter: WidgetNode = { type: 'meter', fraction: day.index / program.days.length };
   const programTitle = createColumn([createCaption(i18next.t(`programs:catalogue.${program.id}.title`))]);
   const createFooter = (caption: WidgetNode): WidgetNode =>
