@@ -24,6 +24,15 @@ test('the System theme follows the device', async ({ page }) => {
   await expect(page.getByTestId('pro-status')).toHaveCSS('background-color', 'rgb(18, 23, 31)');
 });
 
+test('the picker opens with the selected theme in view', async ({ app, page }) => {
+  await page.evaluate(() => formcue.useSettingsStore.saveState({ theme: 'sage' }));
+  await app.openApp('/settings');
+
+  await page.getByRole('heading', { name: 'Appearance' }).evaluate((element) => element.scrollIntoView());
+
+  await expect(page.getByTestId('theme-sage')).toBeInViewport();
+});
+
 test('a switch keeps its value across a restart', async ({ app, page }) => {
   await page.getByRole('switch', { name: 'Skeleton overlay' }).uncheck();
 

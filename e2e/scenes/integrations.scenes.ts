@@ -3,12 +3,16 @@ import { logWorkoutWithNote } from '../support/integrations';
 
 const SWITCH_KEYS = ['cloud.iCloud.name', 'health.healthKit.name', 'reminders.switch'];
 
+async function scrollToGroup(app, titleKey) {
+  await app.page
+    .getByRole('heading', { name: await app.translateKey(titleKey) })
+    .evaluate((element) => element.scrollIntoView());
+}
+
 async function switchOnIntegrations(app) {
   for (const key of SWITCH_KEYS)
     await app.page.getByRole('switch', { name: await app.translateKey(`integrations:${key}`) }).click();
-  await app.page
-    .getByRole('heading', { name: await app.translateKey('integrations:reminders.title') })
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToGroup(app, 'integrations:reminders.title');
 }
 
 test.beforeEach(({ app }) => app.openApp('/settings'));
@@ -23,7 +27,9 @@ test('integrations', async ({ app, page }) => {
     await page.getByRole('dialog').getByRole('switch').nth(weekdayIndex).click();
   await app.saveScreenshot('reminder-days');
   await app.pressButton('common:actions.done');
-  await app.saveScreenshot('integrations');
+  await app.saveScreenshot('reminders');
+  await scrollToGroup(app, 'integrations:syncTitle');
+  await app.saveScreenshot('sync');
 });
 
 test('integrations without access', async ({ app, page }) => {
@@ -34,10 +40,7 @@ test('integrations without access', async ({ app, page }) => {
   });
   await switchOnIntegrations(app);
   await app.saveScreenshot('reminders-denied');
-  await page
-    .getByRole('alert')
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToGroup(app, 'integrations:syncTitle');
   await app.saveScreenshot('sync-denied');
 });
 

@@ -28,6 +28,12 @@ describe.each(THEME_IDS)('%s keeps 4.5:1 contrast', (themeId) => {
     });
   });
 
+  test('on the Pro fill', () => {
+    const { textOnProFill, proFill } = THEMES[themeId].colors;
+
+    expect(calculateContrastRatio(textOnProFill, proFill)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  });
+
   test.each(['#FFFFFF', '#000000'])('over a photo that is all %s', (photoColor) => {
     const { colors } = THEMES_OVER_IMAGE[themeId];
 

@@ -11,6 +11,8 @@ export interface ThemeColors {
   warning: string;
   error: string;
   proAccent: string;
+  proFill: string;
+  textOnProFill: string;
 }
 
 export type ColorName = keyof ThemeColors;
@@ -23,6 +25,9 @@ export interface Theme {
 
 export const THEME_IDS = ['midnight', 'daylight', 'cobalt', 'ember', 'sage'] as const;
 export type ThemeId = (typeof THEME_IDS)[number];
+
+/** A light theme's `proAccent` is dark enough for text, and looks brown as a fill. */
+const PRO_FILL_COLORS = { proFill: '#D4AF37', textOnProFill: '#0B0F14' };
 
 export const THEMES: Record<ThemeId, Theme> = {
   midnight: {
@@ -41,6 +46,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#F59E0B',
       error: '#F87171',
       proAccent: '#D4AF37',
+      ...PRO_FILL_COLORS,
     },
   },
   daylight: {
@@ -59,6 +65,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#9F4708',
       error: '#B91C1C',
       proAccent: '#7A6308',
+      ...PRO_FILL_COLORS,
     },
   },
   cobalt: {
@@ -77,6 +84,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#F59E0B',
       error: '#F87171',
       proAccent: '#D4AF37',
+      ...PRO_FILL_COLORS,
     },
   },
   ember: {
@@ -95,6 +103,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#FACC15',
       error: '#FB7185',
       proAccent: '#D4AF37',
+      ...PRO_FILL_COLORS,
     },
   },
   sage: {
@@ -113,6 +122,7 @@ export const THEMES: Record<ThemeId, Theme> = {
       warning: '#92440A',
       error: '#AE1C1C',
       proAccent: '#705A06',
+      ...PRO_FILL_COLORS,
     },
   },
 };

@@ -15,7 +15,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorNa
   secondary: { fill: 'surfaceElevated', content: 'textPrimary' },
   text: { content: 'accent' },
   destructive: { fill: 'surfaceElevated', content: 'error' },
-  pro: { fill: 'proAccent', content: 'textOnAccent' },
+  pro: { fill: 'proFill', content: 'textOnProFill' },
 };
 
 interface ButtonProps extends Partial<PressableScaleProps> {

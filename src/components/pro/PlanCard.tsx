@@ -61,7 +61,7 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }: PlanCardP
       </AppText>
       {savingPercent > 0 && (
         <View style={styles.badge}>
-          <AppText variant="caption" weight="bold" color="textOnAccent" maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" weight="bold" color="textOnProFill" maxFontSizeMultiplier={1.3}>
             {t('pro:paywall.bestValue', { saving: formatNumber(savingPercent / 100, { style: 'percent' }) })}
           </AppText>
         </View>
@@ -105,6 +105,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.full,
-    backgroundColor: colors.proAccent,
+    backgroundColor: colors.proFill,
   },
 }));

@@ -40,6 +40,7 @@ export function AppIconPicker(): ReactElement | null {
         icon={LayoutGrid}
         title={t('settings:appearance.appIcon')}
         value={t(`settings:appIcons.${selectedIconId}`)}
+        selectedIndex={APP_ICON_IDS.indexOf(selectedIconId)}
       >
         {APP_ICON_IDS.map((iconId) => (
           <PickerOption

@@ -46,6 +46,7 @@ export function BackgroundPicker(): ReactElement {
         icon={ImageIcon}
         title={t('settings:appearance.background')}
         value={t(`settings:backgrounds.${selectedBackground}`)}
+        selectedIndex={BACKGROUND_OPTIONS.indexOf(selectedBackground)}
       >
         {BACKGROUND_OPTIONS.map((background) => (
           <PickerOption

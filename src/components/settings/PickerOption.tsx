@@ -52,8 +52,12 @@ export function PickerOption({
           <View style={styles.outline} />
         </View>
         {(isSelected || isLocked) && (
-          <View style={[styles.badge, { backgroundColor: isSelected ? colors.accent : colors.proAccent }]}>
-            <BadgeIcon size={11} strokeWidth={3} color={colors.textOnAccent} />
+          <View style={[styles.badge, { backgroundColor: isSelected ? colors.accent : colors.proFill }]}>
+            <BadgeIcon
+              size={11}
+              strokeWidth={3}
+              color={isSelected ? colors.textOnAccent : colors.textOnProFill}
+            />
           </View>
         )}
       </View>

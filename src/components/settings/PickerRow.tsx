@@ -1,19 +1,32 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 
 interface PickerRowProps extends Pick<ListRowProps, 'title' | 'value' | 'icon'> {
+  selectedIndex: number;
   children: ReactNode;
 }
 
 /** A row of a `ListGroup` with a scrolling line of `PickerOption`s below it. */
-export function PickerRow({ children, ...rowProps }: PickerRowProps): ReactElement {
+export function PickerRow({ selectedIndex, children, ...rowProps }: PickerRowProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+
+  /** Even the narrowest phone shows half of the options. */
+  function revealSelection(): void {
+    if (selectedIndex >= Children.count(children) / 2) scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <>
       <ListRow {...rowProps} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={revealSelection}
+      >
         <View role="radiogroup" accessibilityLabel={rowProps.title} style={styles.options}>
           {children}
         </View>

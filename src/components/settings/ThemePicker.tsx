@@ -34,6 +34,7 @@ export function ThemePicker(): ReactElement {
       icon={Palette}
       title={t('settings:appearance.theme')}
       value={t(`settings:themes.${selectedTheme}`)}
+      selectedIndex={THEME_OPTIONS.indexOf(selectedTheme)}
     >
       {THEME_OPTIONS.map((theme) => (
         <PickerOption

@@ -24,16 +24,16 @@ export function SettingsScreen(): ReactElement {
         start={
           <>
             <ProStatusCard />
+            <ProfileSettings />
             <CameraSettings />
             <DeviceSettings />
-            <ProfileSettings />
             <ReminderSettings />
-            <SyncSettings />
+            <AppearanceSettings />
           </>
         }
         end={
           <>
-            <AppearanceSettings />
+            <SyncSettings />
             <AccountSettings />
             <AboutSettings />
           </>
