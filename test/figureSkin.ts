@@ -31,7 +31,7 @@ function skinVertex({ x, y, z, influences, boneName }, matrices) {
 }
 
 /** Returns a function that poses the shipped model by linear skinning. Each vertex names its main bone. */
-export async function loadFigureSkin() {
+export function loadFigureSkin() {
   const geometry = parseBodyGeometry(new Uint8Array(readFileSync(MODEL_PATH)).buffer);
   const { position, joints_0: skinIndex, weights_0: skinWeight } = geometry.attributes;
   const vertices = [];

@@ -1,12 +1,12 @@
 /**
  * Usage: npm run figure:sheet -- OUTPUT_PATH [EXERCISE_ID...] [--mistakes] [--phases 4] [--size 220] [--yaw DEGREES]
  *
- * Draws one row for each exercise: evenly spaced phases from its default angle, then from a second
- * angle. --mistakes adds a row for each form rule. Without ids, it draws every exercise.
+ * Draws one row for each exercise: evenly spaced phases of one rep from its default angle, then from a
+ * second angle. --mistakes adds a row for each form rule. Without ids, it draws every exercise.
  */
 import { parseArgs } from 'node:util';
 
-import { PRESET_VIEWPOINTS } from '../../src/components/demonstration/viewpoint';
+import { createPresetViewpoints } from '../../src/components/demonstration/viewpoint';
 import { Demonstration } from '../../src/domain/demonstration/Demonstration';
 import type { CameraAngle } from '../../src/domain/demonstration/types';
 import {
@@ -38,23 +38,25 @@ function parseExerciseId(value: string): ExerciseId {
 }
 
 /** Without --yaw, returns the preset that differs more from the default angle. */
-function selectSecondAngle({ yawDegrees }: CameraAngle): CameraAngle {
-  if (options.yaw !== undefined) return { ...PRESET_VIEWPOINTS.side, yawDegrees: Number(options.yaw) };
-  const isNearSide = Math.abs(Math.abs(yawDegrees) - 90) < 20;
-  return isNearSide ? PRESET_VIEWPOINTS.front : PRESET_VIEWPOINTS.side;
+function selectSecondAngle({ camera, isSupine }: Demonstration): CameraAngle {
+  const { front, side } = createPresetViewpoints(isSupine);
+  if (options.yaw !== undefined) return { ...side, yawDegrees: Number(options.yaw) };
+  return Math.abs(Math.abs(camera.yawDegrees) - 90) < 20 ? front : side;
 }
 
 function createRow(exerciseId: ExerciseId, faultId?: FaultId): SheetCell[] {
-  const { camera, posterSeconds, durationSeconds } = new Demonstration(exerciseId, faultId);
-  // One of the phases is the poster frame, where the movement peaks.
-  const firstProgress = (posterSeconds / durationSeconds) % (1 / phaseCount);
+  const demonstration = new Demonstration(exerciseId, faultId);
+  const { camera, peakSeconds, durationSeconds, repsPerLoop } = demonstration;
+  const progressStep = 1 / (phaseCount * repsPerLoop);
+  // One of the phases is the peak.
+  const firstProgress = (peakSeconds / durationSeconds) % progressStep;
   const labels = [exerciseId, faultId];
-  return [camera, selectSecondAngle(camera)].flatMap((viewpoint) =>
+  return [camera, selectSecondAngle(demonstration)].flatMap((viewpoint) =>
     Array.from({ length: phaseCount }, (_, phase): SheetCell => ({
       exerciseId,
       faultId,
       viewpoint,
-      progress: firstProgress + phase / phaseCount,
+      progress: firstProgress + phase * progressStep,
       framing: 'movement',
       label: labels[phase],
     })),

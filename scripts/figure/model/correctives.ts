@@ -43,11 +43,11 @@ const SMOOTHING_PASS_COUNT = 240;
 const OVERHEAD_BRUSHES: Brush[] = [
   // The fold between the deltoid and the neck.
   { center: [0.19, 1.49, 0.02], radius: 0.11, smoothing: 1 },
-  { center: [0.245, 1.465, 0.02], radius: 0.1, offset: [-0.006, 0.012, 0] },
+  { center: [0.245, 1.465, 0.02], radius: 0.1, offset: [-0.008, 0.024, 0.006] },
   // The side of the chest.
   { center: [0.19, 1.375, 0.01], radius: 0.17, smoothing: 0.25, offset: [-0.028, 0.01, 0] },
   // The hollow of the armpit.
-  { center: [0.205, 1.36, 0.04], radius: 0.07, smoothing: 0.6, offset: [-0.018, 0.006, -0.012] },
+  { center: [0.205, 1.36, 0.04], radius: 0.12, smoothing: 0.7, offset: [-0.01, 0.004, -0.008] },
 ];
 
 const SQUAT_BRUSHES: Brush[] = [
@@ -97,10 +97,10 @@ export function calculateCorrectives(surface: TriangleMesh, bindNormals: Vector3
   const influences = surface.positions.map(calculateInfluences);
   const correctives = surface.positions.map(() => ({ offset: new Vector3(), normalChange: new Vector3() }));
 
-  function sculptPosterPose(exerciseId: ExerciseId, trunkBone: BoneName, brushes: Brush[]): void {
+  function sculptPeakPose(exerciseId: ExerciseId, trunkBone: BoneName, brushes: Brush[]): void {
     const demonstration = new Demonstration(exerciseId);
     const bones = new Float32Array(BONE_COUNT * FLOATS_PER_BONE);
-    writeDualQuaternions(demonstration.solveFrame(demonstration.posterSeconds).pose, bones);
+    writeDualQuaternions(demonstration.solveFrame(demonstration.peakSeconds).pose, bones);
     const skinnedPoints = surface.positions.map((position, index) =>
       skinPoint(position, influences[index], bones),
     );
@@ -123,7 +123,7 @@ export function calculateCorrectives(surface: TriangleMesh, bindNormals: Vector3
     });
   }
 
-  sculptPosterPose('shoulder-press', 'chest', OVERHEAD_BRUSHES);
-  sculptPosterPose('squat', 'pelvis', SQUAT_BRUSHES);
+  sculptPeakPose('shoulder-press', 'chest', OVERHEAD_BRUSHES);
+  sculptPeakPose('squat', 'pelvis', SQUAT_BRUSHES);
   return correctives;
 }

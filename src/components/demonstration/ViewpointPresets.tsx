@@ -11,7 +11,6 @@ import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import type { PlayerStore } from './playerStore';
-import { PRESET_VIEWPOINTS } from './viewpoint';
 
 const PRESET_NAMES = ['front', 'side'] as const;
 
@@ -21,7 +20,7 @@ export function ViewpointPresets({ store }: { store: PlayerStore }): ReactElemen
   const defaultViewpoint = useStore(store, (state) => state.defaultViewpoint);
   const isDefault = useStore(store, (state) => state.viewpoint === defaultViewpoint);
   const selectedName = useStore(store, (state) =>
-    PRESET_NAMES.find((name) => PRESET_VIEWPOINTS[name] === state.viewpoint),
+    PRESET_NAMES.find((name) => state.presets[name] === state.viewpoint),
   );
   return (
     <View style={styles.row}>
@@ -48,7 +47,7 @@ export function ViewpointPresets({ store }: { store: PlayerStore }): ReactElemen
           key={name}
           label={t(`demonstration:controls.${name}`)}
           isSelected={name === selectedName}
-          onPress={() => store.setState({ viewpoint: PRESET_VIEWPOINTS[name] })}
+          onPress={() => store.setState(({ presets }) => ({ viewpoint: presets[name] }))}
         />
       ))}
     </View>

@@ -28,3 +28,7 @@ test('a paused player does not advance', () => {
 test('the first frame after a long pause advances by at most 0.1 s', () => {
   expect(advanceFrom({}, 61)).toBeCloseTo(0.05, 5);
 });
+
+test('the front preset of a supine exercise looks down', () => {
+  expect(createPlayerStore('glute-bridge', true).getState().presets.front.pitchDegrees).toBeGreaterThan(45);
+});

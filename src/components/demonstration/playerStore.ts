@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { Demonstration } from '../../domain/demonstration/Demonstration';
 import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { FaultId } from '../../domain/exercises/faults';
-import { createViewpoint, type Viewpoint } from './viewpoint';
+import { createPresetViewpoints, createViewpoint, type PresetViewpoints, type Viewpoint } from './viewpoint';
 
 export interface PlayerState {
   isPlaying: boolean;
@@ -12,6 +12,7 @@ export interface PlayerState {
   progress: number;
   viewpoint: Viewpoint;
   defaultViewpoint: Viewpoint;
+  presets: PresetViewpoints;
   /** The mistake that `defaultViewpoint` was selected for. */
   faultId?: FaultId;
   /** True once WebGL or the model has failed to load. */
@@ -24,13 +25,19 @@ export type PlayerStore = StoreApi<PlayerState>;
 /** The first frame after a pause reports the whole pause as its duration. */
 const MAX_FRAME_SECONDS = 0.1;
 
-type PosterState = Pick<PlayerState, 'faultId' | 'progress' | 'viewpoint' | 'defaultViewpoint'>;
+type PosterState = Pick<PlayerState, 'faultId' | 'progress' | 'viewpoint' | 'defaultViewpoint' | 'presets'>;
 
 /** Returns the frame and camera angle that show `faultId`, or correct form, most clearly. */
 function createPosterState(exerciseId: ExerciseId, faultId?: FaultId): PosterState {
   const demonstration = new Demonstration(exerciseId, faultId);
   const viewpoint = createViewpoint(demonstration.camera);
-  return { faultId, progress: getPosterProgress(demonstration), viewpoint, defaultViewpoint: viewpoint };
+  return {
+    faultId,
+    progress: getPosterProgress(demonstration),
+    viewpoint,
+    defaultViewpoint: viewpoint,
+    presets: createPresetViewpoints(demonstration.isSupine),
+  };
 }
 
 export function createPlayerStore(exerciseId: ExerciseId, isPlaying: boolean): PlayerStore {

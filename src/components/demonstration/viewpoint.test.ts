@@ -1,6 +1,6 @@
-import { approachViewpoint, orbitViewpoint, PRESET_VIEWPOINTS, zoomViewpoint } from './viewpoint';
+import { approachViewpoint, createPresetViewpoints, orbitViewpoint, zoomViewpoint } from './viewpoint';
 
-const { front } = PRESET_VIEWPOINTS;
+const { front } = createPresetViewpoints(false);
 
 test('an orbit never moves the camera below the floor', () => {
   expect(orbitViewpoint(front, 0, -1000).pitchDegrees).toBe(0);

@@ -8,10 +8,7 @@ export interface Viewpoint extends CameraAngle {
   cropY: number;
 }
 
-export const PRESET_VIEWPOINTS = {
-  front: createViewpoint({ yawDegrees: 0, pitchDegrees: 8 }),
-  side: createViewpoint({ yawDegrees: 90, pitchDegrees: 6 }),
-};
+export type PresetViewpoints = Record<'front' | 'side', Viewpoint>;
 
 const MAX_ZOOM = 3;
 const MAX_PITCH_DEGREES = 70;
@@ -20,6 +17,14 @@ const SNAP_DEGREES = 0.2;
 
 export function createViewpoint({ yawDegrees, pitchDegrees }: CameraAngle): Viewpoint {
   return { yawDegrees, pitchDegrees, zoom: 1, cropX: 0, cropY: 0 };
+}
+
+/** The legs of a supine figure would hide its trunk, so its front view looks down. */
+export function createPresetViewpoints(isSupine: boolean): PresetViewpoints {
+  return {
+    front: createViewpoint({ yawDegrees: 0, pitchDegrees: isSupine ? 62 : 8 }),
+    side: createViewpoint({ yawDegrees: 90, pitchDegrees: 6 }),
+  };
 }
 
 /** Turns the figure with a drag of `deltaX` and `deltaY` points. The camera never goes below the floor. */

@@ -11,9 +11,9 @@ function calculateLargestDifference(first, second) {
   return Math.max(...first.map((value, index) => value - second[index]).map(Math.abs));
 }
 
-function solvePoster(exerciseId, faultId) {
+function solvePeak(exerciseId, faultId) {
   const demonstration = new Demonstration(exerciseId, faultId);
-  return demonstration.solveFrame(demonstration.posterSeconds);
+  return demonstration.solveFrame(demonstration.peakSeconds);
 }
 
 test.each(DEMONSTRATION_VARIANTS)(
@@ -33,14 +33,14 @@ test.each(DEMONSTRATION_VARIANTS)(
 );
 
 test.each(DEMONSTRATION_VARIANTS.filter(({ faultId }) => faultId))(
-  'the poster of $name moves a joint at least 8 cm from correct form',
+  'the peak of $name moves a joint at least 8 cm from correct form',
   ({ exerciseId, faultId }) => {
     const mistake = new Demonstration(exerciseId, faultId);
     const correct = new Demonstration(exerciseId);
 
     const difference = calculateLargestDifference(
-      solvePositions(mistake, mistake.posterSeconds),
-      solvePositions(correct, mistake.posterSeconds),
+      solvePositions(mistake, mistake.peakSeconds),
+      solvePositions(correct, mistake.peakSeconds),
     );
 
     expect(difference).toBeGreaterThan(0.08);
@@ -107,18 +107,18 @@ test('rushing takes under half the time of a correct rep', () => {
 });
 
 test("a mistake marks its rule's landmark on both sides", () => {
-  const { pose, markers } = solvePoster('squat', 'knee-valgus');
+  const { pose, markers } = solvePeak('squat', 'knee-valgus');
 
   expect(markers).toEqual(['L', 'R'].map((side) => locateBodyPoint(pose, LANDMARK_POINTS.knee, side)));
 });
 
 test('uneven arms marks only the lower elbow', () => {
-  const { pose, markers } = solvePoster('shoulder-press', 'asymmetry');
+  const { pose, markers } = solvePeak('shoulder-press', 'asymmetry');
 
   expect(markers).toHaveLength(1);
   expect(markers[0].y).toBeLessThan(locateBodyPoint(pose, LANDMARK_POINTS.elbow, 'L').y);
 });
 
 test('a fault that the exercise has no rule for shows correct form', () => {
-  expect(solvePoster('jump-squat', 'stance-too-wide')).toEqual(solvePoster('jump-squat'));
+  expect(solvePeak('jump-squat', 'stance-too-wide')).toEqual(solvePeak('jump-squat'));
 });

@@ -28,11 +28,11 @@ function appendOtherSide(keyframes: Keyframe[]): Keyframe[] {
   ];
 }
 
-function findPosterIndex(keyframes: Keyframe[], rule?: FormRule): number {
+function findPeakIndex(keyframes: Keyframe[], rule?: FormRule): number {
   // This mistake shows between reps.
   if (rule?.faultId === 'incomplete-lockout') return 0;
-  const mistakeIndex = rule ? keyframes.findIndex((keyframe) => keyframe.isMistakePoster) : -1;
-  return mistakeIndex >= 0 ? mistakeIndex : keyframes.findIndex((keyframe) => keyframe.isPoster);
+  const mistakeIndex = rule ? keyframes.findIndex((keyframe) => keyframe.isMistakePeak) : -1;
+  return mistakeIndex >= 0 ? mistakeIndex : keyframes.findIndex((keyframe) => keyframe.isPeak);
 }
 
 function selectCamera({ camera, mistakeYawDegrees }: Movement, rule?: FormRule): CameraAngle {
@@ -49,8 +49,11 @@ function locateMarkers(pose: SkeletonPose, rule: FormRule): Vector3[] {
 /** One exercise as a loop. It shows the mistake `faultId` if the exercise has that rule, or else correct form. */
 export class Demonstration {
   readonly durationSeconds: number;
+  /** The time at which the movement or its mistake is most pronounced. */
+  readonly peakSeconds: number;
   /** The time to show in a still image. */
   readonly posterSeconds: number;
+  readonly isSupine: boolean;
   /** 2 when the loop has a rep on each side. */
   readonly repsPerLoop: number;
   readonly camera: CameraAngle;
@@ -69,7 +72,9 @@ export class Demonstration {
 
     this.timeline = createTimeline(keyframes);
     this.durationSeconds = this.timeline.durationSeconds;
-    this.posterSeconds = calculateDuration(keyframes.slice(0, findPosterIndex(keyframes, this.rule)));
+    this.peakSeconds = calculateDuration(keyframes.slice(0, findPeakIndex(keyframes, this.rule)));
+    this.posterSeconds = this.rule ? this.peakSeconds : (movement.posterSeconds ?? this.peakSeconds);
+    this.isSupine = keyframes[0].posture.pitch <= -90;
     this.repsPerLoop = movement.alternatesSides ? 2 : 1;
     this.camera = selectCamera(movement, this.rule);
     this.props = movement.props ?? [];

@@ -68,28 +68,23 @@ function findPenetrations(vertices, solids) {
   );
 }
 
-let skinFigure;
-beforeAll(async () => {
-  skinFigure = await loadFigureSkin();
-});
+const skinFigure = loadFigureSkin();
 
 describe('no skin sinks over 1 cm into the floor, a prop, a dumbbell or another limb', () => {
   test.each(DEMONSTRATION_VARIANTS)('$name', ({ exerciseId, faultId }) => {
     const demonstration = new Demonstration(exerciseId, faultId);
-    const { durationSeconds, posterSeconds, props } = demonstration;
+    const { durationSeconds, peakSeconds, props } = demonstration;
 
-    const penetrations = createSampleTimes(durationSeconds, SAMPLE_COUNT, posterSeconds).flatMap(
-      (seconds) => {
-        const { pose, dumbbells } = demonstration.solveFrame(seconds);
-        const solids = [
-          FLOOR,
-          ...props.map(createPropSolid),
-          ...dumbbells.flatMap(createPlateSolids),
-          ...BONE_SIDES.flatMap((side) => createLimbSolids(pose, side)),
-        ];
-        return findPenetrations(skinFigure(pose), solids).map((penetration) => ({ ...penetration, seconds }));
-      },
-    );
+    const penetrations = createSampleTimes(durationSeconds, SAMPLE_COUNT, peakSeconds).flatMap((seconds) => {
+      const { pose, dumbbells } = demonstration.solveFrame(seconds);
+      const solids = [
+        FLOOR,
+        ...props.map(createPropSolid),
+        ...dumbbells.flatMap(createPlateSolids),
+        ...BONE_SIDES.flatMap((side) => createLimbSolids(pose, side)),
+      ];
+      return findPenetrations(skinFigure(pose), solids).map((penetration) => ({ ...penetration, seconds }));
+    });
 
     const [deepest] = penetrations.sort((a, b) => b.depth - a.depth);
     expect(deepest).toBeUndefined();

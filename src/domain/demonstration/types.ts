@@ -37,16 +37,18 @@ export interface Keyframe {
   moveSeconds: number;
   /** The effort halfway to the next keyframe, where it is not between the two keyframes' efforts. */
   moveEffort?: number;
-  /** Marks the posture that still images show. */
-  isPoster?: boolean;
-  /** Marks the posture that still images of a mistake show, where it is not the poster. */
-  isMistakePoster?: boolean;
+  /** Marks the turning point of the movement. */
+  isPeak?: boolean;
+  /** Marks the posture that shows a mistake most clearly, where it is not the peak. */
+  isMistakePeak?: boolean;
 }
 
 export interface Staging {
   camera: CameraAngle;
   /** Replaces the camera's yaw for mistakes that it would hide. */
   mistakeYawDegrees?: Partial<Record<FaultId, number>>;
+  /** The time of correct form's still image, where the peak would hide the working muscles. */
+  posterSeconds?: number;
   props?: readonly Prop[];
   dumbbells?: DumbbellGrip;
   /** Plays the keyframes twice in each loop, mirrored the second time. */

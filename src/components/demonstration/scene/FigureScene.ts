@@ -31,6 +31,7 @@ export class FigureScene {
   readonly demonstration: Demonstration;
   private readonly capsules = createCapsuleBuffer();
   private readonly dumbbellAxis = new Vector3();
+  private readonly markerMidpoint = new Vector3();
   private readonly body: Body;
   private readonly dumbbells: Mesh[];
   private readonly markers: Mesh[];
@@ -42,7 +43,7 @@ export class FigureScene {
     this.body = new Body(bodyGeometry, getExercise(exerciseId), this.capsules);
     const { dumbbells, markers } = this.demonstration.solveFrame(0);
     this.dumbbells = dumbbells.map(() => createDumbbell(this.capsules));
-    this.markers = markers.map(createMarker);
+    this.markers = markers.map(() => createMarker(this.markerMidpoint));
     const bounds = new Box3().setFromPoints(this.movementSpheres.map((sphere) => sphere.center));
     this.root.add(
       createFloor(bounds, floorStyle, this.capsules),
@@ -58,7 +59,11 @@ export class FigureScene {
     const frame = this.demonstration.solveFrame(progress * this.demonstration.durationSeconds);
     this.body.applyPose(frame.pose, frame.effort);
     writeCapsules(frame.pose, this.capsules);
-    this.markers.forEach((marker, index) => marker.position.copy(frame.markers[index]));
+    this.markerMidpoint.setScalar(0);
+    this.markers.forEach((marker, index) => {
+      marker.position.copy(frame.markers[index]);
+      this.markerMidpoint.addScaledVector(marker.position, 1 / this.markers.length);
+    });
     this.dumbbells.forEach((dumbbell, index) => {
       dumbbell.position.copy(frame.dumbbells[index].position);
       dumbbell.quaternion.setFromUnitVectors(

@@ -93,8 +93,8 @@ ${LIGHTING_GLSL}
 
 const vec3 SKIN_ALBEDO = vec3(0.49, 0.51, 0.55);
 const vec3 SHORTS_ALBEDO = vec3(0.036, 0.048, 0.072);
-const vec3 FABRIC_TINT = vec3(0.62, 0.4, 0.3);
-const vec3 CROTCH = vec3(0.0, 0.87, 0.06);
+const vec3 FABRIC_TINT = vec3(0.68, 0.5, 0.3);
+const vec3 FRONT_PANEL_CENTER = vec3(0.0, 0.9, 0.09);
 const float WAISTBAND_WIDTH = 0.028;
 const float HEM_WIDTH = 0.01;
 
@@ -117,8 +117,8 @@ void main() {
   vec3 skin = mix(SKIN_ALBEDO, highlight, step(0.25, vHighlight));
 
   // Muscles glow through the fabric. Its edges and front panel stay dark, so that it still reads as shorts.
-  float glow = vHighlight * vHighlight * smoothstep(0.0, 0.5, vOutlineDistance) * (1.0 - band);
-  glow *= smoothstep(0.005, 0.085, vShortsDepth) * smoothstep(0.07, 0.12, distance(vBindPosition, CROTCH));
+  float glow = vHighlight * sqrt(vHighlight) * smoothstep(0.0, 0.5, vOutlineDistance) * (1.0 - band);
+  glow *= smoothstep(0.0, 0.05, vShortsDepth) * smoothstep(0.1, 0.135, distance(vBindPosition, FRONT_PANEL_CENTER));
   vec3 fabric = SHORTS_ALBEDO * (1.0 - 0.55 * band) * (1.0 - sqrt(glow)) + highlight * FABRIC_TINT * glow;
   vec3 albedo = mix(skin, fabric, shorts);
 

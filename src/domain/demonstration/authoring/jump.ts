@@ -25,7 +25,7 @@ export function createJump({ foot, height, arms }: Jump): Keyframe[] {
   const fallSeconds = Math.sqrt((2 * height) / GRAVITY);
   return [
     { posture: createPosture(0, 6, arms.takeoff), effort: 1, moveSeconds: fallSeconds },
-    { posture: createPosture(height, 1, arms.apex), effort: 0.3, moveSeconds: fallSeconds, isPoster: true },
+    { posture: createPosture(height, 1, arms.apex), effort: 0.3, moveSeconds: fallSeconds, isPeak: true },
     { posture: createPosture(0, 4, arms.landing), effort: 0.4, moveSeconds: 0.08 },
   ];
 }

@@ -41,7 +41,7 @@ export function createRepetition({
     effort: 0.85,
     pauseSeconds: 0.25,
     moveSeconds: second.seconds,
-    isPoster: true,
+    isPeak: true,
   };
   return [...createPhase(atStart, middle, first.effort), ...createPhase(atEnd, middle, second.effort)];
 }
@@ -50,7 +50,7 @@ export function createRepetition({
 export function createHold(posture: Posture): Keyframe[] {
   const inhaled = { ...posture, breath: 1, neckFlexion: posture.neckFlexion - 3 };
   return [
-    { posture, effort: 1, pauseSeconds: 0.3, moveSeconds: 1.6, isPoster: true },
+    { posture, effort: 1, pauseSeconds: 0.3, moveSeconds: 1.6, isPeak: true },
     { posture: inhaled, effort: 0.65, pauseSeconds: 0.1, moveSeconds: 2 },
   ];
 }
@@ -64,7 +64,7 @@ export function createRoundTrip(
   turn: Omit<Keyframe, 'moveSeconds'>,
   returnScale = 1,
 ): Keyframe[] {
-  const returning = [...outward.slice(1), { ...turn, isPoster: true }].map((keyframe, index) => ({
+  const returning = [...outward.slice(1), { ...turn, isPeak: true }].map((keyframe, index) => ({
     ...keyframe,
     moveSeconds: outward[index].moveSeconds * returnScale,
   }));

@@ -45,9 +45,9 @@ export const HAND_ON_HIP: Arm = createArm({
   grip: 0.15,
   target: {
     space: 'pelvis',
-    wrist: [0.198, 1.115, -0.01],
+    wrist: [0.197, 1.137, -0.02],
     elbowDirection: [1, 0, -0.55],
-    fingerDirection: [-0.36, -0.45, 0.8],
+    fingerDirection: [-0.33, -0.25, 0.8],
     palmDirection: [-1, 0, -0.3],
   },
 });

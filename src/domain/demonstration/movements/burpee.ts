@@ -76,11 +76,12 @@ const JUMP: Keyframe[] = [
 
 export const burpee = defineMovement({
   camera: { yawDegrees: 68, pitchDegrees: 8 },
+  posterSeconds: 1.04,
   form: { start: STANDING_TALL, hop: HOP, plank: PLANK, finish: JUMP },
   mistakes: {
     'insufficient-range': {
       hop: createPosture(
-        { hipY: 0.72, hipZ: 0.15, pitch: 101, spineFlexion: 18 },
+        { hipY: 0.72, hipZ: 0.15, pitch: 97, spineFlexion: 24 },
         createFoot([0.125, 0.1, -0.08], { heelLift: 65 }),
       ),
       plank: createPosture(
@@ -97,8 +98,8 @@ export const burpee = defineMovement({
     { posture: start, effort: REST_EFFORT, pauseSeconds: 0.3, moveSeconds: 0.42 },
     { posture: HALF_SQUAT, effort: 0.4, moveSeconds: 0.32 },
     { posture: CROUCH, effort: 0.55, moveSeconds: 0.24 },
-    { posture: hop, effort: 0.8, moveSeconds: 0.24, isPoster: true },
-    { posture: plank, effort: 0.7, pauseSeconds: 0.3, moveSeconds: 0.24, isMistakePoster: true },
+    { posture: hop, effort: 0.8, moveSeconds: 0.24, isPeak: true },
+    { posture: plank, effort: 0.7, pauseSeconds: 0.3, moveSeconds: 0.24, isMistakePeak: true },
     { posture: hop, effort: 0.9, moveSeconds: 0.24 },
     { posture: CROUCH, effort: 0.6, moveSeconds: 0.32 },
     { posture: HALF_SQUAT, effort: 0.9, moveSeconds: finish.length > 0 ? 0.26 : 0.5 },

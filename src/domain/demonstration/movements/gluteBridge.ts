@@ -19,7 +19,7 @@ function createBridge(footZ: number, liftDegrees: number): Posture {
 export const gluteBridge = defineMovement({
   camera: { yawDegrees: 76, pitchDegrees: 10 },
   props: [MAT],
-  form: { footZ: 0.57, liftDegrees: 28 },
+  form: { footZ: 0.57, liftDegrees: 30 },
   mistakes: {
     'insufficient-range': { liftDegrees: 11 },
     'feet-too-far': { footZ: 0.91, liftDegrees: 21 },

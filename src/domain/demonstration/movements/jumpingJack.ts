@@ -39,6 +39,7 @@ function createPhase(
 
 export const jumpingJack = defineMovement({
   camera: { yawDegrees: 16, pitchDegrees: 6 },
+  posterSeconds: 0.37,
   form: FORM,
   mistakes: {
     'insufficient-range': { armAbduction: 80, elbowFlexion: 12 },

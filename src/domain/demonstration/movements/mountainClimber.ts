@@ -16,11 +16,12 @@ export const mountainClimber = defineMovement({
   form: { hipBend: 17, handZ: 0.45, driveDistance: 0.62 },
   mistakes: {
     'insufficient-range': { driveDistance: 0.11 },
-    'hip-pike': { hipBend: 60, handZ: 0.4, driveDistance: 0.42 },
+    'hip-pike': { hipBend: 60, handZ: 0.4, driveDistance: 0.35 },
   },
   createKeyframes({ hipBend, handZ, driveDistance }) {
     const highPlank = fitElbowAngle(STRAIGHT_ELBOW_DEGREES, [70, 30], (legPitch) => ({
       ...createPlank({ legPitch, hipBend }, FOOT_Z),
+      neckFlexion: -22,
       arms: createArms({ grip: 0, protraction: 10, target: createFloorHand(0.24, handZ, [0.4, 0, -1]) }),
     }));
     const driveKnee = (distance: number, footY: number): Posture => ({

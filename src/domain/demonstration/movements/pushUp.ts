@@ -21,6 +21,7 @@ export function createPushUpDefinition(
     }));
   return {
     camera: { yawDegrees: 56, pitchDegrees: 8 },
+    posterSeconds: 1,
     mistakeYawDegrees: { 'hip-sag': 80, 'hip-pike': 80 },
     props: [MAT],
     form: FORM,
@@ -28,7 +29,7 @@ export function createPushUpDefinition(
       'insufficient-range': { bottomElbowAngle: 130 },
       'hip-sag': { hipBend: -22, bottomElbowAngle: 95 },
       'hip-pike': { hipBend: 50, bottomElbowAngle: 85 },
-      'incomplete-lockout': { topElbowAngle: 123 },
+      'incomplete-lockout': { topElbowAngle: 121 },
     },
     createKeyframes: ({ topElbowAngle, bottomElbowAngle, hipBend }) =>
       createRepetition({

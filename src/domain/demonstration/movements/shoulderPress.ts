@@ -20,6 +20,7 @@ const OVERHEAD = createPressingArm(168);
 
 export const shoulderPress = defineMovement({
   camera: { yawDegrees: 24, pitchDegrees: 8 },
+  posterSeconds: 0.9,
   dumbbells: 'pair',
   mistakeYawDegrees: { 'torso-lean': 76, asymmetry: 8 },
   form: { arms: createPair(OVERHEAD), lean: 0 },

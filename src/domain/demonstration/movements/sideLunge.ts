@@ -27,7 +27,7 @@ function createSideStep(form: typeof BOTTOM, leadingFoot: FootTarget): Posture {
     arms: createArms({
       flexion: 1.6 * pitch + spineFlexion,
       abduction: 8,
-      externalRotation: -24,
+      externalRotation: -19,
       elbowFlexion: 45 + 55 * armLift,
       grip: 0.8,
     }),

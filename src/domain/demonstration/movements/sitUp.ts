@@ -24,6 +24,7 @@ function createCurlUp(footZ: number, pelvisLift: number, spineFlexion: number): 
 
 export const sitUp = defineMovement({
   camera: { yawDegrees: 62, pitchDegrees: 24 },
+  posterSeconds: 1.05,
   props: [MAT],
   form: { footZ: 0.72, pelvisLift: 66, spineFlexion: 46 },
   mistakes: {

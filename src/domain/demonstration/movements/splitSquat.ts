@@ -11,7 +11,7 @@ export type SplitForm = typeof SPLIT_FORM;
 
 export const SPLIT_MISTAKES = {
   'insufficient-range': { hipY: 0.755, rearHeelLift: 40 },
-  'torso-lean': { hipY: 0.55, pitch: 34, spineFlexion: 20 },
+  'torso-lean': { hipY: 0.575, pitch: 18, spineFlexion: 40 },
 };
 
 export const FRONT_FOOT = createFoot([0.12, 0, 0.54], { toeOut: 3, kneeOut: 3 });

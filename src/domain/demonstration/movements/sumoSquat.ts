@@ -9,7 +9,7 @@ const PALMS_TOGETHER = createArms({
   protraction: 6,
   target: {
     space: 'chest',
-    wrist: [0.03, 1.3, 0.25],
+    wrist: [0.03, 1.34, 0.3],
     elbowDirection: [0.7, -1, 0],
     fingerDirection: [-0.09, 0.8, 0.6],
     palmDirection: [-1, 0, 0],
@@ -24,7 +24,7 @@ export const sumoSquat = defineMovement({
     'insufficient-range': { hipY: 0.825, hipZ: -0.04, pitch: 9 },
     'knee-valgus': { kneeOut: -10, hipY: 0.58, hipZ: -0.15, pitch: 26 },
     'stance-too-narrow': { footX: 0.25, toeOut: 26, kneeOut: 28, hipZ: -0.16, pitch: 30 },
-    'torso-lean': { hipY: 0.66, hipZ: -0.22, pitch: 53, spineFlexion: 22 },
+    'torso-lean': { hipY: 0.69, hipZ: -0.22, pitch: 53, spineFlexion: 22 },
   },
   createKeyframes: (form) =>
     createRepetition({

@@ -25,7 +25,7 @@ function createDip(elbowAngle: number): Posture {
     ...STANDING,
     pivot: [0, shoulderY, -0.27 + 0.13 * depth],
     pivotOffset: SHOULDER_OFFSET,
-    pitch: -13 + 14 * depth,
+    pitch: -13 + 14 * Math.min(depth, 1),
     neckFlexion: 10 - 12 * depth,
     arms: HANDS_ON_EDGE,
     legs: createPair(createFoot([0.13, 0, 0.72], { heelLift: -18, toeOut: 5, kneeOut: 2 })),
@@ -38,7 +38,7 @@ export const tricepsDip = defineMovement({
   form: { topElbowAngle: STRAIGHT_ELBOW_DEGREES, bottomElbowAngle: 90 },
   mistakes: {
     'insufficient-range': { bottomElbowAngle: 134 },
-    'excessive-range': { bottomElbowAngle: 60 },
+    'excessive-range': { bottomElbowAngle: 64 },
     'incomplete-lockout': { topElbowAngle: 129, bottomElbowAngle: 85 },
   },
   createKeyframes: ({ topElbowAngle, bottomElbowAngle }) =>

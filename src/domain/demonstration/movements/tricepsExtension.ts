@@ -18,25 +18,25 @@ function createCuppedHands(wristY: number, wristZ: number, tilt: number, elbowFl
   });
 }
 
-const OVERHEAD = createCuppedHands(2.093, 0.04, 0.65);
+const OVERHEAD = createCuppedHands(2.058, 0.04, 0.65);
 
 export const tricepsExtension = defineMovement({
-  camera: { yawDegrees: 68, pitchDegrees: 8 },
+  camera: { yawDegrees: 72, pitchDegrees: 8 },
   dumbbells: 'single',
   mistakeYawDegrees: { 'elbow-drift': 160, 'insufficient-range': 84 },
   form: {
-    middle: createCuppedHands(1.98, -0.125, 0.25),
-    end: createCuppedHands(1.76, -0.17, -0.25),
+    middle: createCuppedHands(1.93, -0.135, 0.25),
+    end: createCuppedHands(1.69, -0.165, -0.25),
     lean: 0,
   },
   mistakes: {
     'insufficient-range': {
-      middle: createCuppedHands(2.06, -0.05, 0.5),
-      end: createCuppedHands(2.005, -0.115, 0.3),
+      middle: createCuppedHands(2.025, -0.05, 0.5),
+      end: createCuppedHands(1.97, -0.115, 0.3),
     },
     'elbow-drift': {
-      middle: createCuppedHands(1.93, -0.115, 0.25, 0.8),
-      end: createCuppedHands(1.75, -0.13, 0.1, 1),
+      middle: createCuppedHands(1.9, -0.115, 0.25, 0.8),
+      end: createCuppedHands(1.72, -0.13, 0.1, 1),
     },
     'torso-lean': { lean: -24 },
   },

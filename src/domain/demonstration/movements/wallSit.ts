@@ -9,10 +9,10 @@ const WALL: Prop = { kind: 'wall', center: { x: 0, y: 0.85, z: -0.33 }, size: { 
 export const wallSit = defineMovement({
   camera: { yawDegrees: 58, pitchDegrees: 12 },
   props: [WALL],
-  form: { hipY: 0.53, pitch: 0, spineFlexion: 0, armFlexion: -8 },
+  form: { hipY: 0.53, pitch: 0, spineFlexion: 0, armFlexion: 80 },
   mistakes: {
     'insufficient-range': { hipY: 0.735 },
-    'torso-lean': { pitch: 24, spineFlexion: 24, armFlexion: 34 },
+    'torso-lean': { pitch: 24, spineFlexion: 24, armFlexion: 108 },
   },
   createKeyframes: ({ hipY, pitch, spineFlexion, armFlexion }) =>
     createHold({
@@ -21,6 +21,12 @@ export const wallSit = defineMovement({
       pitch,
       spineFlexion,
       neckFlexion: -6,
-      arms: createArms({ flexion: armFlexion, abduction: 13, elbowFlexion: 8, grip: 0.15 }),
+      arms: createArms({
+        flexion: armFlexion,
+        abduction: 3,
+        externalRotation: -25,
+        supination: -50,
+        grip: 0.08,
+      }),
     }),
 });

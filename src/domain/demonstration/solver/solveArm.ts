@@ -93,7 +93,7 @@ function reachHandTarget(
   };
 }
 
-/** Scapulohumeral rhythm: the shoulder girdle rises with the upper arm. */
+/** Scapulohumeral rhythm: the shoulder blade turns with the upper arm. More clavicle would be a shrug. */
 function solveShoulderGirdle(chest: Joint, upperArmDirection: Vector3, protraction: number): ShoulderGirdle {
   const elevation = calculateAngleBetween(upperArmDirection, rotateVector(DOWN, chest.rotation));
   const girdleDegrees = clampValue((elevation - 45) * 0.36, -4, 45);
@@ -101,9 +101,9 @@ function solveShoulderGirdle(chest: Joint, upperArmDirection: Vector3, protracti
   const clavicle = createChildJoint(
     chest,
     'clavicle',
-    rotateLocally(protracted, Z_AXIS, girdleDegrees * 0.55),
+    rotateLocally(protracted, Z_AXIS, girdleDegrees * 0.22),
   );
-  const scapulaRotation = rotateLocally(clavicle.rotation, Z_AXIS, girdleDegrees * 0.6);
+  const scapulaRotation = rotateLocally(clavicle.rotation, Z_AXIS, girdleDegrees * 0.8);
   return { clavicle, scapula: createChildJoint(clavicle, 'scapula', scapulaRotation) };
 }
 
