@@ -13,8 +13,8 @@ export interface SceneLayout {
 }
 
 export const SCENE_LAYOUTS = {
-  portrait: { width: 360, height: 640, centerX: 180, floorY: 412, maxWidth: 280, maxHeight: 400 },
-  landscape: { width: 640, height: 360, centerX: 290, floorY: 300, maxWidth: 400, maxHeight: 280 },
+  portrait: { width: 360, height: 640, centerX: 180, floorY: 448, maxWidth: 280, maxHeight: 440 },
+  landscape: { width: 640, height: 360, centerX: 305, floorY: 300, maxWidth: 360, maxHeight: 280 },
 } satisfies Record<string, SceneLayout>;
 
 /** Places the synthetic athlete in a room of either orientation. */

@@ -4,6 +4,9 @@ import { expect, test } from '../support/fixtures';
 const SQUAT = { exerciseId: 'squat', targetReps: 12, restSec: 90 };
 const PUSH_UP = { exerciseId: 'push-up', targetReps: 10, restSec: 60 };
 const PLANK = { exerciseId: 'plank', targetSeconds: 45, restSec: 60 };
+const LUNGE = { exerciseId: 'lunge', targetReps: 10, restSec: 60 };
+/** Leaves frames after the last cue, which draw its fault ring. */
+const FAULT_PLAYBACK_RATE = 10;
 
 async function startWorkout(app, items, cameraSettings) {
   await app.openApp();
@@ -30,7 +33,7 @@ test('camera set', async ({ app, page }) => {
   await page.getByTestId('countdown').waitFor();
   await configureCamera(app, { playbackRate: 0 });
   await app.saveScreenshot('camera-countdown');
-  await configureCamera(app, {});
+  await configureCamera(app, { playbackRate: FAULT_PLAYBACK_RATE });
   await waitForLastStep(page);
   await page.evaluate(() => formcue.recordHeartRate(128));
   await app.saveScreenshot('camera-set');
@@ -62,13 +65,25 @@ test('camera set in landscape', async ({ app, page }) => {
   ];
   await startWorkout(app, [PUSH_UP, PLANK], { steps, isPhoneMoving: true });
   await app.saveScreenshot('camera-framing-landscape');
-  await configureCamera(app, { isPhoneMoving: false });
+  await configureCamera(app, { playbackRate: FAULT_PLAYBACK_RATE, isPhoneMoving: false });
   await waitForLastStep(page);
   await app.saveScreenshot('camera-set-landscape');
   await app.pressButton('common:actions.done');
   await app.saveScreenshot('set-summary-landscape');
   await app.pressButton('common:actions.continue');
   await app.saveScreenshot('rest-landscape');
+});
+
+test('camera set past its target, without a video', async ({ app, page }) => {
+  await page.addInitScript(() => delete window.MediaRecorder);
+  await startWorkout(app, [LUNGE], { steps: [{ type: 'reps', repCount: 10.45 }] });
+  await waitForLastStep(page);
+  await app.saveScreenshot('camera-target-reached');
+  await app.pressButton('common:actions.done');
+  await page.getByText(await app.translateKey('setVideo:unavailable')).click();
+  await app.saveScreenshot('set-summary-no-video');
+  await app.pressButton('cameraSet:summary.redo-set.action');
+  await app.saveScreenshot('set-redo');
 });
 
 test('camera hold', async ({ app, page }) => {

@@ -8,6 +8,8 @@ import { CameraText } from './CameraText';
 import { CAMERA_COLORS } from './cameraTheme';
 
 const LARGE_BUTTON_SIZE = 60;
+/** Fits beside a two-digit count on a screen of 320 pt. */
+export const MIN_BUTTON_WIDTH = 104;
 
 interface CameraIconButtonProps extends PressableScaleProps {
   icon: LucideIcon;
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 120,
+    minWidth: MIN_BUTTON_WIDTH,
     minHeight: LARGE_BUTTON_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

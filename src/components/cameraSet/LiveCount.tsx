@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import type { CameraSetView } from '../../domain/cameraSet/cameraSetView';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatClock, formatNumber } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
+import { MIN_BUTTON_WIDTH } from './CameraButtons';
 import { CameraText } from './CameraText';
 import { LiveIndicators } from './LiveIndicators';
 import { RepDots } from './RepDots';
@@ -16,9 +17,11 @@ interface LiveCountProps {
   target: number;
   isHold: boolean;
   isRecording: boolean;
+  /** Buttons that share the count's rows, so that the panel hides less of the body. */
+  actions?: ReactNode;
 }
 
-export function LiveCount({ view, target, isHold, isRecording }: LiveCountProps): ReactElement {
+export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCountProps): ReactElement {
   const { t } = useTranslation();
   const fontSize = useIsTablet() ? 200 : 140;
   const formatCount = isHold ? formatClock : formatNumber;
@@ -44,9 +47,12 @@ export function LiveCount({ view, target, isHold, isRecording }: LiveCountProps)
           {formatCount(view.count)}
         </CameraText>
         {!isHold && (
-          <View style={styles.sideColumn}>
+          <View style={[styles.sideColumn, Boolean(actions) && styles.wrappingColumn]}>
             <LiveIndicators isRecording={isRecording} />
-            {targetLabel}
+            <View style={styles.targetRow}>
+              {targetLabel}
+              {actions && <View style={styles.actions}>{actions}</View>}
+            </View>
           </View>
         )}
       </View>
@@ -55,6 +61,7 @@ export function LiveCount({ view, target, isHold, isRecording }: LiveCountProps)
           <>
             {targetLabel}
             <LiveIndicators isRecording={isRecording} />
+            {actions}
           </>
         ) : (
           <RepDots reps={view.reps} pendingCount={Math.max(0, target - view.count)} />
@@ -68,5 +75,14 @@ const styles = StyleSheet.create({
   countRow: { flexDirection: 'row', gap: spacing.sm },
   count: { flexShrink: 1, letterSpacing: -8, paddingEnd: spacing.sm },
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.xs },
-  detailRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingColumn: { flexBasis: MIN_BUTTON_WIDTH, paddingTop: 0 },
+  targetRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  actions: { flexDirection: 'row', marginStart: 'auto', marginBottom: spacing.sm },
+  detailRow: { minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
 });

@@ -7,6 +7,7 @@ import { getExercise } from '../../domain/exercises/catalogue';
 import { getTarget } from '../../domain/training/plannedSets';
 import { useCameraSet } from '../../hooks/cameraSet/useCameraSet';
 import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
+import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
 import { formatSetInstructions, formatSetPosition } from '../../i18n/formatWorkout';
 import { useServices } from '../../services/ServicesContext';
 import { useSettingsStore } from '../../store/settingsStore';
@@ -39,6 +40,7 @@ export function LiveSet({
   const { PoseCamera } = useServices().camera;
   const cameraPosition = useSettingsStore((settings) => settings.cameraPosition);
   const hasOverlay = useSettingsStore((settings) => settings.overlay);
+  const isLandscape = useIsLandscape();
   const exercise = getExercise(set.exerciseId);
   const target = getTarget(set);
   const isHold = exercise.mode === 'hold';
@@ -59,6 +61,8 @@ export function LiveSet({
     onClose();
   }
 
+  const actions = <SetActions view={view} onStart={cameraSet.startCountdown} onDone={cameraSet.finishSet} />;
+  const hasActionsInPanel = view.stage === 'running' && !isLandscape;
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
@@ -92,12 +96,18 @@ export function LiveSet({
         }
         panel={
           view.stage === 'running' || view.count > 0 ? (
-            <LiveCount view={view} target={target} isHold={isHold} isRecording={cameraSet.isRecording} />
+            <LiveCount
+              view={view}
+              target={target}
+              isHold={isHold}
+              isRecording={cameraSet.isRecording}
+              actions={hasActionsInPanel && actions}
+            />
           ) : (
             <PlacementGuide exerciseId={exercise.id} colors={CAMERA_COLORS} />
           )
         }
-        actions={<SetActions view={view} onStart={cameraSet.startCountdown} onDone={cameraSet.finishSet} />}
+        actions={!hasActionsInPanel && actions}
       />
     </View>
   );

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
 import { applyOpacity } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { CAMERA_COLORS } from './cameraTheme';
@@ -24,10 +25,10 @@ const STATUS_BAR_SCRIM = [
 
 /** Arranges the controls around the user, who is in the middle in portrait and near the floor in landscape. */
 export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSetLayoutProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
 
-  if (width > height)
+  if (isLandscape)
     return (
       <SafeAreaView style={styles.column}>
         <View style={styles.topRow}>
@@ -55,7 +56,7 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
         style={[styles.plate, styles.bottomPanel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
       >
         {panel}
-        <View style={styles.actions}>{actions}</View>
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
     </>
   );
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   headerColumn: { flex: 1, gap: spacing.md },
   plate: { gap: spacing.md, padding: spacing.lg, backgroundColor: CAMERA_COLORS.plate },
-  cornerPanel: { minWidth: 200, maxWidth: '45%', borderRadius: radius.sheet },
+  cornerPanel: { minWidth: 200, maxWidth: '50%', borderRadius: radius.sheet },
   bottomPanel: { borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
   actions: { flexDirection: 'row', gap: spacing.sm },
   cornerActions: { position: 'absolute', start: spacing.lg, bottom: spacing.lg },

@@ -9,7 +9,8 @@ export function FinishButton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      label={t('workout:finish')}
+      label={t('workout:finishShort')}
+      accessibilityLabel={t('workout:finish')}
       variant="secondary"
       onPress={() => dispatchWorkoutAction({ type: 'finish' })}
     />

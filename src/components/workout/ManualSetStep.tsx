@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getExercise } from '../../domain/exercises/catalogue';
 import { parseNumber, type NumberError } from '../../domain/input/parseNumber';
@@ -26,6 +26,8 @@ import { WeightField } from './WeightField';
 export function ManualSetStep({ set, ...stepProps }: SetStepProps): ReactElement {
   const { t } = useTranslation();
   const { exerciseId } = set;
+  const { width, height } = useWindowDimensions();
+  const artworkSize = Math.min(width * 0.85, height * 0.36);
   const limits = getAmountLimits(exerciseId);
   const [previousSet] = useState(() => findPreviousSet(exerciseId));
   const initialCount = getTarget(set) || (previousSet && getRecordCount(previousSet));
@@ -59,7 +61,7 @@ export function ManualSetStep({ set, ...stepProps }: SetStepProps): ReactElement
         />
       </Card>
       <View style={styles.artwork}>
-        <ExerciseArtwork exerciseId={exerciseId} width={280} height={280} />
+        <ExerciseArtwork exerciseId={exerciseId} width={artworkSize} height={artworkSize} />
         {getTarget(set) > 0 && <Tag label={t('workout:manual.target', { target: formatTarget(set) })} />}
       </View>
       <Button

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
-
-const MIN_TWO_COLUMN_WIDTH = 640;
 
 interface StepColumnsProps {
   first: ReactNode;
@@ -13,13 +12,19 @@ interface StepColumnsProps {
   isCentered?: boolean;
 }
 
-/** Two columns on a tablet or on a phone that lies on its side, and one otherwise. */
+/** Two columns in landscape, and one in portrait. */
 export function StepColumns({ first, second, isCentered }: StepColumnsProps): ReactElement {
-  const isSideBySide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const isLandscape = useIsLandscape();
   const isTablet = useIsTablet();
-  const columnStyle = [styles.column, isSideBySide && styles.half];
+  const columnStyle = [styles.column, isLandscape && styles.half];
   return (
-    <View style={[styles.column, isSideBySide && styles.row, isTablet && isCentered && styles.centered]}>
+    <View
+      style={[
+        styles.column,
+        isLandscape && styles.row,
+        isLandscape && isTablet && isCentered && styles.centered,
+      ]}
+    >
       <View style={columnStyle}>{first}</View>
       <View style={columnStyle}>{second}</View>
     </View>

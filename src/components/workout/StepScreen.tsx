@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCurrentSet } from '../../domain/workout/workout';
+import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
 import { formatSetPosition, formatWorkoutTitle } from '../../i18n/formatWorkout';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -13,6 +14,7 @@ interface StepScreenProps extends StepProps {
   heading?: { title: string; subtitle: string };
   /** Shown before the options button. */
   headerAction?: ReactNode;
+  /** Uses the full width in landscape, for `StepColumns`. */
   isWide?: boolean;
   footer?: ReactNode;
   children: ReactNode;
@@ -22,6 +24,7 @@ interface StepScreenProps extends StepProps {
 export function StepScreen(props: StepScreenProps): ReactElement {
   const { workout, heading, headerAction, isWide, footer, children, onClose, onOpenOptions } = props;
   const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
   const set = getCurrentSet(workout);
   const defaultHeading = set
     ? { title: t(`catalogue:exercises.${set.exerciseId}.name`), subtitle: formatSetPosition(workout) }
@@ -43,7 +46,7 @@ export function StepScreen(props: StepScreenProps): ReactElement {
           </>
         )
       }
-      isWide={isWide}
+      isWide={isWide && isLandscape}
       footer={footer}
     >
       {children}

@@ -53,6 +53,17 @@ test('draws nothing on the face, wherever the arm is', () => {
   );
 });
 
+test('draws nothing where a descending face is 60 ms after the frame', () => {
+  const dropPerFrame = pose.landmarks[LANDMARK_INDEX.shoulder.left].y - pose.landmarks[0].y;
+  const landmarks = pose.landmarks.map((landmark) => ({ ...landmark, y: landmark.y - dropPerFrame }));
+  const nextNose = projectLandmark({ ...pose.landmarks[0], y: pose.landmarks[0].y + dropPerFrame }, PREVIEW);
+
+  const { bones } = createOverlay(pose.landmarks, PREVIEW, {}, { landmarks, ageMs: 60 });
+
+  const distances = bones.flatMap(sampleLine).map((point) => measureDistance(point, nextNose));
+  expect(Math.min(...distances)).toBeGreaterThan(30);
+});
+
 test('rings only the side that a fault names', () => {
   const { faultRings } = createOverlay(pose.landmarks, PREVIEW, {
     fault: { landmark: 'knee', side: 'left' },

@@ -32,6 +32,12 @@ export interface OverlayMarks {
   fault?: { landmark: LandmarkName; side?: BodySide };
 }
 
+/** The landmarks of the frame that was `ageMs` before the current one. */
+export interface PreviousPose {
+  landmarks: ImageLandmark[];
+  ageMs: number;
+}
+
 /** In preview points. A joint is a line of zero length, which a round cap draws as a dot. */
 export interface Overlay {
   bones: Line[];
@@ -45,6 +51,8 @@ const FACE_LANDMARK_COUNT = 11;
 /** The face's radius is at least this fraction of the torso, because its landmarks bunch up in profile. */
 const MIN_FACE_TO_TORSO_RATIO = 0.22;
 const FACE_RADIUS_SCALE = 1.3;
+/** The preview is ahead of the landmarks by the inference time, so the face is also predicted this far on. */
+const FACE_PREDICTION_TIMES_MS = [60, 120];
 /** Half of the widest stroke. */
 const STROKE_CLEARANCE = 8;
 const ARC_RADIUS = 34;
@@ -92,6 +100,19 @@ function findFace(points: ImageLandmark[]): Circle {
   return { ...center, radius: radius + STROKE_CLEARANCE };
 }
 
+/** Returns the face, and where its velocity takes it before the overlay is drawn. */
+function listFaceAreas(points: ImageLandmark[], preview: Preview, previous?: PreviousPose): Circle[] {
+  const face = findFace(points);
+  if (!previous || previous.ageMs <= 0) return [face];
+  const previousFace = findFace(previous.landmarks.map((landmark) => projectLandmark(landmark, preview)));
+  const predictions = FACE_PREDICTION_TIMES_MS.map((timeMs) => ({
+    x: face.x + ((face.x - previousFace.x) * timeMs) / previous.ageMs,
+    y: face.y + ((face.y - previousFace.y) * timeMs) / previous.ageMs,
+    radius: face.radius,
+  }));
+  return [face, ...predictions];
+}
+
 function createAngleArc([start, vertex, end]: Vector2[]): Line[] {
   const startRadians = measureDirection(vertex, start);
   const difference = measureDirection(vertex, end) - startRadians;
@@ -114,11 +135,12 @@ function listLabelCenters(
   isMirrored: boolean,
 ): Vector2[] {
   const bodyPoints = [shoulder, hip, knee, ankle].map((landmark) => points[landmark[side]]);
-  if (measureExtent(bodyPoints.map(({ x }) => x)) < measureExtent(bodyPoints.map(({ y }) => y))) {
-    const offset = (side === 'left') === isMirrored ? -LABEL_DISTANCE : LABEL_DISTANCE;
-    return [offset, -offset].map((offsetX) => ({ x: vertex.x + offsetX, y: vertex.y }));
-  }
   const [shoulderPoint, hipPoint] = bodyPoints;
+  if (measureExtent(bodyPoints.map(({ x }) => x)) < measureExtent(bodyPoints.map(({ y }) => y))) {
+    const left = { x: Math.min(vertex.x, hipPoint.x) - LABEL_DISTANCE, y: vertex.y };
+    const right = { x: Math.max(vertex.x, hipPoint.x) + LABEL_DISTANCE, y: vertex.y };
+    return (side === 'left') === isMirrored ? [left, right] : [right, left];
+  }
   const top = Math.min(vertex.y, hipPoint.y, (shoulderPoint.y + hipPoint.y) / 2);
   return [
     { x: (vertex.x + hipPoint.x) / 2, y: top - LABEL_VERTICAL_DISTANCE },
@@ -126,9 +148,11 @@ function listLabelCenters(
   ];
 }
 
-function isLabelClear(center: Vector2, face: Circle, { width }: Preview): boolean {
+function isLabelClear(center: Vector2, faceAreas: Circle[], { width }: Preview): boolean {
   const isOnScreen = center.x >= LABEL_CLEARANCE && center.x <= width - LABEL_CLEARANCE;
-  return isOnScreen && measureDistance(center, face) > face.radius + LABEL_CLEARANCE;
+  return (
+    isOnScreen && faceAreas.every((face) => measureDistance(center, face) > face.radius + LABEL_CLEARANCE)
+  );
 }
 
 /** Returns the shapes to draw over the body. None of them touches the face. */
@@ -136,10 +160,12 @@ export function createOverlay(
   landmarks: ImageLandmark[],
   preview: Preview,
   { angle, fault }: OverlayMarks,
+  previous?: PreviousPose,
 ): Overlay {
   const points = landmarks.map((landmark) => projectLandmark(landmark, preview));
-  const face = findFace(points);
-  const clipLines = (lines: Line[]): Line[] => lines.flatMap((line) => subtractCircle(line, face));
+  const faceAreas = listFaceAreas(points, preview, previous);
+  const clipLines = (lines: Line[]): Line[] =>
+    faceAreas.reduce((parts, face) => parts.flatMap((part) => subtractCircle(part, face)), lines);
   const connectPoints = (indexPairs: number[][]): Line[] =>
     indexPairs
       .filter((indices) => indices.every((index) => isDrawable(points[index])))
@@ -164,6 +190,6 @@ export function createOverlay(
         .filter(isDrawable)
         .flatMap((point) => createArcLines({ ...point, radius: FAULT_RING_RADIUS }, 0, 2 * Math.PI)),
     ),
-    angleLabelCenter: labelCenters.find((center) => isLabelClear(center, face, preview)) ?? null,
+    angleLabelCenter: labelCenters.find((center) => isLabelClear(center, faceAreas, preview)) ?? null,
   };
 }

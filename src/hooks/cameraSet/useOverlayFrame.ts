@@ -4,10 +4,15 @@ import { Dimensions } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Banner } from '../../domain/cameraSet/cameraSetView';
-import { createOverlay, type OverlayMarks } from '../../domain/cameraSet/createOverlay';
+import {
+  createOverlay,
+  type Overlay,
+  type OverlayMarks,
+  type Preview,
+} from '../../domain/cameraSet/createOverlay';
 import { formatSvgPath } from '../../domain/cameraSet/overlayGeometry';
 import type { JointName } from '../../domain/pose/landmarks';
-import type { PoseFrame, Vector2 } from '../../domain/pose/types';
+import type { ImageLandmark, PoseFrame, Vector2 } from '../../domain/pose/types';
 import type { LiveState } from '../../domain/tracking/types';
 import { useSettingsStore } from '../../store/settingsStore';
 
@@ -22,19 +27,18 @@ const EMPTY_FRAME: OverlayFrame = {
   label: null,
 };
 
-function createOverlayFrame(
-  frame: PoseFrame,
-  liveState: LiveState | null,
-  marks: OverlayMarks,
-): OverlayFrame {
-  const { overlay: isEnabled, cameraPosition } = useSettingsStore.getState();
-  const landmarks = liveState ? liveState.landmarks : frame.pose?.landmarks;
-  if (!isEnabled || !landmarks) return EMPTY_FRAME;
-
+function getPreview({ imageWidth, imageHeight }: PoseFrame): Preview {
   const { width, height } = Dimensions.get('window');
-  const { imageWidth, imageHeight } = frame;
-  const preview = { width, height, imageWidth, imageHeight, isMirrored: cameraPosition === 'front' };
-  const { bones, joints, angleArc, faultRings, angleLabelCenter } = createOverlay(landmarks, preview, marks);
+  const isMirrored = useSettingsStore.getState().cameraPosition === 'front';
+  return { width, height, imageWidth, imageHeight, isMirrored };
+}
+
+function createOverlayFrame(
+  overlay: Overlay,
+  { width, height }: Preview,
+  angleDegrees: number,
+): OverlayFrame {
+  const { bones, joints, angleArc, faultRings, angleLabelCenter } = overlay;
   return {
     paths: {
       bones: formatSvgPath(bones),
@@ -45,7 +49,7 @@ function createOverlayFrame(
     label: angleLabelCenter && {
       x: angleLabelCenter.x - width / 2,
       y: angleLabelCenter.y - height / 2,
-      text: i18next.t('cameraSet:degrees', { value: Math.round(liveState?.keyAngleDegrees ?? 0) }),
+      text: i18next.t('cameraSet:degrees', { value: Math.round(angleDegrees) }),
     },
   };
 }
@@ -60,6 +64,7 @@ export function useOverlayFrame(
 } {
   const overlayFrame = useSharedValue(EMPTY_FRAME);
   const fault = useRef<OverlayMarks['fault']>(undefined);
+  const lastPose = useRef<{ landmarks: ImageLandmark[]; timestampMs: number }>(undefined);
 
   useEffect(() => {
     fault.current =
@@ -68,8 +73,20 @@ export function useOverlayFrame(
 
   const drawFrame = useCallback(
     (frame: PoseFrame, liveState: LiveState | null) => {
+      const landmarks = liveState ? liveState.landmarks : frame.pose?.landmarks;
+      if (!landmarks || !useSettingsStore.getState().overlay) {
+        overlayFrame.set(EMPTY_FRAME);
+        return;
+      }
+      const previous = lastPose.current && {
+        landmarks: lastPose.current.landmarks,
+        ageMs: frame.timestampMs - lastPose.current.timestampMs,
+      };
+      lastPose.current = { landmarks, timestampMs: frame.timestampMs };
       const angle = liveState ? { joint: keyJoint, side: liveState.side } : undefined;
-      overlayFrame.set(createOverlayFrame(frame, liveState, { angle, fault: fault.current }));
+      const preview = getPreview(frame);
+      const overlay = createOverlay(landmarks, preview, { angle, fault: fault.current }, previous);
+      overlayFrame.set(createOverlayFrame(overlay, preview, liveState?.keyAngleDegrees ?? 0));
     },
     [keyJoint, overlayFrame],
   );
