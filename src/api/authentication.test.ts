@@ -15,6 +15,7 @@ import {
 import { FAULTS } from '../../test/account/FaultyTransport';
 import { createSession } from '../../test/createSession';
 import { getIsPro } from '../store/entitlementStore';
+import { useCloudSyncStore } from '../store/integrations/cloudSyncStore';
 import { deleteAccount, signOut } from './authentication';
 
 const DELETION_PATTERN = /^DELETE .*me$/;
@@ -124,5 +125,17 @@ describe('deleteAccount', () => {
     }
 
     expect(sessionCounts.join('')).toMatch(/^2{1,3}0{5,}$/);
+  });
+
+  test('a kill at any step that erases the history also leaves the cloud copy to be erased', async () => {
+    await runAction(() => useCloudSyncStore.saveState({ isEnabled: true }));
+    const diskStates = recordDiskStates(services);
+    await requestDeletion();
+
+    for (const diskState of [...diskStates]) {
+      await launchApp(createPhoneServices(server, diskState));
+      const isCloudErasePending = useCloudSyncStore.getState().pendingErase !== null;
+      expect(isCloudErasePending).toBe(listSessionIds().length === 0);
+    }
   });
 });

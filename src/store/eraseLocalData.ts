@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { endAccountSession } from '../api/accountSession';
 import type { Services } from '../services/types';
-import { eraseWithCloudCopy } from './integrations/cloudSync';
+import { scheduleCloudErase } from './integrations/cloudSync';
+import { CLOUD_SYNC_KEY } from './integrations/cloudSyncStore';
 import { createPersistedStore } from './persistence/createPersistedStore';
 import { eraseStores, getStorage } from './persistence/hydration';
 
@@ -17,23 +18,17 @@ export function isErasurePending(): boolean {
   return erasureStore.getState().isPending;
 }
 
-/** `eraseStores` removes keys in no particular order, and `ERASURE_KEY` must outlast the others. */
-async function removeUserValues({ storage }: Services): Promise<void> {
-  const keys = (await storage.getAllKeys()).filter((key) => key !== ERASURE_KEY);
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
-}
-
 /**
  * Removes everything that this device holds about the user, for both Delete account and Erase all data.
  * The next launch repeats an interrupted call, so each step must be idempotent.
  */
 export async function eraseLocalData(services: Services): Promise<void> {
   void erasureStore.saveState({ isPending: true });
+  scheduleCloudErase();
   // Unlike `saveState`, a flush also resolves when storage is full.
   await getStorage().writeQueue.flushWrites();
   await endAccountSession(services);
-  await eraseWithCloudCopy(async () => {
-    await removeUserValues(services);
-    await eraseStores();
-  });
+  await eraseStores([ERASURE_KEY, CLOUD_SYNC_KEY]);
+  void erasureStore.saveState({ isPending: false });
+  await getStorage().writeQueue.flushWrites();
 }

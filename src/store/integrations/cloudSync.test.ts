@@ -3,12 +3,13 @@ import { FakePlatformCloud } from '../../../dev/integration/FakePlatformCloud';
 import { createSession } from '../../../test/createSession';
 import { setUpServices } from '../../../test/renderWithServices';
 import { getDeviceId } from '../deviceStore';
+import { eraseLocalData } from '../eraseLocalData';
 import { deleteSession, saveSession, useHistoryStore } from '../historyStore';
-import { eraseStores, hydrateStores } from '../persistence/hydration';
+import { hydrateStores } from '../persistence/hydration';
 import { updateProfile, useProfileStore } from '../profileStore';
 import { createSnapshot, restoreSnapshot } from '../snapshot';
 import { getDeviceFileName } from './cloudFiles';
-import { disableCloudSync, enableCloudSync, eraseWithCloudCopy, syncWithCloud } from './cloudSync';
+import { disableCloudSync, enableCloudSync, syncWithCloud } from './cloudSync';
 import { useCloudStatusStore, useCloudSyncStore } from './cloudSyncStore';
 
 const NEWER_FILE_TEXT = '{"format":"formcue-snapshot","schemaVersion":99}';
@@ -38,7 +39,7 @@ async function launchAndSync(device) {
 
 async function eraseAndSync(device) {
   jest.advanceTimersByTime(1000);
-  await eraseWithCloudCopy(eraseStores);
+  await eraseLocalData(device);
   await syncWithCloud(device);
 }
 
@@ -247,9 +248,7 @@ describe('while sync is on', () => {
     test('is not undone by a download that was running', async () => {
       const cloud = phone.platformCloud;
       const fileText = await cloud.readFile(getDeviceFileName(getDeviceId()));
-      jest
-        .spyOn(cloud, 'readFile')
-        .mockImplementation(() => eraseWithCloudCopy(eraseStores).then(() => fileText));
+      jest.spyOn(cloud, 'readFile').mockImplementation(() => eraseLocalData(phone).then(() => fileText));
       await saveSession(createSession());
 
       await syncWithCloud(phone);

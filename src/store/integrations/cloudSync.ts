@@ -9,7 +9,6 @@ import { serializeSnapshot } from '../../domain/sync/snapshotFile';
 import { CloudError, type CloudFile, type PlatformCloud } from '../../services/platformCloud';
 import type { Services } from '../../services/types';
 import { getDeviceId } from '../deviceStore';
-import { getStorage } from '../persistence/hydration';
 import { applySnapshot, createSnapshot } from '../snapshot';
 import {
   eraseCloudFiles,
@@ -142,12 +141,10 @@ function planCloudErase(): PendingErase | null {
   return joinedAt === null ? null : { deviceId: getDeviceId(), erasedAt: null };
 }
 
-/** Stops sync, runs `eraseStores`, and leaves the cloud copy to be erased as soon as the cloud is reachable. */
-export async function eraseWithCloudCopy(eraseStores: () => Promise<void>): Promise<void> {
-  const pendingErase = planCloudErase();
-  void useCloudSyncStore.saveState({ isEnabled: false, pendingErase });
-  await eraseStores();
-  if (pendingErase) void useCloudSyncStore.saveState({ pendingErase });
-  // Unlike `saveState`, a flush also resolves when storage is full.
-  await getStorage().writeQueue.flushWrites();
+/** Stops sync, and leaves the cloud copy to be erased as soon as the cloud is reachable. */
+export function scheduleCloudErase(): void {
+  void useCloudSyncStore.saveState({
+    ...useCloudSyncStore.getInitialState(),
+    pendingErase: planCloudErase(),
+  });
 }

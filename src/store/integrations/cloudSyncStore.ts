@@ -26,7 +26,9 @@ const cloudSyncSchema = z.object({
   pendingErase: pendingEraseSchema.nullable(),
 });
 
-export const useCloudSyncStore = createPersistedStore('cloudSync', cloudSyncSchema, {
+export const CLOUD_SYNC_KEY = 'cloudSync';
+
+export const useCloudSyncStore = createPersistedStore(CLOUD_SYNC_KEY, cloudSyncSchema, {
   isEnabled: false,
   joinedAt: null,
   erasedAt: null,

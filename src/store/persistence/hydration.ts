@@ -33,5 +33,7 @@ export function hydrateStores(storage: KeyValueStorage): Promise<void> {
 /** Empties storage and returns every store to its initial state, except for `keptKeys`. */
 export async function eraseStores(keptKeys: readonly string[] = []): Promise<void> {
   await getStorage().eraseAllValues(keptKeys);
+  // A write to a kept key that failed on full storage has room now.
+  await getStorage().writeQueue.flushWrites();
   await loadAllStores();
 }
