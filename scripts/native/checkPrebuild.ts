@@ -10,11 +10,15 @@ import { assertIncludesAll, PrebuiltProject } from './PrebuiltProject';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const FIREBASE_PACKAGES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
-const SHARED_PACKAGES = ['expo-notifications', 'react-native-fast-tflite', 'react-native-vision-camera'];
+const SHARED_PACKAGES = [
+  '@expo/ui',
+  'expo-notifications',
+  'react-native-fast-tflite',
+  'react-native-vision-camera',
+];
 
 const LINKED_PACKAGES = {
   ios: [
-    '@expo/ui',
     '@kingstinct/react-native-healthkit',
     '@react-native-ai/apple',
     'expo-widgets',
