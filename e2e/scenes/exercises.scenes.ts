@@ -1,3 +1,4 @@
+import { EXERCISES } from '../../src/domain/exercises/catalogue';
 import { disableWebGl, getFigureCanvas } from '../support/exercises';
 import { test } from '../support/fixtures';
 import { loadSampleHistory } from '../support/history';
@@ -30,11 +31,11 @@ test('exercise detail', async ({ app, page }) => {
 });
 
 test('BETA exercise', async ({ app, page }) => {
-  await app.openApp('/exercises/side-plank');
+  await app.openApp(`/exercises/${EXERCISES.find(({ beta }) => beta).id}`);
   await grantPro(app);
   await getFigureCanvas(page).waitFor();
   await app.pressButton('demonstration:controls.pause');
-  await app.saveScreenshot('exercise-detail-hold');
+  await app.saveScreenshot('exercise-detail-badge');
   await app.pressButton('library:beta.title');
   await app.saveScreenshot('exercise-detail-beta');
 });

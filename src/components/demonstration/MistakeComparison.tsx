@@ -32,6 +32,11 @@ export function MistakeComparison({
   const { t } = useTranslation();
   return (
     <Card>
+      <SegmentedControl
+        options={FORM_VARIANTS.map((value) => ({ value, label: t(`demonstration:variants.${value}`) }))}
+        selectedValue={variant}
+        onSelect={onSelectVariant}
+      />
       <View style={styles.header}>
         <IconTile icon={TriangleAlert} color="warning" />
         <View style={styles.text}>
@@ -53,11 +58,6 @@ export function MistakeComparison({
           />
         )}
       </View>
-      <SegmentedControl
-        options={FORM_VARIANTS.map((value) => ({ value, label: t(`demonstration:variants.${value}`) }))}
-        selectedValue={variant}
-        onSelect={onSelectVariant}
-      />
     </Card>
   );
 }
