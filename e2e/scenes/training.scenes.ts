@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { createSession, createSetRecord } from '../../test/createSession';
+import { denyCamera } from '../support/cameraSet';
 import { test } from '../support/fixtures';
 import { addSessions, loadSampleHistory } from '../support/history';
 import { grantPro } from '../support/pro';
@@ -57,6 +58,13 @@ test('home', async ({ app }) => {
   await app.saveScreenshot('home');
   await enrollInProgram(app, PROGRAM_ID, { currentDay: 18 });
   await app.saveScreenshot('home-program-finished');
+  await denyCamera(app);
+  await app.navigateTo('CameraSet', { exerciseId: 'squat' });
+  await app.pressButton('common:actions.logManually');
+  await app.pressButton('workout:manual.save');
+  await enrollInProgram(app, PROGRAM_ID);
+  await app.openApp();
+  await app.saveScreenshot('home-open-workout');
 });
 
 test('programs and workout summary', async ({ app }) => {

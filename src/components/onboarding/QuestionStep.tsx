@@ -11,7 +11,7 @@ import { QuizStep, type QuizStepPosition } from './QuizStep';
 
 /** Two columns of tiles need this window width, in points at the default text size. */
 const MIN_GRID_WIDTH = 350;
-const GRID_QUESTIONS: (keyof QuizAnswers)[] = ['goal', 'equipment'];
+const TILE_QUESTIONS: (keyof QuizAnswers)[] = ['goal', 'equipment'];
 
 interface QuestionStepProps extends QuizStepPosition {
   question: keyof QuizAnswers;
@@ -24,8 +24,9 @@ interface QuestionStepProps extends QuizStepPosition {
 export function QuestionStep({ question, answers, onChange, ...stepProps }: QuestionStepProps): ReactElement {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
-  const isGrid = GRID_QUESTIONS.includes(question) && width / fontScale >= MIN_GRID_WIDTH;
-  const illustrationSize = isGrid
+  const options = createQuizOptions()[question];
+  const isTile = TILE_QUESTIONS.includes(question) && width / fontScale >= MIN_GRID_WIDTH;
+  const illustrationSize = isTile
     ? Math.min(width * 0.36, height * 0.17)
     : Math.min(width * 0.24, height * 0.14) / fontScale;
   return (
@@ -36,18 +37,18 @@ export function QuestionStep({ question, answers, onChange, ...stepProps }: Ques
       skipLabel={t('onboarding:quiz.skip')}
       canContinue={answers[question] !== undefined}
     >
-      <View role="radiogroup" style={[styles.options, isGrid && styles.grid]}>
-        {createQuizOptions()[question].map(({ value, ...content }, index) => (
+      <View role="radiogroup" style={[styles.options, isTile && styles.grid]}>
+        {options.map(({ value, ...content }, index) => (
           <FadeInView
             key={value}
             index={index}
             testID={`quiz-${question}-${value}`}
-            style={isGrid && styles.cell}
+            style={isTile && (options.length > 2 ? styles.halfWidthCell : styles.fullWidthCell)}
           >
             <OptionCard
               {...content}
               illustrationSize={illustrationSize}
-              isTile={isGrid}
+              isTile={isTile}
               isSelected={value === answers[question]}
               onSelect={() => onChange({ ...answers, [question]: value })}
             />
@@ -61,5 +62,6 @@ export function QuestionStep({ question, answers, onChange, ...stepProps }: Ques
 const styles = StyleSheet.create({
   options: { gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexBasis: '40%', flexGrow: 1 },
+  fullWidthCell: { width: '100%' },
+  halfWidthCell: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { calculateLevelOffset, suggestProgram, type QuizAnswers } from '../../domain/training/quiz';
 import { useTodayWorkout } from '../../hooks/programs/useTodayWorkout';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -26,6 +27,7 @@ export function SuggestionStep({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTablet = useIsTablet();
   const program = suggestProgram(answers);
   const isInProgress = useTodayWorkout()?.program === program;
   const levelReason = calculateLevelOffset(program, answers) < 0 ? 'easier' : 'matching';
@@ -61,9 +63,11 @@ export function SuggestionStep({
           </FadeInView>
         ))}
       </Section>
-      <Section title={t('onboarding:suggestion.firstWorkout')}>
-        <ThumbnailRow items={program.days[0].items} />
-      </Section>
+      {isTablet && (
+        <Section title={t('onboarding:suggestion.firstWorkout')}>
+          <ThumbnailRow items={program.days[0].items} />
+        </Section>
+      )}
     </Screen>
   );
 }

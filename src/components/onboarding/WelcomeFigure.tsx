@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../i18n/format';
+import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -40,24 +41,42 @@ export function WelcomeFigure(): ReactElement {
   const repCount = useRepCount(store);
   return (
     <View aria-hidden style={styles.container}>
-      <FigureBackdrop />
-      <FigureViewport exerciseId={EXERCISE_ID} store={store} style={styles.figure} />
+      <View style={styles.fill}>
+        <FigureBackdrop />
+        <FigureViewport exerciseId={EXERCISE_ID} store={store} style={styles.fill} />
+      </View>
       <FadeInView index={3} style={styles.counterPosition}>
         <Card style={styles.counter}>
-          <RingMeter fraction={repCount / TARGET_REP_COUNT} size={72}>
-            <AppText variant="largeTitle" isNumeric maxFontSizeMultiplier={1}>
+          <RingMeter fraction={repCount / TARGET_REP_COUNT} size={76} strokeWidth={5}>
+            <AppText variant="title" isNumeric maxFontSizeMultiplier={1}>
               {formatNumber(repCount)}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.counterLabel}
+            >
+              {t('common:labels.reps')}
             </AppText>
           </RingMeter>
         </Card>
       </FadeInView>
       <FadeInView index={6}>
-        <Card style={styles.cue}>
+        <View style={[styles.cue, { backgroundColor: applyOpacity(colors.accent, TINT_OPACITY) }]}>
           <Volume2 size={18} color={colors.accent} />
-          <AppText variant="label" weight="semibold" maxFontSizeMultiplier={1.2} style={styles.cueText}>
+          <AppText
+            variant="label"
+            weight="semibold"
+            color="accent"
+            maxFontSizeMultiplier={1.2}
+            style={styles.cueText}
+          >
             {t('coaching:messages.knee-valgus.cue')}
           </AppText>
-        </Card>
+        </View>
       </FadeInView>
     </View>
   );
@@ -65,15 +84,17 @@ export function WelcomeFigure(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, width: '100%', maxWidth: 520, minHeight: 240, alignSelf: 'center' },
-  figure: { flex: 1 },
+  fill: { flex: 1 },
   // The figure is not mirrored in a right-to-left layout, so the counter is not either.
   counterPosition: { position: 'absolute', top: '6%', width: '100%', direction: 'ltr' },
-  counter: { alignSelf: 'flex-start', padding: 6, borderRadius: radius.full },
+  counter: { alignSelf: 'flex-start', padding: spacing.xs, borderRadius: radius.full },
+  counterLabel: { maxWidth: 52, marginTop: -spacing.xs },
   cue: {
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.full,
   },

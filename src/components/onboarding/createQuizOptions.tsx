@@ -15,7 +15,7 @@ import { CoverArtwork } from '../programs/CoverArtwork';
 import { GOAL_COLOR_NAMES } from '../programs/goalAppearance';
 import type { OptionContent } from './OptionCard';
 
-const RING_SIZE = 64;
+const RING_SIZE = 56;
 const GOAL_EXERCISE_IDS = {
   fitness: 'lunge',
   strength: 'biceps-curl',

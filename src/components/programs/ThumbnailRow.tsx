@@ -5,6 +5,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { clampValue } from '../../domain/math';
 import type { PlannedSet } from '../../domain/training/plan';
 import { listExerciseIds } from '../../domain/training/plannedSets';
+import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { radius } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -52,6 +53,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,
-    backgroundColor: colors.surfaceElevated,
+    backgroundColor: applyOpacity(colors.textSecondary, TINT_OPACITY),
   },
 }));

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { createSession, createSetRecord } from '../../../test/createSession';
 import { EmptyScreen, renderStack } from '../../../test/renderStack';
@@ -171,6 +172,19 @@ describe('finishing', () => {
     await pressLabel(answer);
 
     expect(getSessions()[0].sets).toHaveLength(expectedSetCount);
+  });
+
+  test('a date before the first workout can be chosen', async () => {
+    const pastDate = dayjs().subtract(1, 'month').date(15);
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Date, Today');
+    await pressLabel('Previous month');
+
+    await pressLabel(new RegExp(pastDate.format('MMMM D')));
+    await pressLabel('Finish');
+
+    expect(getSessions()[0].localDate).toBe(pastDate.format('YYYY-MM-DD'));
   });
 
   test('the next log starts empty', async () => {
