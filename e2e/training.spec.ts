@@ -73,7 +73,10 @@ test('a swipe deletes a logged set', async ({ app, page }) => {
   await expect(page.getByTestId('log-totals')).toContainText('2 sets');
 });
 
-test('acceptance: Pro gate, Routine Builder opens the paywall and then the builder', async ({ app, page }) => {
+test('acceptance: Pro gate, Routine Builder opens the paywall and then the builder', async ({
+  app,
+  page,
+}) => {
   await app.openApp('/programs');
   await app.getButton('Routine Builder').click();
   await expect(app.getButton('Unlock Pro')).toBeVisible();

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { createSession, createSetRecord } from '../../test/createSession';
-import { denyCamera } from '../support/cameraSet';
+import { denyCamera, startSyntheticSet } from '../support/cameraSet';
 import { test } from '../support/fixtures';
 import { addSessions, loadSampleHistory } from '../support/history';
 import { grantPro } from '../support/pro';
@@ -98,6 +98,17 @@ test('programs and workout summary', async ({ app }) => {
   await app.navigateTo('ProgramDetail', { programId: 'core-foundations' });
   await app.pressButton('programs:start.label');
   await app.saveScreenshot('program-switch');
+});
+
+test('workout summary with a set video', async ({ app, page }) => {
+  await app.openApp();
+  await startSyntheticSet(app, 'squat', [{ type: 'reps', repCount: 3 }]);
+  await page.getByTestId('live-count').getByText(/[3٣]/).waitFor();
+  await app.pressButton('common:actions.done');
+  await app.pressButton('workout:finish');
+  await app.saveScreenshot('workout-summary-first');
+  await app.getButton(await app.translateKey('setVideo:play')).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('workout-summary-videos');
 });
 
 test('routines', async ({ app, page }) => {

@@ -32,9 +32,7 @@ export function DisclaimerScreen({ navigation }: NativeStackScreenProps<Onboardi
   return (
     <Screen
       navigationButton="back"
-      footer={
-        <Button label={t('onboarding:disclaimer.accept')} onPress={startQuiz} />
-      }
+      footer={<Button label={t('onboarding:disclaimer.accept')} onPress={startQuiz} />}
     >
       <StepHeading title={t('onboarding:disclaimer.title')} message={t('onboarding:disclaimer.message')} />
       {TOPICS.map(({ id, icon }, index) => (

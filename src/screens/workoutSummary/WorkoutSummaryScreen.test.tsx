@@ -4,7 +4,10 @@ import { createSession, createSetRecord } from '../../../test/createSession';
 import { renderStack } from '../../../test/renderStack';
 import { setUpServices } from '../../../test/renderWithServices';
 import { saveSession } from '../../store/historyStore';
+import { useSetVideoStore } from '../../store/setVideoStore';
 import { WorkoutSummaryScreen } from './WorkoutSummaryScreen';
+
+const SESSION_ID = 'finished';
 
 let services;
 
@@ -13,9 +16,12 @@ beforeEach(async () => {
 });
 
 async function openSummary(setOverrides) {
-  const session = createSession({ sets: setOverrides.map((overrides) => createSetRecord(overrides)) });
+  const session = createSession({
+    id: SESSION_ID,
+    sets: setOverrides.map((overrides) => createSetRecord(overrides)),
+  });
   await saveSession(session);
-  const route = { name: 'WorkoutSummary', params: { sessionId: session.id } };
+  const route = { name: 'WorkoutSummary', params: { sessionId: SESSION_ID } };
   renderStack({ WorkoutSummary: WorkoutSummaryScreen }, route, services);
 }
 
@@ -44,4 +50,18 @@ test('shows a new record', async () => {
   await openSummary([{ reps: 8, weightKg: 50 }]);
 
   expect(screen.getByText(/63\.3\skg/)).toBeOnTheScreen();
+});
+
+test('warns about the videos that are not saved', async () => {
+  const video = { workoutId: SESSION_ID, exerciseId: 'squat', finalCount: 10 };
+  useSetVideoStore.setState({
+    videos: [
+      { ...video, id: 'saved', isSaved: true },
+      { ...video, id: 'unsaved', isSaved: false },
+    ],
+  });
+
+  await openSummary([{}, {}]);
+
+  expect(screen.getByText("Leaving deletes 1 set video that you haven't saved.")).toBeOnTheScreen();
 });

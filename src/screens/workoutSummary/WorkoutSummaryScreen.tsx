@@ -16,6 +16,7 @@ import { MissingSession } from '../../components/workoutSummary/MissingSession';
 import { ProgramUpdate } from '../../components/workoutSummary/ProgramUpdate';
 import { SummaryHeader } from '../../components/workoutSummary/SummaryHeader';
 import { SummaryTotals } from '../../components/workoutSummary/SummaryTotals';
+import { UnsavedVideoWarning } from '../../components/workoutSummary/UnsavedVideoWarning';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { RootScreenProps } from '../../navigation/types';
 import { useHistoryStore } from '../../store/historyStore';
@@ -36,11 +37,14 @@ export function WorkoutSummaryScreen({ route, navigation }: RootScreenProps<'Wor
     <Screen
       isWide={isTablet}
       footer={
-        <Button
-          label={t('common:actions.done')}
-          onPress={() => navigation.popToTop()}
-          style={styles.doneButton}
-        />
+        <>
+          <UnsavedVideoWarning sessionId={sessionId} />
+          <Button
+            label={t('common:actions.done')}
+            onPress={() => navigation.popToTop()}
+            style={styles.doneButton}
+          />
+        </>
       }
     >
       <SummaryHeader session={session} />
@@ -48,10 +52,10 @@ export function WorkoutSummaryScreen({ route, navigation }: RootScreenProps<'Wor
         start={
           <>
             <SummaryTotals session={session} />
-            <UnsavedVideos sessionId={sessionId} />
-            <CoachingNote note={session.note} />
-            <ProgramUpdate sessionId={sessionId} />
             <SessionAchievements sessionId={sessionId} />
+            <ProgramUpdate sessionId={sessionId} />
+            <CoachingNote note={session.note} />
+            <UnsavedVideos sessionId={sessionId} />
           </>
         }
         end={
