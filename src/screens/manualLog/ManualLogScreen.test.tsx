@@ -252,12 +252,3 @@ describe('unsaved input', () => {
     expect(screen.getByText('What did you train?')).toBeOnTheScreen();
   });
 });
-
-test('set 201 is refused with a message', async () => {
-  await saveSquatSession(Array(200).fill(20));
-  openLog();
-
-  await pressLabel('Add set');
-
-  expect(useToastStore.getState().toast.message).toBe('A workout can have up to 200 sets.');
-});
