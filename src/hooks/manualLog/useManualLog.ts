@@ -16,6 +16,7 @@ import { saveSession } from '../../store/historyStore';
 import { clearDraft, useManualLogDraftStore } from '../../store/manualLogDraftStore';
 import { useProfileStore } from '../../store/profileStore';
 import { hideToast } from '../../store/toastStore';
+import { retryPendingSessions, useWorkoutStore } from '../../store/workoutStore';
 import { createNewLogValues, createValuesFromSession, findUnfinishedDraft } from './createLogValues';
 
 export interface ManualLogOptions {
@@ -39,13 +40,21 @@ interface ManualLog {
 }
 
 async function storeLog(values: ManualLogValues, original: Session | undefined): Promise<void> {
+  if (original) return saveSession(editSession(original, values));
   const context = {
     nowMs: Date.now(),
     deviceId: getDeviceId(),
     bodyWeightKg: useProfileStore.getState().weightKg,
   };
   // The session id is part of the form, so a repeated submit replaces the same session.
-  await saveSession(original ? editSession(original, values) : createManualSession(values, context));
+  const pendingSessions = [
+    ...useWorkoutStore.getState().pendingSessions,
+    createManualSession(values, context),
+  ];
+  // A pending session outlasts a failed history write, also when the next log replaces the draft.
+  const pendingWrite = useWorkoutStore.saveState({ pendingSessions });
+  retryPendingSessions();
+  await pendingWrite;
   await clearDraft(values.sessionId);
 }
 

@@ -9,6 +9,7 @@ import { saveSession, useHistoryStore } from '../../store/historyStore';
 import { hydrateStores } from '../../store/persistence/hydration';
 import { updateProfile } from '../../store/profileStore';
 import { useToastStore } from '../../store/toastStore';
+import { retryPendingSessions } from '../../store/workoutStore';
 import { ManualLogScreen } from './ManualLogScreen';
 
 let services;
@@ -185,6 +186,24 @@ describe('finishing', () => {
     await pressLabel('Finish');
 
     expect(getSessions()[0].localDate).toBe(pastDate.format('YYYY-MM-DD'));
+  });
+
+  test('a session survives a failed history write followed by a new draft', async () => {
+    const { storage } = services;
+    const setItem = storage.setItem.bind(storage);
+    storage.setItem = (key, value) =>
+      key.startsWith('history') ? Promise.reject(new Error('Storage is full')) : setItem(key, value);
+    openLog();
+    await typeText('Reps, set 1', '8');
+    await pressLabel('Finish');
+    openLog();
+    await typeText('Reps, set 1', '5');
+
+    await restartApp();
+    storage.setItem = setItem;
+    retryPendingSessions();
+
+    expect(getSessions()).toMatchObject([{ sets: [{ reps: 8 }] }]);
   });
 
   test('the next log starts empty', async () => {
