@@ -1,7 +1,9 @@
 import { createSession, createSetRecord } from '../test/createSession';
+import { denyCamera } from './support/cameraSet';
 import { expect, test } from './support/fixtures';
 import { addSessions } from './support/history';
 import { grantPro, setBillingOutcome, uninstallApp } from './support/pro';
+import { enrollInProgram } from './support/training';
 
 const PRO_EXERCISE_URL = '/exercises/burpee';
 
@@ -13,6 +15,25 @@ test('a purchase opens the Pro exercise that a link pointed to', async ({ app, p
   await app.getButton('Unlock Pro').click();
 
   await expect(page.getByRole('heading', { name: 'Burpee' })).toBeVisible();
+});
+
+test('the next day of a Pro program needs Pro, and starts after a purchase', async ({ app, page }) => {
+  await app.openApp();
+  await denyCamera(app);
+  await enrollInProgram(app, 'complete-athlete');
+  await app.getButton('Start workout').click();
+
+  await app.getButton('Unlock Pro').click();
+
+  await expect(page.getByText('Formcue needs the camera')).toBeVisible();
+});
+
+test('a camera set of a Pro exercise needs Pro', async ({ app }) => {
+  await app.openApp();
+
+  await app.navigateTo('CameraSet', { exerciseId: 'burpee' });
+
+  await expect(app.getButton('Unlock Pro')).toBeVisible();
 });
 
 test('a purchase survives a restart while the store is unreachable', async ({ app, page }) => {

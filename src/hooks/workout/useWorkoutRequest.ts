@@ -24,7 +24,7 @@ interface WorkoutRequest {
 }
 
 /** A deep link carries only strings, so it can resume a workout but never start one. */
-function parseRequest(route: ScreenProps['route']): StartRequest | undefined {
+export function parseRequest(route: ScreenProps['route']): StartRequest | undefined {
   if (route.name === 'Workout') return z.object({ plan: workoutPlanSchema }).safeParse(route.params).data;
   const params = z.object({ exerciseId: z.enum(EXERCISE_IDS) }).safeParse(route.params).data;
   return params && { ...params, plan: { items: [] } };

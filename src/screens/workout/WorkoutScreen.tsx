@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,15 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { ScreenBackground } from '../../components/common/ScreenBackground';
 import { StatusMessage } from '../../components/common/StatusMessage';
+import { ProGate } from '../../components/pro/ProGate';
 import { WorkoutPlayer } from '../../components/workout/WorkoutPlayer';
+import { isProWorkout } from '../../domain/pro/isProWorkout';
 import { useWorkoutExit } from '../../hooks/workout/useWorkoutExit';
-import { useWorkoutRequest } from '../../hooks/workout/useWorkoutRequest';
+import { parseRequest, useWorkoutRequest } from '../../hooks/workout/useWorkoutRequest';
 import { formatWorkoutTitle } from '../../i18n/formatWorkout';
 import { useWorkoutStore } from '../../store/workoutStore';
 
-export function WorkoutScreen(): ReactElement {
+function RequestedWorkout(): ReactElement {
   const { t } = useTranslation();
   const workout = useWorkoutStore((state) => state.workout);
   const { status, resumeOpenWorkout, replaceOpenWorkout } = useWorkoutRequest(workout);
@@ -31,5 +34,15 @@ export function WorkoutScreen(): ReactElement {
         <Button label={t('workout:open.replace')} variant="secondary" onPress={replaceOpenWorkout} />
       </StatusMessage>
     </Screen>
+  );
+}
+
+/** Resuming makes no request, so a workout that is open when Pro ends can still be finished. */
+export function WorkoutScreen(): ReactElement {
+  const request = parseRequest(useRoute());
+  return (
+    <ProGate isRequired={request !== undefined && isProWorkout(request.plan, request.exerciseId)}>
+      <RequestedWorkout />
+    </ProGate>
   );
 }
