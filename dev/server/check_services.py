@@ -4,9 +4,9 @@ import asyncio
 import getpass
 import sys
 
-import asyncpg
 import redis
 from sqlalchemy import make_url, text
+from sqlalchemy.exc import DBAPIError
 
 from formcue.config.database import open_maintenance_connection
 from formcue.config.settings import Settings
@@ -31,10 +31,10 @@ async def find_postgresql_problem(database_url: str) -> str | None:
             can_use_database = await connection.scalar(CAN_USE_DATABASE_QUERY, {"name": url.database})
     except OSError:
         return f"PostgreSQL does not answer at {url}. Run:\n  {get_start_command('postgresql', 'postgresql')}"
-    except asyncpg.InvalidAuthorizationSpecificationError as error:
+    except DBAPIError as error:
         role_url = url.set(username="formcue", password="formcue").render_as_string(hide_password=False)
         return (
-            f"PostgreSQL refused the connection: {error}. Run:\n"
+            f"PostgreSQL refused the connection: {error.orig}. Run:\n"
             f"  {PSQL_COMMAND} -c \"CREATE ROLE formcue LOGIN CREATEDB PASSWORD 'formcue'\"\n"
             f"  echo 'DATABASE_URL={role_url}' >> .env"
         )
