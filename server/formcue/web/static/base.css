@@ -128,6 +128,10 @@ body:has(.wide) {
   width: 100%;
 }
 
+.site-footer {
+  justify-content: center;
+}
+
 .site-footer a {
   padding: 12px 0;
   color: var(--text-secondary);

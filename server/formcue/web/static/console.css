@@ -9,11 +9,12 @@
 
 .actions { justify-content: end; }
 .summary { gap: 12px 16px; }
-.summary-text { flex: 1 1 150px; }
+.summary-text { flex: 1 1 180px; }
+h2.summary-text { flex-basis: auto; }
 .summary-text a { color: var(--text-primary); text-decoration-color: var(--text-secondary); }
 .summary-text h3 a:not(:hover) { text-decoration: none; }
 .caption { color: var(--text-secondary); font-size: 0.875rem; }
-.caption :is(a, time) { display: inline-block; }
+.caption :is(a, span, time) { display: inline-block; }
 .caption .tag { margin-inline-end: 4px; }
 blockquote { white-space: pre-line; }
 
@@ -65,7 +66,9 @@ blockquote { white-space: pre-line; }
     white-space: nowrap;
   }
 
-  .summary > form,
-  .summary > form .button { width: 100%; }
+  .summary > .chips { width: 100%; }
+  main form { flex: auto; }
+  main form .button { width: 100%; }
+  .summary > form { flex-basis: 100%; }
   .tile { padding: 12px; }
 }

@@ -11,7 +11,7 @@
         {% else %}
           <span class="tag error" role="status">Suspended</span>
         {% endif %}
-        Joined {{ account.created_at | format_date }}
+        <span>Joined {{ account.created_at | format_date }}</span>
       </p>
     </div>
     {% if account.is_active %}
