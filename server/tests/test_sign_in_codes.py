@@ -58,6 +58,14 @@ async def test_a_temporary_smtp_refusal_is_reported_as_an_outage(sign_in_flow, m
     assert get_error(await sign_in_flow.request_code(EMAIL)) == (503, "mail_unavailable")
 
 
+async def test_no_email_is_sent_unencrypted_when_starttls_is_unavailable(settings, mail_sink):
+    async with run_app(settings.model_copy(update={"smtp_security": "starttls"})) as transport:
+        client = AsyncClient(transport=transport, base_url=BASE_URL)
+        response = await client.post("/api/v1/auth/codes", json={"email": EMAIL})
+
+    assert (get_error(response), mail_sink.messages) == ((503, "mail_unavailable"), [])
+
+
 @pytest.mark.parametrize(
     ("language_tag", "expected_language"),
     [("es-MX", "es"), ("de_DE", "de"), ("ja", "ja"), ("hi", "hi"), ("AR", "ar"), ("fr", "en")],

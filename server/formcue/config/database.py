@@ -6,8 +6,8 @@ from contextlib import asynccontextmanager
 from sqlalchemy import URL, make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 
-# Below the app's 10 s request timeout, so that the app receives the server's error.
-REQUEST_TIMEOUT_SECONDS = 8
+# Closing an unresponsive connection takes 2 s more, and the app waits 10 s for the server's error.
+REQUEST_TIMEOUT_SECONDS = 7
 JOB_TIMEOUT_SECONDS = 600
 
 

@@ -2,7 +2,8 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
-TIMEOUT_SECONDS = 3
+# With its retry and reconnections, a command can wait four times this long. The app waits 10 s.
+TIMEOUT_SECONDS = 2
 
 
 def create_redis_client(redis_url: str) -> Redis:
