@@ -45,6 +45,20 @@ export function createCameraFrame({
   };
 }
 
+/**
+ * Returns the front camera's frame in portrait, labelled as VisionCamera's native frame outputs label it.
+ * The sensor's buffer needs a clockwise quarter turn, which iOS reports as `right` and Android as `left`.
+ */
+export function createFrontCameraFrame(platform, { mirrorMode, enablePhysicalBufferRotation }) {
+  const isOutputMirrored = mirrorMode === 'on';
+  if (platform === 'ios' && enablePhysicalBufferRotation)
+    return { ...createCameraFrame({ isMirrored: isOutputMirrored }), isMirrored: false };
+
+  const frame = createCameraFrame({ orientation: enablePhysicalBufferRotation ? 'up' : 'left' });
+  const orientation = platform === 'ios' ? 'right' : frame.orientation;
+  return { ...frame, orientation, isMirrored: isOutputMirrored };
+}
+
 function runDetector() {
   const centerAnchorIndex = 1960 + 24 * 6;
   const regressions = new Float32Array(2254 * 12);

@@ -1,10 +1,15 @@
 import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
-import { useFrameOutput } from 'react-native-vision-camera';
+import { Camera, useFrameOutput } from 'react-native-vision-camera';
 
 import { isolateWorklet } from '../../../test/isolateWorklet';
-import { createCameraFrame, createMarkerModel, MARKER_POSITION } from '../../../test/visionCameraFrames';
+import {
+  createCameraFrame,
+  createFrontCameraFrame,
+  createMarkerModel,
+  MARKER_POSITION,
+} from '../../../test/visionCameraFrames';
 import { createVisionCameraService } from './createVisionCameraService';
 
 jest.mock('@mediapipe/pose/pose_landmark_full.tflite', () => 'full');
@@ -15,8 +20,8 @@ jest.mock('expo-asset', () => ({
 }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
-  Camera: () => null,
-  CommonResolutions: {},
+  Camera: jest.fn(() => null),
+  CommonResolutions: { VGA_16_9: '16:9', VGA_4_3: '4:3' },
   useFrameOutput: jest.fn(),
   useOrientation: () => 'up',
   useVideoOutput: jest.fn(),
@@ -25,12 +30,15 @@ jest.mock('expo-sensors', () => ({
   Accelerometer: { setUpdateInterval: jest.fn(), addListener: () => ({ remove: jest.fn() }) },
 }));
 
+const EXPECTED_MARKER = { x: expect.closeTo(MARKER_POSITION.x, 2), y: expect.closeTo(MARKER_POSITION.y, 2) };
 const onPoseFrame = jest.fn();
 const onError = jest.fn();
 
-async function renderCamera() {
+const getLastMarker = () => onPoseFrame.mock.lastCall[0].pose.landmarks[0];
+
+async function renderCamera(position = 'back') {
   const { PoseCamera } = createVisionCameraService();
-  render(<PoseCamera position="front" isActive onPoseFrame={onPoseFrame} onError={onError} />);
+  render(<PoseCamera position={position} isActive onPoseFrame={onPoseFrame} onError={onError} />);
   await act(async () => {});
 }
 
@@ -55,11 +63,24 @@ describe.each(['up', 'left', 'down', 'right'])('with buffer orientation %s', (or
 
     await deliverFrame(createCameraFrame({ orientation, pixelFormat, isMirrored }));
 
-    expect(onPoseFrame.mock.lastCall[0].pose.landmarks[0]).toMatchObject({
-      x: expect.closeTo(MARKER_POSITION.x, 2),
-      y: expect.closeTo(MARKER_POSITION.y, 2),
-    });
+    expect(getLastMarker()).toMatchObject(EXPECTED_MARKER);
   });
+});
+
+test('gives upright, unmirrored landmarks from the front camera in portrait', async () => {
+  await renderCamera('front');
+  const { mirrorMode } = Camera.mock.lastCall[0];
+  const { enablePhysicalBufferRotation } = useFrameOutput.mock.lastCall[0];
+
+  await deliverFrame(createFrontCameraFrame(Platform.OS, { mirrorMode, enablePhysicalBufferRotation }));
+
+  expect(getLastMarker()).toMatchObject(EXPECTED_MARKER);
+});
+
+test("requests frames with the aspect ratio of the platform's preview", async () => {
+  await renderCamera();
+
+  expect(useFrameOutput.mock.lastCall[0].targetResolution).toBe(Platform.OS === 'ios' ? '16:9' : '4:3');
 });
 
 test("converts the platform's timestamp unit to milliseconds", async () => {

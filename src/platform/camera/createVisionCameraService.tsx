@@ -1,5 +1,5 @@
-import { useCallback, useImperativeHandle, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useImperativeHandle, useMemo, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, useVideoOutput, VisionCamera } from 'react-native-vision-camera';
 
 import type { PoseFrame } from '../../domain/pose/types';
@@ -30,12 +30,20 @@ export function createVisionCameraService(): CameraService {
       (frame: PoseFrame) => onPoseFrame({ ...frame, ...readMotion() }),
       [onPoseFrame, readMotion],
     );
-    const frameOutput = usePoseFrameOutput(modelCache, { onPoseFrame: deliverFrame, onError });
+    // With `auto`, iOS does not report whether it has mirrored the front camera's buffers.
+    const isOutputMirrored = Platform.OS === 'ios' && position === 'front';
+    const frameOutput = usePoseFrameOutput(modelCache, {
+      isOutputMirrored,
+      onPoseFrame: deliverFrame,
+      onError,
+    });
     const videoOutput = useVideoOutput({
       targetResolution: CommonResolutions.HD_16_9,
       enableAudio: false,
       fileType: 'mp4',
     });
+    // Each render of `Camera` sets the orientation of every output again, also during a recording.
+    const outputs = useMemo(() => [frameOutput, videoOutput], [frameOutput, videoOutput]);
     useImperativeHandle(recorderRef, () => ({
       startRecording: (fileName) => startRecording(videoOutput, fileName),
     }));
@@ -45,7 +53,8 @@ export function createVisionCameraService(): CameraService {
         style={StyleSheet.absoluteFill}
         device={position}
         isActive={isActive}
-        outputs={[frameOutput, videoOutput]}
+        outputs={outputs}
+        mirrorMode={isOutputMirrored ? 'on' : 'auto'}
         orientationSource="interface"
         resizeMode="cover"
         onError={onError}

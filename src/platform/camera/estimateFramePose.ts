@@ -19,7 +19,7 @@ declare global {
 
 const ROTATION_BY_ORIENTATION = { up: 0, left: 90, down: 180, right: 270 } as const;
 
-function createPixelImage(frame: Frame): PixelImage {
+export function createPixelImage(frame: Frame, isOutputMirrored: boolean): PixelImage {
   'worklet';
   return {
     pixels: new Int32Array(frame.getPixelBuffer()),
@@ -28,14 +28,14 @@ function createPixelImage(frame: Frame): PixelImage {
     pixelsPerRow: frame.bytesPerRow / 4,
     channelOrder: frame.pixelFormat === 'rgb-bgra-8-bit' ? 'bgra' : 'rgba',
     rotationDegrees: ROTATION_BY_ORIENTATION[frame.orientation],
-    isMirrored: frame.isMirrored,
+    // `frame.isMirrored` means that the buffer's mirroring differs from the output's.
+    isMirrored: isOutputMirrored !== frame.isMirrored,
   };
 }
 
-export function estimateFramePose(frame: Frame, models: PoseModels, timestampMs: number): PoseFrame {
+export function estimateFramePose(image: PixelImage, models: PoseModels, timestampMs: number): PoseFrame {
   'worklet';
   const estimator = (globalThis.poseEstimator ??= createPoseEstimator());
-  const image = createPixelImage(frame);
   const detectorInput = prepareDetectorInput(estimator, image);
   if (detectorInput) applyDetectorOutput(estimator, image, models.detector.runSync([detectorInput]));
   const landmarkInput = prepareLandmarkInput(estimator, image);

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { calculatePercentile } from '../../domain/math';
 import type { PoseFrame } from '../../domain/pose/types';
 import type { PoseCameraProps } from '../../services/camera';
-import { estimateFramePose } from './estimateFramePose';
+import { createPixelImage, estimateFramePose } from './estimateFramePose';
 import type { PoseModelCache } from './PoseModelCache';
 import type { ModelOptions, PoseModels } from './poseModels';
 
@@ -20,13 +20,26 @@ const MS_PER_TIMESTAMP_UNIT = Platform.OS === 'ios' ? 1000 : 1e-6;
 /** The lite model replaces the full one when the median frame takes longer than this. */
 const MAX_FULL_MODEL_DURATION_MS = 1000 / 15;
 const DURATION_SAMPLE_COUNT = 20;
+/**
+ * The overlay needs frames with the preview's aspect ratio: the video's on iOS, and 4:3 on Android.
+ * iOS rotates the buffers itself, because `Frame.orientation` has the wrong sign for its front camera.
+ */
+const BUFFER_OPTIONS =
+  Platform.OS === 'ios'
+    ? { targetResolution: CommonResolutions.VGA_16_9, enablePhysicalBufferRotation: true }
+    : { targetResolution: CommonResolutions.VGA_4_3, enablePhysicalBufferRotation: false };
+
+interface PoseFrameOutputOptions extends Pick<PoseCameraProps, 'onPoseFrame' | 'onError'> {
+  /** True when the camera's `mirrorMode` is `on`. */
+  isOutputMirrored: boolean;
+}
 
 /** Frames that arrive during inference are dropped by design. Without a handler VisionCamera logs each one. */
 function ignoreDroppedFrame(): void {}
 
 export function usePoseFrameOutput(
   modelCache: PoseModelCache,
-  { onPoseFrame, onError }: Pick<PoseCameraProps, 'onPoseFrame' | 'onError'>,
+  { isOutputMirrored, onPoseFrame, onError }: PoseFrameOutputOptions,
 ): CameraFrameOutput {
   const [models, setModels] = useState<PoseModels | null>(null);
   const durationsMs = useRef<number[]>([]);
@@ -69,7 +82,8 @@ export function usePoseFrameOutput(
       try {
         if (!models) return;
         const startMs = performance.now();
-        const poseFrame = estimateFramePose(frame, models, frame.timestamp * MS_PER_TIMESTAMP_UNIT);
+        const image = createPixelImage(frame, isOutputMirrored);
+        const poseFrame = estimateFramePose(image, models, frame.timestamp * MS_PER_TIMESTAMP_UNIT);
         scheduleOnRN(handleResult, poseFrame, performance.now() - startMs);
       } catch (error) {
         scheduleOnRN(handleFailure, String(error));
@@ -77,12 +91,12 @@ export function usePoseFrameOutput(
         frame.dispose();
       }
     },
-    [models, handleResult, handleFailure],
+    [models, isOutputMirrored, handleResult, handleFailure],
   );
 
   return useFrameOutput({
+    ...BUFFER_OPTIONS,
     pixelFormat: 'rgb',
-    targetResolution: CommonResolutions.VGA_16_9,
     onFrame: processFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
