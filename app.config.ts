@@ -61,7 +61,12 @@ const config: ExpoConfig = {
         data: [{ scheme: 'https', host, pathPrefix: '/invite/' }],
       })),
     ],
-    permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      'android.permission.CAMERA',
+      // Without it expo-sensors samples the accelerometer at 5 Hz from Android 12.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -40,6 +40,7 @@ export function defineAndroidChecks(project: PrebuiltProject): void {
   test('declares the permissions that the phone app uses', () => {
     assertIncludesAll(listPhonePermissions(project), [
       'CAMERA',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'POST_NOTIFICATIONS',
       'SCHEDULE_EXACT_ALARM',
       'health.WRITE_ACTIVE_CALORIES_BURNED',
