@@ -39,6 +39,8 @@ async def database_url():
     database_url = url.render_as_string(hide_password=False)
     await create_database_if_missing(database_url)
     try:
+        async with open_maintenance_connection(database_url) as connection:
+            await connection.execute(text(f"ALTER DATABASE {RUN_NAME} SET synchronous_commit = off"))
         migration = run_module(["alembic", "upgrade", "head"], {"database_url": database_url})
         assert migration.returncode == 0, migration.stderr
         yield database_url

@@ -1,6 +1,6 @@
 """Ranking queries. Each leaves out the users who have a block with the caller, so ranks have no gaps."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from formcue.modules.blocks.queries import BLOCKED_IDS_QUERY
@@ -56,12 +56,18 @@ def count_higher_scores() -> ColumnElement[int]:
     )
 
 
-# One row: the participant count, and the caller's value (NULL if unranked) and rank.
-CALLER_RANK_QUERY = (
-    select(count_participants(BOARD_KEY), Score.value, count_higher_scores() + 1)
+# One row, whose caller_value is NULL if the caller is unranked. It is materialized to be computed once.
+board_summary = (
+    select(
+        count_participants(BOARD_KEY).label("participant_count"),
+        Score.value.label("caller_value"),
+        (count_higher_scores() + 1).label("caller_rank"),
+    )
     .select_from(User)
     .outerjoin(Score, (Score.user_id == User.id) & (Score.board_key == BOARD_KEY))
     .where(User.id == CALLER_ID)
+    .cte()
+    .prefix_with("MATERIALIZED")
 )
 
 top_scores = (
@@ -77,13 +83,19 @@ page_scores = (
     .offset(OFFSET)
     .subquery()
 )
-# Names are selected last, because PostgreSQL would also look them up for the rows that OFFSET skips.
-BOARD_PAGE_QUERY = select(
-    page_scores.c.rank,
-    page_scores.c.user_id,
-    select(User.display_name).where(User.id == page_scores.c.user_id).scalar_subquery(),
-    page_scores.c.value,
-).order_by(page_scores.c.value.desc(), page_scores.c.user_id)
+# Each row is an entry followed by the summary. An empty page has one row, whose entry is NULL.
+BOARD_PAGE_QUERY = (
+    select(
+        page_scores.c.rank,
+        page_scores.c.user_id,
+        # In page_scores, PostgreSQL would also look up the names of the rows that OFFSET skips.
+        select(User.display_name).where(User.id == page_scores.c.user_id).scalar_subquery(),
+        page_scores.c.value,
+        board_summary,
+    )
+    .outerjoin_from(board_summary, page_scores, true())
+    .order_by(page_scores.c.value.desc(), page_scores.c.user_id)
+)
 
 friend_scores = (
     select(User.id, User.display_name, select_user_score(BOARD_KEY).label("value"))

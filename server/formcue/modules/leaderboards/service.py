@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from formcue.modules.leaderboards.boards import Board
-from formcue.modules.leaderboards.queries import BOARD_PAGE_QUERY, CALLER_RANK_QUERY, FRIEND_RANKS_QUERY
+from formcue.modules.leaderboards.queries import BOARD_PAGE_QUERY, FRIEND_RANKS_QUERY
 from formcue.modules.leaderboards.schemas import LeaderboardEntryRead, LeaderboardRead
 from formcue.modules.users.models import User
 from formcue.modules.users.schemas import UserRead
@@ -35,9 +35,11 @@ async def rank_everyone(
     db_session: AsyncSession, caller: User, board: Board, page_request: PageRequest
 ) -> LeaderboardRead:
     parameters = bind_page(caller.id, page_request) | {"board_key": board.key}
-    rows = await db_session.execute(BOARD_PAGE_QUERY, parameters)
-    page = page_request.create_page([create_entry(*row) for row in rows])
-    participant_count, value, rank = (await db_session.execute(CALLER_RANK_QUERY, parameters)).one()
+    rows = (await db_session.execute(BOARD_PAGE_QUERY, parameters)).all()
+    page = page_request.create_page(
+        [create_entry(rank, user_id, name, value) for rank, user_id, name, value, *_ in rows if user_id]
+    )
+    *_, participant_count, value, rank = rows[0]
     caller_entry = None if value is None else create_entry(rank, caller.id, caller.display_name, value)
     return create_leaderboard(board, page, caller_entry, participant_count)
 
