@@ -5,7 +5,7 @@ import { setUpServices } from '../../../test/renderWithServices';
 import { getDeviceId } from '../deviceStore';
 import { eraseLocalData } from '../eraseLocalData';
 import { deleteSession, saveSession, useHistoryStore } from '../historyStore';
-import { hydrateStores } from '../persistence/hydration';
+import { getStorage, hydrateStores } from '../persistence/hydration';
 import { updateProfile, useProfileStore } from '../profileStore';
 import { createSnapshot, restoreSnapshot } from '../snapshot';
 import { getDeviceFileName } from './cloudFiles';
@@ -213,6 +213,46 @@ describe('while sync is on', () => {
       expect(await readCloudFiles()).toMatchObject([{ sessions: [] }]);
     });
 
+    test('reaches the cloud after a second erase while offline', async () => {
+      phone.platformCloud.setMode('unreachable');
+      await eraseAndSync(phone);
+      await enableCloudSync(phone);
+      await eraseAndSync(phone);
+      phone.platformCloud.setMode('ready');
+
+      await syncWithCloud(phone);
+
+      expect(await readCloudFiles()).toMatchObject([{ sessions: [] }]);
+    });
+
+    test('writes the marker later if the account was full', async () => {
+      phone.platformCloud.setMode('full');
+      await eraseAndSync(phone);
+      phone.platformCloud.setMode('ready');
+
+      await launchAndSync(phone);
+
+      expect(await readCloudFiles()).toMatchObject([{ erasedAt: expect.any(String) }]);
+    });
+
+    test('leaves another account alone that signs in before it is sent', async () => {
+      const otherDevice = await setUpServices();
+      await enableCloudSync(otherDevice);
+      await eraseLocalData(otherDevice);
+
+      await enableCloudSync({ ...otherDevice, platformCloud: phone.platformCloud });
+
+      expect(listSessionIds()).toEqual(['from-phone']);
+    });
+
+    test('reaches its own account after another one was signed in', async () => {
+      await eraseAndSync({ ...phone, platformCloud: new FakePlatformCloud() });
+
+      await syncWithCloud(phone);
+
+      expect(await readCloudFiles()).toMatchObject([{ sessions: [] }]);
+    });
+
     test('spares a device that first switches sync on afterwards', async () => {
       const tablet = await installDevice('from-tablet');
       await launchAndSync(phone);
@@ -220,6 +260,20 @@ describe('while sync is on', () => {
       await launchAndSync(tablet);
 
       await enableCloudSync(tablet);
+
+      expect(listSessionIds()).toEqual(['from-tablet']);
+    });
+
+    test('spares a device whose sync was on but had never signed in', async () => {
+      const tablet = await installDevice('from-tablet');
+      tablet.platformCloud.setMode('signedOut');
+      await enableCloudSync(tablet);
+      await getStorage().writeQueue.flushWrites();
+      await launchAndSync(phone);
+      await eraseAndSync(phone);
+      tablet.platformCloud.setMode('ready');
+
+      await launchAndSync(tablet);
 
       expect(listSessionIds()).toEqual(['from-tablet']);
     });

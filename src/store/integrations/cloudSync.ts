@@ -40,7 +40,9 @@ function createSyncFingerprint(files: readonly CloudFile[], ownFileName: string,
 async function applyCloudCopies(copies: readonly Snapshot[]): Promise<Snapshot> {
   const state = useCloudSyncStore.getState();
   const erasedAt = findLatestErase([state, ...copies]);
-  if (erasedAt !== state.erasedAt) {
+  if (state.joinedAt === null) {
+    void useCloudSyncStore.saveState({ joinedAt: new Date().toISOString(), erasedAt });
+  } else if (erasedAt !== state.erasedAt) {
     if (parseTimestamp(erasedAt) > parseTimestamp(state.joinedAt))
       await applySnapshot(createEraseMarker(erasedAt));
     await useCloudSyncStore.saveState({ erasedAt });
@@ -89,12 +91,23 @@ async function exchangeSnapshots(cloud: PlatformCloud): Promise<SyncProblem | nu
   return null;
 }
 
+/** Another person can sign in while an erase is pending, so only an account with this device's file is erased. */
+async function sendPendingErase(cloud: PlatformCloud, pendingErase: PendingErase): Promise<void> {
+  if (!pendingErase.isAccountVerified) {
+    const files = await listSnapshotFiles(cloud);
+    if (!files.some(({ name }) => name === getDeviceFileName(pendingErase.deviceId))) {
+      if (useCloudSyncStore.getState().isEnabled) await useCloudSyncStore.saveState({ pendingErase: null });
+      return;
+    }
+    await useCloudSyncStore.saveState({ pendingErase: { ...pendingErase, isAccountVerified: true } });
+  }
+  await eraseCloudFiles(cloud, pendingErase);
+  await useCloudSyncStore.saveState({ pendingErase: null });
+}
+
 async function sendPendingChanges(cloud: PlatformCloud): Promise<SyncProblem | null> {
   const { pendingErase } = useCloudSyncStore.getState();
-  if (pendingErase) {
-    await eraseCloudFiles(cloud, pendingErase);
-    await useCloudSyncStore.saveState({ pendingErase: null });
-  }
+  if (pendingErase) await sendPendingErase(cloud, pendingErase);
   return useCloudSyncStore.getState().isEnabled ? exchangeSnapshots(cloud) : null;
 }
 
@@ -121,9 +134,8 @@ export function syncWithCloud(services: CloudServices): Promise<void> {
 
 /** Switches sync on, signs in and syncs. Call it only at the user's request. */
 export function enableCloudSync(services: CloudServices): Promise<void> {
-  const joinedAt = useCloudSyncStore.getState().joinedAt ?? new Date().toISOString();
   useCloudStatusStore.setState({ problem: null });
-  void useCloudSyncStore.saveState({ isEnabled: true, joinedAt });
+  void useCloudSyncStore.saveState({ isEnabled: true });
   return enqueueSync(services, async () => {
     await services.platformCloud.signIn();
     return sendPendingChanges(services.platformCloud);
@@ -136,9 +148,10 @@ export function disableCloudSync(): void {
 
 function planCloudErase(): PendingErase | null {
   const { isEnabled, joinedAt, pendingErase } = useCloudSyncStore.getState();
-  if (isEnabled) return { deviceId: getDeviceId(), erasedAt: new Date().toISOString() };
-  if (pendingErase) return pendingErase;
-  return joinedAt === null ? null : { deviceId: getDeviceId(), erasedAt: null };
+  if (!isEnabled && joinedAt === null) return pendingErase;
+  // Nothing is uploaded while an erase is pending, so the cloud knows only that erase's `deviceId`.
+  const erase = pendingErase ?? { deviceId: getDeviceId(), erasedAt: null, isAccountVerified: false };
+  return isEnabled ? { ...erase, erasedAt: new Date().toISOString() } : erase;
 }
 
 /** Stops sync, and leaves the cloud copy to be erased as soon as the cloud is reachable. */

@@ -9,13 +9,15 @@ const pendingEraseSchema = z.object({
   deviceId: z.string(),
   /** Null if sync was off. Only this device's file is deleted then, and other devices keep their data. */
   erasedAt: z.iso.datetime().nullable(),
+  /** True once the cloud has listed the file of `deviceId`, which the erase then deletes. */
+  isAccountVerified: z.boolean(),
 });
 
 export type PendingErase = z.infer<typeof pendingEraseSchema>;
 
 const cloudSyncSchema = z.object({
   isEnabled: z.boolean(),
-  /** When sync was first switched on. An erase from before then does not apply to this device's data. */
+  /** When this device first reached the cloud. An erase from before then does not apply to this device's data. */
   joinedAt: z.iso.datetime().nullable(),
   /** The latest erase that this device has processed. */
   erasedAt: z.iso.datetime().nullable(),
