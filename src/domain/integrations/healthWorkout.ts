@@ -1,4 +1,5 @@
 import { getExercise } from '../exercises/catalogue';
+import { listExerciseIds } from '../training/plannedSets';
 import type { Session, SetRecord } from '../training/session';
 
 export type HealthActivity = 'weights' | 'bodyweight' | 'intervals';
@@ -19,6 +20,11 @@ function classifyActivity(sets: readonly SetRecord[]): HealthActivity {
   const cardioSetCount = sets.filter((set) => getExercise(set.exerciseId).category === 'cardio').length;
   if (cardioSetCount > sets.length / 2) return 'intervals';
   return sets.some((set) => set.weightKg) ? 'weights' : 'bodyweight';
+}
+
+/** Returns a value that changes with a session's health entry, but not with its coaching note. */
+export function createHealthFingerprint({ startedAt, durationSeconds, calories, sets }: Session): string {
+  return [startedAt, durationSeconds, calories, classifyActivity(sets), listExerciseIds(sets).length].join();
 }
 
 export function createHealthWorkout(session: Session, title: string): HealthWorkout {

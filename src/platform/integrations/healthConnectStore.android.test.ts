@@ -82,3 +82,15 @@ test('deletes the workout and the calories of one session', async () => {
     ['ActiveCaloriesBurned', [], ['session-a']],
   ]);
 });
+
+test('deletes the calories of a workout that the user has already removed', async () => {
+  nativeHealthConnect.deleteRecordsByUuids.mockRejectedValueOnce(new Error('Record not found'));
+
+  await expect(healthConnectStore.deleteWorkout('session-a')).rejects.toThrow();
+
+  expect(nativeHealthConnect.deleteRecordsByUuids).toHaveBeenCalledWith(
+    'ActiveCaloriesBurned',
+    [],
+    ['session-a'],
+  );
+});

@@ -74,7 +74,8 @@ export const healthConnectStore: HealthStore = {
   },
 
   async deleteWorkout(sessionId) {
-    for (const recordType of await listWritableTypes())
-      await deleteRecordsByUuids(recordType, [], [sessionId]);
+    // A record that the user has removed can reject, which must not leave the other one behind.
+    const recordTypes = await listWritableTypes();
+    await Promise.all(recordTypes.map((recordType) => deleteRecordsByUuids(recordType, [], [sessionId])));
   },
 };

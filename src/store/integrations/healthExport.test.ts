@@ -60,6 +60,15 @@ describe('while export is on', () => {
     expect(healthStore.listWorkouts()).toMatchObject([{ calories: 150 }]);
   });
 
+  test('does not write a session again when it gets its coaching note', async () => {
+    await exportToHealthStore(healthStore);
+    await saveSession({ ...session, note: 'Strong squats today.' });
+
+    await exportToHealthStore(healthStore);
+
+    expect(healthStore.saveCallCount).toBe(1);
+  });
+
   test.each(['granted', 'failing'])(
     'deletes the entry of a deleted session that was saved while %s',
     async (mode) => {

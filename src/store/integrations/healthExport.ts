@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createHealthWorkout } from '../../domain/integrations/healthWorkout';
+import { createHealthFingerprint, createHealthWorkout } from '../../domain/integrations/healthWorkout';
 import type { Session } from '../../domain/training/session';
 import { formatSessionTitle } from '../../i18n/formatSessionTitle';
 import type { HealthStore } from '../../services/healthStore';
@@ -12,48 +12,52 @@ import { createTaskQueue } from './createTaskQueue';
 const healthExportSchema = z.object({
   isEnabled: z.boolean(),
   hasFailedSave: z.boolean(),
-  /** Each exported session's `updatedAt`. Null marks an unfinished save, which may have left an entry. */
-  versionsById: z.record(z.string(), z.iso.datetime().nullable()),
+  /** Each exported session's fingerprint. Null marks an unfinished save, which may have left an entry. */
+  fingerprintsById: z.record(z.string(), z.string().nullable()),
 });
 
 export const useHealthExportStore = createPersistedStore('healthExport', healthExportSchema, {
   isEnabled: false,
   hasFailedSave: false,
-  versionsById: {},
+  fingerprintsById: {},
 });
 
 const enqueueTask = createTaskQueue();
 
-function saveVersion(sessionId: string, version: string | null): void {
-  const { versionsById } = useHealthExportStore.getState();
-  void useHealthExportStore.saveState({ versionsById: { ...versionsById, [sessionId]: version } });
+function saveFingerprint(sessionId: string, fingerprint: string | null): void {
+  const { fingerprintsById } = useHealthExportStore.getState();
+  void useHealthExportStore.saveState({
+    fingerprintsById: { ...fingerprintsById, [sessionId]: fingerprint },
+  });
 }
 
 async function saveEntry(healthStore: HealthStore, session: Session): Promise<void> {
-  saveVersion(session.id, null);
+  saveFingerprint(session.id, null);
   await healthStore.saveWorkout(createHealthWorkout(session, formatSessionTitle(session)));
-  saveVersion(session.id, session.updatedAt);
+  saveFingerprint(session.id, createHealthFingerprint(session));
 }
 
 async function deleteEntry(healthStore: HealthStore, sessionId: string): Promise<void> {
   await healthStore.deleteWorkout(sessionId);
-  const { [sessionId]: deletedVersion, ...versionsById } = useHealthExportStore.getState().versionsById;
-  void useHealthExportStore.saveState({ versionsById });
+  const { [sessionId]: deletedFingerprint, ...fingerprintsById } =
+    useHealthExportStore.getState().fingerprintsById;
+  void useHealthExportStore.saveState({ fingerprintsById });
 }
 
 async function exportChanges(healthStore: HealthStore): Promise<void> {
   if (!useHealthExportStore.getState().isEnabled || (await healthStore.getAccess()) !== 'granted') return;
   await waitForFullHistory();
   const { sessions, tombstones } = useHistoryStore.getState();
-  const { versionsById } = useHealthExportStore.getState();
+  const { fingerprintsById } = useHealthExportStore.getState();
 
   // Health Connect can reject the deletion of an entry that the user has removed, so this failure is not shown.
-  for (const { id } of tombstones.filter((tombstone) => tombstone.id in versionsById))
+  for (const { id } of tombstones.filter((tombstone) => tombstone.id in fingerprintsById))
     await deleteEntry(healthStore, id).catch(() => undefined);
 
   // HealthKit syncs between devices, so only the device that recorded a session writes it.
   const changedSessions = sessions.filter(
-    ({ id, deviceId, updatedAt }) => deviceId === getDeviceId() && versionsById[id] !== updatedAt,
+    (session) =>
+      session.deviceId === getDeviceId() && fingerprintsById[session.id] !== createHealthFingerprint(session),
   );
   let hasFailedSave = false;
   for (const session of changedSessions.reverse()) {
