@@ -1,4 +1,11 @@
-const { AndroidConfig, withPlugins, withPodfileProperties, withStringsXml } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withInfoPlist,
+  withPlugins,
+  withPodfileProperties,
+  withStringsXml,
+} = require('expo/config-plugins');
 
 const { ANDROID_FIREBASE_FILE, IOS_FIREBASE_FILE, hasFirebaseFiles } = require('./firebaseFiles');
 
@@ -30,6 +37,23 @@ function withStaticFrameworks(config) {
   });
 }
 
+/**
+ * By default, Crashlytics uploads an event for every app session, and the Firebase Messaging library of
+ * expo-notifications registers an Android device even while crash reports are off.
+ */
+function withoutUsageData(config) {
+  const iosConfig = withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.FirebaseSessionsEnabled = false;
+    return plistConfig;
+  });
+  return withAndroidManifest(iosConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    for (const name of ['firebase_sessions_enabled', 'firebase_messaging_auto_init_enabled'])
+      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false');
+    return manifestConfig;
+  });
+}
+
 function withCrashlytics(config) {
   if (!hasFirebaseFiles()) return config;
   const firebaseConfig = {
@@ -42,6 +66,7 @@ function withCrashlytics(config) {
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
     withStaticFrameworks,
+    withoutUsageData,
   ]);
 }
 

@@ -115,6 +115,14 @@ describe('with Firebase files and another language', () => {
     assertIncludesAll(project.readText('android/app/build.gradle'), ['google-services', 'crashlytics']);
   });
 
+  test('sends Firebase no session event or push token', () => {
+    assert.match(project.readText('ios/Formcue/Info.plist'), /FirebaseSessionsEnabled<\/key>\s*<false\/>/);
+    assertIncludesAll(project.readText('android/app/src/main/AndroidManifest.xml'), [
+      '"firebase_sessions_enabled" android:value="false"',
+      '"firebase_messaging_auto_init_enabled" android:value="false"',
+    ]);
+  });
+
   test("builds the static frameworks that Firebase's pods need", () => {
     assert.equal(JSON.parse(project.readText('ios/Podfile.properties.json'))['ios.useFrameworks'], 'static');
   });

@@ -6,7 +6,8 @@ const PRIVATE_MESSAGE = 'Invalid email=sam@example.com';
 function launchReporter({ hasFirebase = true, isEnabled = true } = {}) {
   jest.resetModules();
   jest.doMock('expo-constants', () => ({ expoConfig: { extra: { hasFirebase } } }));
-  ErrorUtils.setGlobalHandler(() => {});
+  const defaultHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(defaultHandler);
   const nativeCrashlytics = {
     isCrashlyticsCollectionEnabled: isEnabled,
     isErrorGenerationOnJSCrashEnabled: true,
@@ -25,7 +26,8 @@ function launchReporter({ hasFirebase = true, isEnabled = true } = {}) {
         removeListeners() {},
       },
     });
-  return { reporter: jest.requireActual('./createCrashReporter').createCrashReporter(), nativeCrashlytics };
+  const reporter = jest.requireActual('./createCrashReporter').createCrashReporter();
+  return { reporter, nativeCrashlytics, defaultHandler };
 }
 
 test('is unavailable in a build without Firebase', () => {
@@ -74,6 +76,16 @@ test('reports nothing once it is switched off', async () => {
   await flushPromises();
 
   expect(nativeCrashlytics.recordErrorPromise).not.toHaveBeenCalled();
+});
+
+test('leaves an uncaught error to React Native once it is switched off', async () => {
+  const { reporter, defaultHandler } = launchReporter();
+  await reporter.setEnabled(false);
+  const error = new Error();
+
+  await ErrorUtils.getGlobalHandler()(error, true);
+
+  expect(defaultHandler).toHaveBeenCalledWith(error, true);
 });
 
 test('deletes stored reports at launch while it is switched off', () => {

@@ -16,11 +16,16 @@ export function createCrashReporter(): CrashReporter {
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Importing it throws unless it is linked.
   const firebase: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
+  const handleWithoutReport = ErrorUtils.getGlobalHandler();
   const crashlytics = firebase.getCrashlytics();
 
-  // `getCrashlytics` installs the handler that reports uncaught errors.
+  // `getCrashlytics` installs this handler, which swallows a fatal error once collection is switched off.
   const reportUncaughtError = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(scrubError(error), isFatal));
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    crashlytics.isCrashlyticsCollectionEnabled
+      ? reportUncaughtError(scrubError(error), isFatal)
+      : handleWithoutReport(error, isFatal),
+  );
 
   // The SDK stores crashes while it is off, and would send them when it is switched on again.
   if (!crashlytics.isCrashlyticsCollectionEnabled) void firebase.deleteUnsentReports(crashlytics);
