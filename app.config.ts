@@ -98,6 +98,7 @@ const config: ExpoConfig = {
     ],
     ['expo-media-library', { granularPermissions: [] }],
     ['expo-image-picker', { microphonePermission: false }],
+    './plugins/withAlternateIconScope',
     ['expo-alternate-app-icons', ['Daylight', 'Cobalt', 'Ember', 'Gold'].map(createIconConfig)],
     './plugins/withAsyncStorageSize',
     './plugins/withWidgets',

@@ -50,6 +50,17 @@ export function defineIosChecks(project: PrebuiltProject): void {
     ]);
   });
 
+  test("names the alternate icons only in the app target's two configurations", () => {
+    const settingsBlocks = project
+      .readText('ios/Formcue.xcodeproj/project.pbxproj')
+      .split('buildSettings = {')
+      .filter((block) => block.includes('ALTERNATE_APPICON_NAMES'));
+    assert.deepEqual(
+      settingsBlocks.map((block) => block.match(/PRODUCT_NAME = "?(\w+)/)?.[1]),
+      ['Formcue', 'Formcue'],
+    );
+  });
+
   test('registers both widgets and the live activity', () => {
     assertIncludesAll(project.readText('ios/ExpoWidgetsTarget/index.swift'), [
       ...WIDGET_NAMES,
