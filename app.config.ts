@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { createLocalesConfig, SOURCE_STRINGS } from './plugins/nativeStrings';
+import { createLocalesConfig, SOURCE_STRINGS, STRINGS_BY_LANGUAGE } from './plugins/nativeStrings';
 
 const APP_ID = 'app.formcue';
 const SCHEME = 'formcue';
@@ -86,6 +86,8 @@ const config: ExpoConfig = {
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     'expo-asset',
     'expo-font',
+    // `supportsRTL` stays unset: it would reset the direction to the device's at every launch.
+    ['expo-localization', { supportedLocales: Object.keys(STRINGS_BY_LANGUAGE) }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',

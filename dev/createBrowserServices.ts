@@ -6,6 +6,8 @@ import { createBrowserAccountServices } from './account/createBrowserAccountServ
 import { createBrowserCameraSetServices } from './camera/createBrowserCameraSetServices';
 import { createBrowserDeviceServices } from './devices/createBrowserDeviceServices';
 import { createBrowserIntegrationServices } from './integration/createBrowserIntegrationServices';
+import { createBrowserLanguageServices } from './language/createBrowserLanguageServices';
+import { emulateFontScale } from './language/emulateFontScale';
 import { createBrowserProServices } from './pro/createBrowserProServices';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
 import { exposeToTests } from './exposeToTests';
@@ -24,12 +26,14 @@ const SWITCH_THUMB_STYLE = '<style>div:has(+ input[role="switch"]) { background:
 
 export function createBrowserServices(): Services {
   document.head.insertAdjacentHTML('beforeend', SWITCH_THUMB_STYLE);
+  emulateFontScale();
   const services = {
     systemSettings: new FakeSystemSettings(),
     ...createBrowserAccountServices(),
     ...createBrowserCameraSetServices(),
     ...createBrowserDeviceServices(),
     ...createBrowserIntegrationServices(),
+    ...createBrowserLanguageServices(),
     ...createBrowserProServices(),
     ...createBrowserSharingServices(),
     storage: indexedDbStorage,

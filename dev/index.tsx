@@ -2,9 +2,7 @@ import { registerRootComponent } from 'expo';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '../src/App';
 import type { Services } from '../src/services/types';
-import { DevPanel } from './panel/DevPanel';
 
 /** Each module fails on the other's platform, so only one is evaluated. */
 async function loadServices(): Promise<Services> {
@@ -12,14 +10,17 @@ async function loadServices(): Promise<Services> {
   return (await import('./createPhoneServices')).createPhoneServices();
 }
 
-const pendingServices = loadServices();
-
-function DevApp(): ReactElement {
-  return (
-    <App services={use(pendingServices)}>
-      <DevPanel />
-    </App>
-  );
+async function loadApp(): Promise<ReactElement> {
+  // Libraries read I18nManager when they are evaluated, so the browser's stand-in has to set it first.
+  const services = await loadServices();
+  const { DevApp } = await import('./DevApp');
+  return <DevApp services={services} />;
 }
 
-registerRootComponent(DevApp);
+const pendingApp = loadApp();
+
+function DevRoot(): ReactElement {
+  return use(pendingApp);
+}
+
+registerRootComponent(DevRoot);

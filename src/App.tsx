@@ -12,6 +12,7 @@ import { initializeI18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
+import { applyLayoutDirection, consumeRestoredRoute, type RestoredRouteName } from './store/directionReload';
 import { hydrateStores } from './store/persistence/hydration';
 import { loadFonts } from './theme/loadFonts';
 
@@ -23,18 +24,32 @@ interface AppProps {
   children?: ReactNode;
 }
 
+interface Launch {
+  restoredRouteName: RestoredRouteName | null;
+}
+
+/** Resolves to null if the app has to reload before it can be shown. */
+async function prepareLaunch({ storage, layoutDirection }: Services): Promise<Launch | null> {
+  // A font that fails to load leaves the system font in use, which must not block launch.
+  await Promise.allSettled([hydrateStores(storage).then(initializeI18n), loadFonts()]);
+  const restoredRouteName = consumeRestoredRoute();
+  // A launch that follows a reload never reloads, even if the direction is still wrong.
+  const isReloading = restoredRouteName === null && (await applyLayoutDirection(layoutDirection, 'Tabs'));
+  return isReloading ? null : { restoredRouteName };
+}
+
 export function App({ services, children }: AppProps): ReactElement | null {
-  const [isReady, setIsReady] = useState(false);
+  const [launch, setLaunch] = useState<Launch | null>(null);
 
   useEffect(() => {
-    // A font that fails to load leaves the system font in use, which must not block launch.
-    void Promise.allSettled([hydrateStores(services.storage).then(initializeI18n), loadFonts()]).then(() => {
-      setIsReady(true);
+    void prepareLaunch(services).then((preparedLaunch) => {
+      if (!preparedLaunch) return;
+      setLaunch(preparedLaunch);
       SplashScreen.hide();
     });
   }, [services]);
 
-  if (!isReady) return null;
+  if (!launch) return null;
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
@@ -42,7 +57,7 @@ export function App({ services, children }: AppProps): ReactElement | null {
           <ErrorBoundary renderFallback={(retryRender) => <CrashMessage onRetry={retryRender} />}>
             <AccountProvider>
               <AppEffects />
-              <RootNavigator />
+              <RootNavigator restoredRouteName={launch.restoredRouteName} />
             </AccountProvider>
           </ErrorBoundary>
           <AppNotices />

@@ -2,13 +2,14 @@ import { createAccountFakes, type AccountFakes } from '../account/createAccountF
 import { createCameraSetFakes, type CameraSetFakes } from '../camera/createCameraSetFakes';
 import { createDeviceFakes, type DeviceFakes } from '../devices/createDeviceFakes';
 import { createIntegrationFakes, type IntegrationFakes } from '../integration/createIntegrationFakes';
+import { createLanguageFakes, type LanguageFakes } from '../language/createLanguageFakes';
 import { createProFakes, type ProFakes } from '../pro/createProFakes';
 import { createSharingFakes, type SharingFakes } from '../sharing/createSharingFakes';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
 export interface FakeServices
-  extends AccountFakes, CameraSetFakes, DeviceFakes, IntegrationFakes, ProFakes, SharingFakes {
+  extends AccountFakes, CameraSetFakes, DeviceFakes, IntegrationFakes, LanguageFakes, ProFakes, SharingFakes {
   storage: FakeStorage;
   systemSettings: FakeSystemSettings;
 }
@@ -22,6 +23,7 @@ export function createFakeServices(): FakeServices {
     ...createCameraSetFakes(),
     ...createDeviceFakes(),
     ...createIntegrationFakes(),
+    ...createLanguageFakes(),
     ...createProFakes(),
     ...createSharingFakes(),
   };

@@ -5,6 +5,14 @@ const SMALL_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 1180, height: 820 };
 const PORTRAIT_TABLET = { width: 820, height: 1180 };
 
+/** Presets a device setting that dev/language reads from localStorage. */
+function createStorageState(name, value) {
+  return { cookies: [], origins: [{ origin: baseConfig.use.baseURL, localStorage: [{ name, value }] }] };
+}
+
+/** Saves the reload of an Arabic device's first launch. */
+const RIGHT_TO_LEFT = createStorageState('dev.layoutDirection', 'rtl');
+
 export default {
   ...baseConfig,
   testDir: '.',
@@ -18,5 +26,14 @@ export default {
     { name: 'small-phone', use: { viewport: SMALL_PHONE } },
     { name: 'tablet-dark', use: { viewport: TABLET } },
     { name: 'tablet-light', use: { viewport: PORTRAIT_TABLET, themeId: 'daylight' } },
+    // Egypt writes Arabic-Indic digits, and the Emirates Latin ones.
+    { name: 'arabic-phone', use: { viewport: PHONE, locale: 'ar-EG', storageState: RIGHT_TO_LEFT } },
+    { name: 'arabic-tablet', use: { viewport: TABLET, locale: 'ar-AE', storageState: RIGHT_TO_LEFT } },
+    { name: 'german-small-phone', use: { viewport: SMALL_PHONE, locale: 'de-DE' } },
+    { name: 'german-tablet', use: { viewport: PORTRAIT_TABLET, locale: 'de-DE' } },
+    { name: 'japanese-phone', use: { viewport: PHONE, locale: 'ja-JP' } },
+    { name: 'hindi-phone', use: { viewport: PHONE, locale: 'hi-IN' } },
+    { name: 'spanish-phone', use: { viewport: PHONE, locale: 'es-ES' } },
+    { name: 'large-text', use: { viewport: PHONE, storageState: createStorageState('dev.fontScale', '2') } },
   ],
 };

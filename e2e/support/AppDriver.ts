@@ -16,12 +16,17 @@ export class AppDriver {
   /** Loads `url` with whatever storage holds, as a cold start does. */
   async launchApp(url = '/') {
     await this.page.goto(url);
+    await this.waitForLaunch();
+    if (this.themeId)
+      await this.page.evaluate((theme) => formcue.useSettingsStore.saveState({ theme }), this.themeId);
+  }
+
+  /** Waits until the app has rendered, which follows a reload if the layout direction had to change. */
+  async waitForLaunch() {
+    await this.page.getByTestId('dev-panel-button').waitFor({ state: 'attached' });
     await this.page.addStyleTag({
       content: '[data-testid="dev-panel-button"] { display: none !important; }',
     });
-    await this.page.getByTestId('dev-panel-button').waitFor({ state: 'attached' });
-    if (this.themeId)
-      await this.page.evaluate((theme) => formcue.useSettingsStore.saveState({ theme }), this.themeId);
   }
 
   /** Launches the app with onboarding finished, and waits for its tabs. */

@@ -3,25 +3,40 @@ import dayjs from 'dayjs';
 import i18next from 'i18next';
 
 import { convertFromKg, type WeightUnit } from '../domain/training/weight';
+import { FALLBACK_LANGUAGE } from './languages';
 
 /** Constructing an Intl formatter on Hermes calls into the platform, so formatters are reused. */
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
+let formatLocale: string = FALLBACK_LANGUAGE;
+
+export function getFormatLocale(): string {
+  return formatLocale;
+}
+
+export function setFormatLocale(localeTag: string): void {
+  formatLocale = localeTag;
+  numberFormats.clear();
+  dateFormats.clear();
+}
+
 export function formatNumber(
   value: number,
   options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 },
 ): string {
-  const cacheKey = i18next.language + JSON.stringify(options);
-  const format = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(i18next.language, options);
+  const cacheKey = JSON.stringify(options);
+  const format = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(formatLocale, options);
   numberFormats.set(cacheKey, format);
   return format.format(value);
 }
 
 /** `date` is an ISO timestamp, a local YYYY-MM-DD date or epoch milliseconds. */
 export function formatDate(date: string | number, options: Intl.DateTimeFormatOptions): string {
-  const cacheKey = i18next.language + new Date().getTimezoneOffset() + JSON.stringify(options);
-  const format = dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(i18next.language, options);
+  const cacheKey = new Date().getTimezoneOffset() + JSON.stringify(options);
+  // Hermes on iOS selects the Gregorian calendar from the tag, but not from the `calendar` option.
+  const format =
+    dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(`${formatLocale}-u-ca-gregory`, options);
   dateFormats.set(cacheKey, format);
   return format.format(dayjs(date).toDate());
 }
@@ -29,6 +44,11 @@ export function formatDate(date: string | number, options: Intl.DateTimeFormatOp
 /** Returns text for a number field, which `parseNumber` reads back. */
 export function formatNumberInput(value: number): string {
   return formatNumber(value, { maximumFractionDigits: 2, useGrouping: false });
+}
+
+/** Joins short facts into one line. Arabic uses a comma, because a middle dot looks like its zero. */
+export function joinDetails(details: readonly string[]): string {
+  return details.join(i18next.t('common:detailSeparator'));
 }
 
 /** Returns m:ss. */

@@ -24,7 +24,7 @@ export function formatPlacement(exerciseId: ExerciseId): string {
 export function formatSpokenAmount(exerciseId: ExerciseId, count: number): string {
   return getExercise(exerciseId).mode === 'hold'
     ? i18next.t('cameraSet:spokenSeconds', { count })
-    : i18next.t('common:amounts.reps', { count });
+    : i18next.t('cameraSet:spokenReps', { count });
 }
 
 export function formatSpokenResult(record: SetRecord): string {

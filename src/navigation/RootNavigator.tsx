@@ -1,9 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RestoredRouteName } from '../store/directionReload';
 import { useOnboardingStore } from '../store/onboardingStore';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
@@ -16,14 +17,32 @@ import { usePendingUrl } from './usePendingUrl';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-export function RootNavigator(): ReactElement {
+interface RootNavigatorProps {
+  /** The screen that was open when the app reloaded to change its layout direction. */
+  restoredRouteName?: RestoredRouteName | null;
+}
+
+/** An undefined state leaves the first screen to the launch URL. */
+function createRestoredState(routeName?: RestoredRouteName | null): InitialState | undefined {
+  return routeName && routeName !== 'Tabs' ? { routes: [{ name: 'Tabs' }, { name: routeName }] } : undefined;
+}
+
+export function RootNavigator({ restoredRouteName }: RootNavigatorProps): ReactElement {
   const { i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const isOnboarding = useOnboardingStore((onboarding) => !onboarding.isFinished);
   const { pendingUrl, clearPendingUrl } = usePendingUrl(isOnboarding);
+  const [restoredState, setRestoredState] = useState(() =>
+    isOnboarding ? undefined : createRestoredState(restoredRouteName),
+  );
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   const statusBar = <StatusBar style={isDark ? 'light' : 'dark'} />;
+
+  function clearLaunchTarget(): void {
+    clearPendingUrl();
+    setRestoredState(undefined);
+  }
 
   // Onboarding has its own container without linking, so that no link can bypass the disclaimer.
   if (isOnboarding)
@@ -40,7 +59,8 @@ export function RootNavigator(): ReactElement {
       theme={theme}
       direction={i18n.dir()}
       linking={{ ...linking, getInitialURL: () => pendingUrl }}
-      onReady={clearPendingUrl}
+      initialState={restoredState}
+      onReady={clearLaunchTarget}
     >
       {statusBar}
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -59,7 +59,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon size={22} color={colors[color]} />
             </View>
-            <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {label}
             </AppText>
           </PressableScale>

@@ -6,6 +6,7 @@ import { createAccountServices } from './createAccountServices';
 import { createCameraSetServices } from './createCameraSetServices';
 import { createDeviceServices } from './createDeviceServices';
 import { createIntegrationServices } from './createIntegrationServices';
+import { createLanguageServices } from './createLanguageServices';
 import { createProServices } from './createProServices';
 import { createSharingServices } from './createSharingServices';
 
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
     ...createCameraSetServices(),
     ...createDeviceServices(),
     ...createIntegrationServices(),
+    ...createLanguageServices(),
     ...createProServices(),
     ...createSharingServices(),
   };

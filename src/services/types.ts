@@ -2,6 +2,7 @@ import type { AccountServices } from './accountServices';
 import type { CameraSetServices } from './cameraSetServices';
 import type { DeviceServices } from './deviceServices';
 import type { IntegrationServices } from './integrationServices';
+import type { LanguageServices } from './languageServices';
 import type { SystemSettings } from './permissions';
 import type { ProServices } from './proServices';
 import type { SharingServices } from './sharingServices';
@@ -14,6 +15,7 @@ export interface Services
     CameraSetServices,
     DeviceServices,
     IntegrationServices,
+    LanguageServices,
     ProServices,
     SharingServices {
   storage: KeyValueStorage;

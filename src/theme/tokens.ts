@@ -6,6 +6,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const TABLET_MIN_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 680;
 
+export type Script = 'latin' | 'japanese' | 'devanagari' | 'arabic';
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

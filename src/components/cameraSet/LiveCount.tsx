@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CameraSetView } from '../../domain/cameraSet/cameraSetView';
+import { useScript } from '../../hooks/language/useScript';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatClock, formatNumber } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
@@ -24,6 +25,7 @@ interface LiveCountProps {
 export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCountProps): ReactElement {
   const { t } = useTranslation();
   const fontSize = useIsTablet() ? 200 : 140;
+  const hasLatinFont = useScript() === 'latin';
   const formatCount = isHold ? formatClock : formatNumber;
   const targetLabel = target > 0 && (
     <CameraText variant={isHold ? 'title' : 'largeTitle'} color="textSecondary" isNumeric>
@@ -42,7 +44,11 @@ export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCo
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
           // A line shorter than the font's own clips digits on iOS, so margins remove the leading instead.
-          style={[styles.count, { fontSize, lineHeight: fontSize * 1.2, marginVertical: -fontSize * 0.13 }]}
+          style={[
+            styles.count,
+            hasLatinFont && styles.tightDigits,
+            { fontSize, lineHeight: fontSize * 1.2, marginVertical: -fontSize * 0.13 },
+          ]}
         >
           {formatCount(view.count)}
         </CameraText>
@@ -73,7 +79,8 @@ export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCo
 
 const styles = StyleSheet.create({
   countRow: { flexDirection: 'row', gap: spacing.sm },
-  count: { flexShrink: 1, letterSpacing: -8, paddingEnd: spacing.sm },
+  count: { flexShrink: 1, paddingEnd: spacing.sm },
+  tightDigits: { letterSpacing: -8 },
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.xs },
   wrappingColumn: { flexBasis: MIN_BUTTON_WIDTH, paddingTop: 0 },
   targetRow: {

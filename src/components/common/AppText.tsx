@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { useScript } from '../../hooks/language/useScript';
 import type { ColorName } from '../../theme/themes';
-import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '../../theme/tokens';
+import { textVariants, type FontWeight, type TextVariant } from '../../theme/tokens';
+import { getTextStyle } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -24,14 +26,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const { weight: defaultWeight, ...metrics } = textVariants[variant];
+  const script = useScript();
   return (
     <Text
-      maxFontSizeMultiplier={metrics.fontSize >= 24 ? 1.3 : 2}
+      maxFontSizeMultiplier={textVariants[variant].fontSize >= 24 ? 1.3 : 2}
       style={[
-        metrics,
-        { color: colors[color], fontFamily: fontFamilies[weight ?? defaultWeight] },
-        isCentered && { textAlign: 'center' },
+        getTextStyle(script, variant, weight),
+        // React Native mirrors `left`. Without it, iOS aligns text by the device's language.
+        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
-import { fontFamilies, MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { TextField, type TextFieldProps } from './TextField';
@@ -13,6 +13,7 @@ export function NumberCell({ errorMessage, ...fieldProps }: TextFieldProps): Rea
     <TextField
       selectTextOnFocus
       returnKeyType="done"
+      weight="semibold"
       maxFontSizeMultiplier={1.3}
       accessibilityHint={errorMessage}
       containerStyle={styles.container}
@@ -43,7 +44,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 0,
     borderRadius: radius.small,
-    fontFamily: fontFamilies.semibold,
     textAlign: 'center',
   },
   invalid: { borderColor: colors.error },

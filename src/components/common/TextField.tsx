@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { fontFamilies, radius, spacing } from '../../theme/tokens';
+import { useScript } from '../../hooks/language/useScript';
+import { radius, spacing, type FontWeight } from '../../theme/tokens';
+import { getFontStyle } from '../../theme/typography';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 
@@ -10,6 +13,7 @@ export interface TextFieldProps extends TextInputProps {
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
   errorMessage?: string;
+  weight?: FontWeight;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -17,6 +21,7 @@ export function TextField({
   label,
   isLabelHidden,
   errorMessage,
+  weight = 'medium',
   containerStyle,
   style,
   onFocus,
@@ -24,6 +29,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { i18n } = useTranslation();
+  const script = useScript();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -49,6 +56,9 @@ export function TextField({
         }}
         style={[
           styles.input,
+          getFontStyle(script, weight),
+          // React Native mirrors the alignment of a Text, but not of a TextInput.
+          { textAlign: i18n.dir() === 'rtl' ? 'right' : 'left' },
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
           style,
@@ -77,7 +87,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     backgroundColor: colors.surfaceElevated,
     color: colors.textPrimary,
-    fontFamily: fontFamilies.medium,
     fontSize: 16,
   },
   focused: { borderColor: colors.accent },

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WEEKDAY_INDEXES } from '../../domain/integrations/reminders';
+import { getWeekdayIndex } from '../../domain/progress/calendar';
+import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { formatWeekday, formatWeekdays } from '../../i18n/formatReminders';
 import { useReminderStore } from '../../store/integrations/reminders';
 import { Button } from '../common/Button';
@@ -14,6 +16,7 @@ import { SwitchRow } from '../common/SwitchRow';
 export function ReminderDaysRow(): ReactElement {
   const { t } = useTranslation();
   const selectedIndexes = useReminderStore((state) => state.weekdayIndexes);
+  const orderedIndexes = useCurrentWeek().map(getWeekdayIndex);
   const [isOpen, setIsOpen] = useState(false);
 
   function saveWeekday(changedIndex: number, isSelected: boolean): void {
@@ -28,12 +31,12 @@ export function ReminderDaysRow(): ReactElement {
       <ListRow
         icon={CalendarDays}
         title={t('integrations:reminders.days')}
-        value={formatWeekdays(selectedIndexes)}
+        value={formatWeekdays(orderedIndexes.filter((index) => selectedIndexes.includes(index)))}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t('integrations:reminders.daysTitle')} onClose={() => setIsOpen(false)}>
         <ListGroup>
-          {WEEKDAY_INDEXES.map((index) => (
+          {orderedIndexes.map((index) => (
             <SwitchRow
               key={index}
               title={formatWeekday(index, 'long')}

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { DEFAULT_BODY_WEIGHT_KG } from '../../domain/training/calories';
 import { useBodyWeightField } from '../../hooks/onboarding/useBodyWeightField';
 import { formatWeight } from '../../i18n/format';
-import { fontFamilies, radius, textVariants } from '../../theme/tokens';
+import { radius, textVariants } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { TextField } from '../common/TextField';
 import { UnitSelector } from '../common/UnitSelector';
@@ -39,6 +39,7 @@ export function BodyWeightStep({
         label={t('onboarding:bodyWeight.label', { unit: t(`common:units.${unit}`) })}
         value={text}
         inputMode="decimal"
+        weight="bold"
         maxFontSizeMultiplier={1.2}
         errorMessage={errorMessage}
         onChangeText={changeText}
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
   input: {
     minHeight: 96,
     borderRadius: radius.button,
-    fontFamily: fontFamilies.bold,
     fontSize: textVariants.display.fontSize,
     textAlign: 'center',
   },

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getWeekDates } from '../../domain/progress/calendar';
 import { useDayStatus } from '../../hooks/progress/useDayStatus';
+import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/format';
 import { formatWeekdayDate } from '../../i18n/formatProgress';
@@ -11,14 +11,15 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { DayMarker } from './DayMarker';
 
-/** Monday to Sunday of the current week, with trained and frozen days. It has no card of its own. */
+/** The current week, with trained and frozen days. It has no card of its own. */
 export function WeekStrip(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const weekDates = useCurrentWeek();
   const getDayStatus = useDayStatus();
   return (
     <View style={styles.strip}>
-      {getWeekDates(today).map((date) => (
+      {weekDates.map((date) => (
         <View
           key={date}
           accessible

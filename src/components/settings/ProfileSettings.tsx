@@ -9,6 +9,7 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { UnitSelector } from '../common/UnitSelector';
 import { BodyWeightSheet } from './BodyWeightSheet';
+import { LanguageRow } from './LanguageRow';
 
 export function ProfileSettings(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function ProfileSettings(): ReactElement {
   const [isEditingWeight, setIsEditingWeight] = useState(false);
   return (
     <ListGroup title={t('settings:profile.title')}>
+      <LanguageRow />
       <ListRow
         icon={Ruler}
         title={t('settings:profile.units')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontFamilies, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
@@ -17,6 +17,7 @@ export function NumberRow({ errorMessage, ...fieldProps }: TextFieldProps): Reac
           isLabelHidden
           selectTextOnFocus
           returnKeyType="done"
+          weight="semibold"
           containerStyle={styles.field}
           style={styles.input}
           {...fieldProps}
@@ -36,5 +37,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
   field: { width: 124 },
-  input: { fontFamily: fontFamilies.semibold, fontSize: 18, textAlign: 'center' },
+  input: { fontSize: 18, textAlign: 'center' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { calculateMeanFormScore } from '../../domain/progress/totals';
 import type { Session } from '../../domain/training/session';
-import { formatDate, formatNumber } from '../../i18n/format';
+import { formatDate, formatNumber, joinDetails } from '../../i18n/format';
 import { formatSessionTitle } from '../../i18n/formatSessionTitle';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { spacing } from '../../theme/tokens';
@@ -40,7 +40,7 @@ export function SummaryHeader({ session }: { session: Session }): ReactElement {
         {t('workoutSummary:title')}
       </AppText>
       <AppText color="textSecondary" isCentered>
-        {formatSessionTitle(session)} · {date}
+        {joinDetails([formatSessionTitle(session), date])}
       </AppText>
     </View>
   );

@@ -27,10 +27,11 @@ export function getWeekdayIndex(date: string): number {
   return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
 }
 
-/** Returns Monday to Sunday of the week that contains `date`. */
-export function getWeekDates(date: string): string[] {
-  const monday = addDays(date, -getWeekdayIndex(date));
-  return createDateRange(monday, addDays(monday, DAYS_PER_WEEK - 1));
+/** Returns the week that contains `date`. By default it starts on Monday, as the server's weeks do. */
+export function getWeekDates(date: string, firstWeekdayIndex = 0): string[] {
+  const elapsedDayCount = (getWeekdayIndex(date) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const firstDate = addDays(date, -elapsedDayCount);
+  return createDateRange(firstDate, addDays(firstDate, DAYS_PER_WEEK - 1));
 }
 
 /** Returns YYYY-MM. */

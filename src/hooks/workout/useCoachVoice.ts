@@ -1,16 +1,18 @@
-import i18next from 'i18next';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import type { Utterance } from '../../services/SpeechQueue';
 import { useSettingsStore } from '../../store/settingsStore';
+import { requestVoiceLanguage } from '../../store/voiceStore';
 
-/** Returns a function that speaks in the app's language, unless the voice is muted. */
+/** Returns a function that speaks in the app's language, unless the voice is muted or missing. */
 export function useCoachVoice(): (utterance: Utterance) => void {
   const { speechQueue } = useServices();
   return useCallback(
     (utterance) => {
-      if (useSettingsStore.getState().voice) speechQueue.enqueueUtterance(utterance, i18next.language);
+      if (!useSettingsStore.getState().voice) return;
+      const voiceLanguage = requestVoiceLanguage();
+      if (voiceLanguage !== null) speechQueue.enqueueUtterance(utterance, voiceLanguage);
     },
     [speechQueue],
   );

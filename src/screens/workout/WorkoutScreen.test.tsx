@@ -27,7 +27,7 @@ describe('after the first set', () => {
 
   test('speaks the next exercise, its target and the phone placement', () => {
     expect(app.services.speech.spokenTexts.at(-1)).toBe(
-      'Rest for 90 seconds. Up next: Squat, 10 reps. Prop the phone upright, 2 to 3 metres away. Face the camera.',
+      'Rest for 90 seconds. Up next: Squat, 10 reps. Prop the phone upright, 2 to 3 meters away. Face the camera.',
     );
   });
 
@@ -99,7 +99,7 @@ describe('after the first set', () => {
     await app.goBack();
     await app.navigateTo('CameraSet', { exerciseId: 'plank' });
 
-    await app.pressButton('Finish it and start new');
+    await app.pressButton('Save it and start this one');
 
     expect(getSessions()).toMatchObject([{ routineName: 'Legs' }]);
     expect(screen.getByText('Plank')).toBeOnTheScreen();

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { getMonth, getWeekDates } from '../../../domain/progress/calendar';
+import { DAYS_PER_WEEK, getMonth } from '../../../domain/progress/calendar';
+import { useFirstWeekdayIndex } from '../../../hooks/language/useFirstWeekdayIndex';
 import { useDayStatus } from '../../../hooks/progress/useDayStatus';
 import type { CalendarSelection } from '../../../hooks/progress/useHistoryList';
+import { useCurrentWeek } from '../../../hooks/useCurrentWeek';
 import { useDirectionalIcons } from '../../../hooks/useDirectionalIcons';
 import { useToday } from '../../../hooks/useToday';
 import { formatDate } from '../../../i18n/format';
@@ -20,7 +22,6 @@ import { Card } from '../../common/Card';
 import { IconButton } from '../../common/IconButton';
 import { CalendarDay, CalendarDayContext } from './CalendarDay';
 
-const MONDAY = 1;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 interface HistoryCalendarProps {
@@ -33,7 +34,7 @@ interface HistoryCalendarProps {
 function WeekdayHeader(): ReactElement {
   return (
     <View aria-hidden style={styles.row}>
-      {getWeekDates(useToday()).map((date) => (
+      {useCurrentWeek().map((date) => (
         <AppText key={date} variant="caption" color="textSecondary" isCentered style={styles.cell}>
           {formatDate(date, { weekday: 'narrow' })}
         </AppText>
@@ -53,6 +54,8 @@ export function HistoryCalendar({
   const today = useToday();
   const getDayStatus = useDayStatus();
   const firstDate = useHistoryStore((history) => history.sessions.at(0)?.localDate ?? today);
+  // The library counts from 0 for Sunday.
+  const firstDay = (useFirstWeekdayIndex() + 1) % DAYS_PER_WEEK;
   const { month } = selection;
 
   function shiftMonth(monthCount: number): void {
@@ -91,7 +94,7 @@ export function HistoryCalendar({
         <Calendar
           key={month}
           current={`${month}-01`}
-          firstDay={MONDAY}
+          firstDay={firstDay}
           hideExtraDays
           customHeader={WeekdayHeader}
           dayComponent={CalendarDay}

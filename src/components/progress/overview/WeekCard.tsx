@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getWeekDates } from '../../../domain/progress/calendar';
 import { filterSessionsByDate } from '../../../domain/progress/sessions';
 import { calculateTotals, convertToMinutes } from '../../../domain/progress/totals';
-import { useToday } from '../../../hooks/useToday';
+import { useCurrentWeek } from '../../../hooks/useCurrentWeek';
 import { useHistoryStore } from '../../../store/historyStore';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
@@ -15,7 +14,7 @@ import { StatGrid } from '../StatGrid';
 
 export function WeekCard(): ReactElement {
   const { t } = useTranslation();
-  const dates = getWeekDates(useToday());
+  const dates = useCurrentWeek();
   const allSessions = useHistoryStore((history) => history.sessions);
   const sessions = filterSessionsByDate(allSessions, dates[0], dates[dates.length - 1]);
   const totals = calculateTotals(sessions);

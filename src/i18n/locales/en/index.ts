@@ -1,3 +1,5 @@
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+
 import account from './account.json';
 import backup from './backup.json';
 import badges from './badges.json';
