@@ -72,6 +72,17 @@ export function saveSession(session: Omit<Session, 'updatedAt'>): Promise<void> 
   return getRepository().saveRecords([sessionSchema.parse({ ...session, updatedAt })]);
 }
 
+/** Returns true if history has the session `id` or its tombstone. */
+export function hasHistoryRecord(id: string): boolean {
+  return getRepository().findRecord(id) !== undefined;
+}
+
+/** Adds `session`. A repeated call stores the existing record, so it undoes no edit or deletion. */
+export function addSession(session: Omit<Session, 'updatedAt'>): Promise<void> {
+  const existingRecord = getRepository().findRecord(session.id);
+  return existingRecord ? getRepository().saveRecords([existingRecord]) : saveSession(session);
+}
+
 export function deleteSession({ id, localDate }: Session): Promise<void> {
   return getRepository().saveRecords([{ id, localDate, updatedAt: createNextUpdatedAt(id) }]);
 }

@@ -1,11 +1,14 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import { createSetRecord } from '../../test/createSession';
 import { listRecords } from '../domain/workout/workout';
-import { useHistoryStore } from './historyStore';
+import { enrollInProgram, useEnrollmentStore } from './enrollmentStore';
+import { deleteSession, saveSession, useHistoryStore } from './historyStore';
 import { hydrateStores } from './persistence/hydration';
 import {
+  clearSetCheckpoint,
   dispatchWorkoutAction,
-  retryPendingSessions,
+  recoverWorkouts,
+  saveSetCheckpoint,
   saveWorkout,
   startWorkout,
   useWorkoutStore,
@@ -25,8 +28,8 @@ function rejectWrites(shouldReject) {
   };
 }
 
-async function logTwoSets() {
-  startWorkout({ items: [SQUAT, SQUAT, SQUAT] });
+async function logTwoSets(program) {
+  startWorkout({ items: [SQUAT, SQUAT, SQUAT], program });
   for (const reps of [8, 9]) {
     await jest.advanceTimersByTimeAsync(0);
     dispatchWorkoutAction({ type: 'log-manual-set', record: createSetRecord({ reps }) });
@@ -39,7 +42,22 @@ async function restartApp() {
   const hydration = hydrateStores(storage);
   rejectWrites(() => false);
   await hydration;
-  retryPendingSessions();
+  recoverWorkouts();
+}
+
+/** Returns an array that gains the storage that a kill would leave after each write. */
+function recordStorageStates() {
+  const states = [];
+  const { valuesByKey } = storage;
+  storage.setItem = async (key, value) => {
+    valuesByKey.set(key, value);
+    states.push(Object.assign(new FakeStorage(), { valuesByKey: new Map(valuesByKey) }));
+  };
+  return states;
+}
+
+function createCameraResult(reps) {
+  return { record: createSetRecord({ reps }), reps: [], durationMs: reps * 3000 };
 }
 
 function listStoredReps() {
@@ -86,4 +104,82 @@ test('stores the open workout once storage has space again', async () => {
   await restartApp();
 
   expect(listStoredReps()).toEqual([8, 9]);
+});
+
+describe('when the workout cannot be written after it is finished', () => {
+  beforeEach(async () => {
+    await logTwoSets();
+  });
+
+  test('does not reopen it', async () => {
+    rejectWrites((key) => key === 'workout');
+    saveWorkout();
+
+    await restartApp();
+
+    expect(listStoredReps()).toEqual([8, 9]);
+  });
+
+  test.each([
+    ['an edit', (session) => saveSession({ ...session, sets: [createSetRecord({ reps: 5 })] }), [5]],
+    ['a deletion', deleteSession, []],
+  ])('keeps %s of its session', async (_description, changeSession, expectedReps) => {
+    rejectWrites((key, writeIndex) => key === 'workout' && writeIndex > 1);
+    saveWorkout();
+    await changeSession(useHistoryStore.getState().sessions[0]);
+
+    await restartApp();
+
+    expect(listStoredReps()).toEqual(expectedReps);
+  });
+});
+
+test('a kill after any write of a camera workout keeps the latest count once', async () => {
+  const storageStates = recordStorageStates();
+  for (const performStep of [
+    () => startWorkout({ items: [SQUAT] }),
+    () => saveSetCheckpoint(createCameraResult(1)),
+    () => saveSetCheckpoint(createCameraResult(2)),
+    () => dispatchWorkoutAction({ type: 'finish-camera-set', ...createCameraResult(3) }),
+    clearSetCheckpoint,
+    () => dispatchWorkoutAction({ type: 'accept-set' }),
+    saveWorkout,
+  ]) {
+    performStep();
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  const storedReps = [];
+  for (storage of storageStates) {
+    await restartApp();
+    storedReps.push(listStoredReps());
+  }
+
+  expect(storedReps).toEqual([[], [1], [2], ...Array(storageStates.length - 3).fill([3])]);
+});
+
+test('a kill after any write of Finish advances the program exactly when the session is in history', async () => {
+  await enrollInProgram('everyday-fit');
+  await logTwoSets({ programId: 'everyday-fit', dayIndex: 0 });
+  const storageStates = recordStorageStates();
+  saveWorkout();
+  await jest.advanceTimersByTimeAsync(0);
+
+  for (storage of storageStates) {
+    await restartApp();
+
+    expect(useHistoryStore.getState().sessions).toHaveLength(
+      useEnrollmentStore.getState().enrollment.currentDay,
+    );
+  }
+});
+
+test('ignores the checkpoint of an earlier set', async () => {
+  startWorkout({ items: [SQUAT, SQUAT] });
+  saveSetCheckpoint(createCameraResult(4));
+  dispatchWorkoutAction({ type: 'skip-set' });
+
+  await restartApp();
+
+  expect(listStoredReps()).toEqual([]);
 });

@@ -79,6 +79,16 @@ test('keeps the reps after a back gesture', async () => {
   expect(screen.getByTestId('summary-count')).toHaveTextContent('2');
 });
 
+test('keeps the reps when the app is killed mid-set', async () => {
+  await openCameraSet();
+  await app.performSquats(2);
+
+  await app.killAndRelaunchApp();
+  await app.pressButton('Resume');
+
+  expect(screen.getByTestId('summary-count')).toHaveTextContent('2');
+});
+
 test('keeps the reps when the camera fails mid-set', async () => {
   await openCameraSet();
   await app.performSquats(2);

@@ -59,11 +59,16 @@ export class CameraSetController {
     return [{ type: 'suspend' }];
   }
 
-  /** Returns null when the set has already been ended. `durationMs` excludes suspensions. */
+  /** Returns the result so far. `durationMs` excludes suspensions. */
+  getResult(): SetResult {
+    return { ...this.tracker.getResult(), durationMs: this.runningDurationMs };
+  }
+
+  /** Returns null when the set has already been ended. */
   endSet(): SetResult | null {
     if (this.stage === 'ended') return null;
     this.stage = 'ended';
-    return { ...this.tracker.getResult(), durationMs: this.runningDurationMs };
+    return this.getResult();
   }
 
   processFrame(frame: CameraFrame): CameraSetEvent[] {

@@ -6,7 +6,7 @@ import { FAULT_IDS } from '../exercises/faults';
 import { plannedSetSchema, workoutPlanSchema, type WorkoutPlan } from '../training/plan';
 import { setRecordSchema, type SetRecord } from '../training/session';
 
-const repRecordSchema = z.object({
+export const repRecordSchema = z.object({
   isPartial: z.boolean(),
   startMs: z.number(),
   endMs: z.number(),

@@ -11,10 +11,11 @@ import {
 } from '../../domain/cameraSet/cameraSetView';
 import type { CameraFrame, CameraSetEvent } from '../../domain/cameraSet/types';
 import type { Exercise } from '../../domain/exercises/catalogue';
+import type { SetCheckpoint } from '../../domain/workout/setCheckpoint';
 import type { VideoRecorder } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
 import { useLiveSetStore } from '../../store/liveSetStore';
-import { dispatchWorkoutAction } from '../../store/workoutStore';
+import { clearSetCheckpoint, dispatchWorkoutAction, saveSetCheckpoint } from '../../store/workoutStore';
 import { SetRecorder } from '../setVideo/SetRecorder';
 import { createSetRecord } from '../workout/createSetRecord';
 import { useEventFeedback } from './useEventFeedback';
@@ -45,6 +46,12 @@ export interface CameraSet {
   finishSetIfCounted(): void;
 }
 
+function createSetResult(controller: CameraSetController, exercise: Exercise): SetCheckpoint['result'] {
+  const { formScore, faultIds, reps, durationMs } = controller.getResult();
+  const record = { ...createSetRecord(exercise.id, controller.count), formScore, cues: faultIds };
+  return { record, reps, durationMs };
+}
+
 export function useCameraSet({ workoutId, exercise, target, isActive }: CameraSetOptions): CameraSet {
   const navigation = useNavigation();
   const { videoFiles } = useServices();
@@ -62,13 +69,11 @@ export function useCameraSet({ workoutId, exercise, target, isActive }: CameraSe
   }, [controller, exercise]);
 
   const finishSet = useCallback(() => {
-    const result = controller.endSet();
-    if (!result) return;
+    if (!controller.endSet()) return;
     recorder.stopRecording();
-    const { formScore, faultIds, reps, durationMs } = result;
-    const record = { ...createSetRecord(exercise.id, controller.count), formScore, cues: faultIds };
-    dispatchWorkoutAction({ type: 'finish-camera-set', record, reps, durationMs });
-    void recorder.keepRecording(record, workoutId);
+    const result = createSetResult(controller, exercise);
+    dispatchWorkoutAction({ type: 'finish-camera-set', ...result });
+    void recorder.keepRecording(result.record, workoutId);
   }, [controller, exercise, recorder, workoutId]);
 
   const finishSetIfCounted = useCallback(() => {
@@ -104,9 +109,14 @@ export function useCameraSet({ workoutId, exercise, target, isActive }: CameraSe
     publishStatus();
     return () => {
       useLiveSetStore.setState({ liveSet: null });
+      clearSetCheckpoint();
       void recorder.discardRecording();
     };
   }, [publishStatus, recorder]);
+
+  useEffect(() => {
+    if (view.count > 0) saveSetCheckpoint(createSetResult(controller, exercise));
+  }, [controller, exercise, view.count]);
 
   useEffect(() => {
     if (!isActive) handleEvents(controller.suspendSet());

@@ -16,7 +16,7 @@ import { saveSession } from '../../store/historyStore';
 import { clearDraft, useManualLogDraftStore } from '../../store/manualLogDraftStore';
 import { useProfileStore } from '../../store/profileStore';
 import { hideToast } from '../../store/toastStore';
-import { retryPendingSessions, useWorkoutStore } from '../../store/workoutStore';
+import { saveFinishedSession } from '../../store/workoutStore';
 import { createNewLogValues, createValuesFromSession, findUnfinishedDraft } from './createLogValues';
 
 export interface ManualLogOptions {
@@ -46,15 +46,8 @@ async function storeLog(values: ManualLogValues, original: Session | undefined):
     deviceId: getDeviceId(),
     bodyWeightKg: useProfileStore.getState().weightKg,
   };
-  // The session id is part of the form, so a repeated submit replaces the same session.
-  const pendingSessions = [
-    ...useWorkoutStore.getState().pendingSessions,
-    createManualSession(values, context),
-  ];
-  // A pending session outlasts a failed history write, also when the next log replaces the draft.
-  const pendingWrite = useWorkoutStore.saveState({ pendingSessions });
-  retryPendingSessions();
-  await pendingWrite;
+  // The session id is part of the form, so a repeated submit adds one session.
+  await saveFinishedSession(createManualSession(values, context));
   await clearDraft(values.sessionId);
 }
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { isWorkoutAbandoned } from '../../domain/workout/openWorkout';
 import { showToast } from '../../store/toastStore';
-import { retryPendingSessions, saveWorkout, useWorkoutStore } from '../../store/workoutStore';
+import { recoverWorkouts, saveWorkout, useWorkoutStore } from '../../store/workoutStore';
 import { useVideoCleanup } from '../setVideo/useVideoCleanup';
 import { useIsForeground } from '../useIsForeground';
 import { useRestNotification } from './useRestNotification';
@@ -17,7 +17,7 @@ function saveAbandonedWorkout(): void {
 /** Runs the workout's work that goes on while the player is closed. */
 export function useWorkoutEffects(): void {
   const isForeground = useIsForeground();
-  useEffect(retryPendingSessions, []);
+  useEffect(recoverWorkouts, []);
   useEffect(() => {
     if (isForeground) saveAbandonedWorkout();
   }, [isForeground]);

@@ -9,7 +9,7 @@ import { saveSession, useHistoryStore } from '../../store/historyStore';
 import { hydrateStores } from '../../store/persistence/hydration';
 import { updateProfile } from '../../store/profileStore';
 import { useToastStore } from '../../store/toastStore';
-import { retryPendingSessions } from '../../store/workoutStore';
+import { recoverWorkouts } from '../../store/workoutStore';
 import { ManualLogScreen } from './ManualLogScreen';
 
 let services;
@@ -201,7 +201,7 @@ describe('finishing', () => {
 
     await restartApp();
     storage.setItem = setItem;
-    retryPendingSessions();
+    recoverWorkouts();
 
     expect(getSessions()).toMatchObject([{ sets: [{ reps: 8 }] }]);
   });
