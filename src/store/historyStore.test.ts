@@ -68,6 +68,25 @@ test('does not overwrite a month that has a newer schemaVersion', async () => {
   expect(storage.valuesByKey.get('history/2027-01')).toBe(newerValue);
 });
 
+describe('when the keys cannot be listed', () => {
+  beforeEach(async () => {
+    await saveSession(createSession({ id: 'a' }));
+    jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('The database is locked'));
+    await hydrateStores(storage);
+  });
+
+  test('launches and reports the failure', () => {
+    expect(useStorageStatusStore.getState().readProblemsByKey).toEqual({ 'history/': 'readFailed' });
+  });
+
+  test('does not overwrite a month', async () => {
+    void saveSession(createSession({ id: 'b' }));
+    await getStorage().writeQueue.flushWrites();
+
+    expect(await reloadSessionIds()).toEqual(['a']);
+  });
+});
+
 describe('after a failed write', () => {
   beforeEach(async () => {
     storage.rejectsWrites = true;

@@ -10,6 +10,7 @@ const envelopeSchema = z.object({ schemaVersion: z.int().positive(), data: z.unk
 /** Stores validated JSON with a schema version, and never destroys a value that it cannot read. */
 export class VersionedStorage {
   private readonly readOnlyKeys = new Set<string>();
+  private readonly readOnlyPrefixes = new Set<string>();
   private isErasing = false;
   readonly writeQueue = new WriteQueue((hasFailedWrite) =>
     useStorageStatusStore.setState({ hasFailedWrite }),
@@ -20,8 +21,15 @@ export class VersionedStorage {
     private readonly migrations: readonly StorageMigration[] = STORAGE_MIGRATIONS,
   ) {}
 
+  /** After a failure it returns no keys, and every key with `prefix` counts as unreadable. */
   async listKeys(prefix: string): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    try {
+      return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    } catch {
+      this.readOnlyPrefixes.add(prefix);
+      reportReadProblem(prefix, 'readFailed');
+      return [];
+    }
   }
 
   /** Returns null for a missing value, and for an unreadable one after reporting it. */
@@ -44,8 +52,7 @@ export class VersionedStorage {
   /** Resolves once `data` is stored. A failure is shown to the user and retried. */
   writeValue(key: string, data: unknown): Promise<void> {
     return this.enqueueWrite(key, async () => {
-      if (this.readOnlyKeys.has(key))
-        throw new Error(`key=${key} holds a value that this version cannot read`);
+      if (this.isReadOnly(key)) throw new Error(`key=${key} holds a value that this version cannot read`);
       await this.storage.setItem(key, this.encodeValue(data));
     });
   }
@@ -81,6 +88,7 @@ export class VersionedStorage {
       await this.writeQueue.flushWrites();
       const erasedKeys = (await this.storage.getAllKeys()).filter((key) => !keptKeys.includes(key));
       await Promise.all(erasedKeys.map((key) => this.storage.removeItem(key)));
+      this.readOnlyPrefixes.clear();
       for (const key of this.readOnlyKeys) {
         if (!keptKeys.includes(key)) this.readOnlyKeys.delete(key);
       }
@@ -91,6 +99,10 @@ export class VersionedStorage {
 
   private get schemaVersion(): number {
     return this.migrations.length + 1;
+  }
+
+  private isReadOnly(key: string): boolean {
+    return this.readOnlyKeys.has(key) || [...this.readOnlyPrefixes].some((prefix) => key.startsWith(prefix));
   }
 
   private encodeValue(data: unknown): string {
