@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { noop, QueryClient } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { create } from 'zustand';
 
@@ -47,7 +47,8 @@ export async function endAccountSession({ tokenStorage }: AccountServices): Prom
   session?.close();
   useBackupStatusStore.setState({ error: null });
   void useAccountStore.saveState(SIGNED_OUT_STATE);
-  await tokenStorage.deleteToken();
+  // A token that cannot be deleted is never read again, because its `userId` is gone.
+  await tokenStorage.deleteToken().catch(noop);
 }
 
 function reportRejectedWrite(write: QueuedWrite, error: unknown): void {

@@ -14,11 +14,22 @@ import {
 import { createApiClient } from './client';
 import type { Schemas } from './types';
 
+/** Binds a token to its account, because a failed write can leave another account's `userId` in storage. */
+function createTokenPrefix(userId: string): string {
+  return `${userId}:`;
+}
+
+async function readToken({ tokenStorage }: AccountServices, userId: string): Promise<string | null> {
+  const prefix = createTokenPrefix(userId);
+  const storedText = await tokenStorage.readToken().catch(() => null);
+  return storedText?.startsWith(prefix) ? storedText.slice(prefix.length) : null;
+}
+
 export async function signIn(
   services: AccountServices,
   { token, profile }: Schemas['SessionRead'],
 ): Promise<void> {
-  await services.tokenStorage.saveToken(token);
+  await services.tokenStorage.saveToken(createTokenPrefix(profile.id) + token);
   void useAccountStore.saveState({ ...SIGNED_OUT_STATE, userId: profile.id });
   if (useAccountStore.getState().historyOwnerId === null) assignHistoryToAccount();
   await startAccountSession(services, { userId: profile.id, token, profile });
@@ -29,7 +40,7 @@ export async function restoreSignIn(services: AccountServices): Promise<void> {
   // The iOS keychain outlives the app, so a token without `userId` is from an earlier installation.
   const { userId } = useAccountStore.getState();
   if (userId === null) return;
-  const token = await services.tokenStorage.readToken().catch(() => null);
+  const token = await readToken(services, userId);
   if (token === null) void useAccountStore.saveState(SIGNED_OUT_STATE);
   else await startAccountSession(services, { userId, token });
 }

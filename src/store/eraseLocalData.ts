@@ -28,7 +28,11 @@ export async function eraseLocalData(services: Services): Promise<void> {
   // Unlike `saveState`, a flush also resolves when storage is full.
   await getStorage().writeQueue.flushWrites();
   await endAccountSession(services);
-  await eraseStores([ERASURE_KEY, CLOUD_SYNC_KEY]);
-  void erasureStore.saveState({ isPending: false });
-  await getStorage().writeQueue.flushWrites();
+  try {
+    await eraseStores([ERASURE_KEY, CLOUD_SYNC_KEY]);
+  } finally {
+    // Repeating a failed erasure at the next launch would also erase the workouts recorded until then.
+    void erasureStore.saveState({ isPending: false });
+    await getStorage().writeQueue.flushWrites();
+  }
 }

@@ -21,7 +21,9 @@ export function useAccountStartup(): boolean {
   );
   useEffect(() => {
     const startup = isErasurePending() ? eraseLocalData(services) : restoreSignIn(services);
-    void startup.finally(() => setIsReady(true));
+    startup
+      .catch((error: unknown) => services.crashReporter.reportError(error, 'accountStartup'))
+      .finally(() => setIsReady(true));
     return () => useAccountSessionStore.getState().session?.close();
   }, [services]);
 
