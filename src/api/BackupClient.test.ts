@@ -61,6 +61,33 @@ test('transfers nothing when neither side has changed', async () => {
   expect(server.requestLog.filter((line) => line.endsWith('/backup'))).toEqual([]);
 });
 
+test('does not repeat a refused backup until something changes', async () => {
+  storeBackup(sam, [createSession({ id: 'remote' })]);
+  await launchSignedIn(services, []);
+  await waitForRecovery();
+  services.apiTransport.injectFault(
+    UPLOAD_PATTERN,
+    async () => new Response('{"code":"payload_too_large"}', { status: 413 }),
+  );
+  server.requestLog.length = 0;
+
+  await addSessions([createSession()]);
+  await waitForRecovery();
+
+  expect(server.requestLog.filter((line) => line.endsWith('/backup'))).toEqual(['GET /api/v1/backup']);
+});
+
+test('backs up a session that full storage cannot hold', async () => {
+  await launchSignedIn(services);
+  await waitForRecovery();
+  services.storage.rejectsWrites = true;
+
+  await addSessions([createSession({ id: 'new' })]);
+  await waitForRecovery();
+
+  expect(listBackupSessionIds(sam)).toEqual(['local', 'new']);
+});
+
 test('uploads nothing without Pro', async () => {
   sam.profile.inviteGrants = [];
 

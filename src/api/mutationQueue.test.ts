@@ -195,6 +195,14 @@ describe('visibility', () => {
   });
 });
 
+test('the queue does not grow with the sessions that are saved while offline', async () => {
+  await setOnline(services, false);
+
+  for (let index = 0; index < 5; index++) await addSessions([createSession()]);
+
+  expect(listPendingWrites(getAccountSession().queryClient)).toHaveLength(2);
+});
+
 test('deleting a session clears its uploaded total', async () => {
   const session = createSession();
   await addSessions([session]);

@@ -3,7 +3,7 @@ import { createSession } from '../../test/createSession';
 import { createTestSnapshot } from '../../test/createTestSnapshot';
 import { saveSession } from './historyStore';
 import { hydrateStores } from './persistence/hydration';
-import { applySnapshot, createSnapshot } from './snapshot';
+import { applySnapshot, createSnapshot, restoreSnapshot } from './snapshot';
 
 const UPDATED_AT = '2027-01-01T10:00:00.000Z';
 
@@ -49,7 +49,7 @@ test('counts only the sessions that are new to this device', async () => {
   const knownSession = createSession();
   await saveSession(knownSession);
 
-  const result = await applySnapshot(createTestSnapshot({ sessions: [knownSession, createSession()] }));
+  const result = await restoreSnapshot(createTestSnapshot({ sessions: [knownSession, createSession()] }));
 
   expect(result.addedSessionCount).toBe(1);
 });

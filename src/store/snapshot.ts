@@ -1,7 +1,8 @@
 import { mergeSnapshots } from '../domain/sync/mergeSnapshots';
-import type { Snapshot } from '../domain/sync/snapshot';
+import { calculateFingerprint, type Snapshot } from '../domain/sync/snapshot';
 import { useEnrollmentStore } from './enrollmentStore';
 import { applyHistoryChanges, useHistoryStore, waitForFullHistory } from './historyStore';
+import { waitForWriteOrFailure } from './persistence/storageStatusStore';
 import { useProfileStore } from './profileStore';
 import { useRoutineStore } from './routineStore';
 
@@ -39,10 +40,8 @@ function listIds(...collections: { id: string }[][]): string[] {
   return collections.flat().map(({ id }) => id);
 }
 
-/** Merges `snapshot` into the stores, and resolves when the result is stored. */
-export async function applySnapshot(snapshot: Snapshot): Promise<RestoreResult> {
-  await waitForFullHistory();
-  // There is no `await` between reading and updating the stores, so a concurrent edit cannot be lost.
+/** It is synchronous, so that a concurrent edit cannot be lost. `write` resolves when the result is stored. */
+function mergeIntoStores(snapshot: Snapshot): { result: RestoreResult; write: Promise<unknown> } {
   const local = readStores();
   const merged = mergeSnapshots(local, snapshot);
   const changedHistory = {
@@ -53,24 +52,46 @@ export async function applySnapshot(snapshot: Snapshot): Promise<RestoreResult> 
     listIds(local.sessions, local.sessionTombstones),
     listIds(merged.sessions, merged.sessionTombstones),
   );
-  await Promise.all([
+  const write = Promise.all([
     applyHistoryChanges(changedHistory, erasedIds),
     useRoutineStore.saveState({ routines: merged.routines, tombstones: merged.routineTombstones }),
     useEnrollmentStore.saveState(merged.program),
     useProfileStore.saveState(merged.profile),
   ]);
-  return { addedSessionCount: subtractItems(listIds(merged.sessions), listIds(local.sessions)).length };
+  const addedSessionCount = subtractItems(listIds(merged.sessions), listIds(local.sessions)).length;
+  return { result: { addedSessionCount }, write };
 }
 
-/** Applies a backup or an imported file. Its `erasedAt` is ignored, because a restore never erases. */
-export function restoreSnapshot(snapshot: Snapshot): Promise<RestoreResult> {
-  return applySnapshot({ ...snapshot, erasedAt: null });
+/** Merges `snapshot` into the stores, and resolves when the result is stored. */
+export async function applySnapshot(snapshot: Snapshot): Promise<void> {
+  await waitForFullHistory();
+  await mergeIntoStores(snapshot).write;
 }
 
-/** Calls `onChange` when a store in the snapshot changes. Returns a function that unsubscribes. */
+/**
+ * Merges a backup, a cloud copy or an imported file. Its `erasedAt` is ignored, because a restore never erases.
+ * It also resolves when storage is full, so that the upload that follows it still runs.
+ */
+export async function restoreSnapshot(snapshot: Snapshot): Promise<RestoreResult> {
+  await waitForFullHistory();
+  const { result, write } = mergeIntoStores({ ...snapshot, erasedAt: null });
+  await waitForWriteOrFailure(write);
+  return result;
+}
+
+/**
+ * Calls `onChange` when a record changes, and returns a function that unsubscribes.
+ * A merge that changes no record is not reported, because a failing sync would otherwise trigger itself.
+ */
 export function subscribeToSnapshot(onChange: () => void): () => void {
+  let fingerprint = calculateFingerprint(readStores());
+  function checkFingerprint(): void {
+    const previousFingerprint = fingerprint;
+    fingerprint = calculateFingerprint(readStores());
+    if (fingerprint !== previousFingerprint) onChange();
+  }
   const unsubscribers = [useHistoryStore, useRoutineStore, useEnrollmentStore, useProfileStore].map((store) =>
-    store.subscribe(() => onChange()),
+    store.subscribe(checkFingerprint),
   );
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

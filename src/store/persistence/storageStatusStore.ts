@@ -18,3 +18,17 @@ export function reportReadProblem(key: string, problem: ReadProblem): void {
     readProblemsByKey: { ...status.readProblemsByKey, [key]: problem },
   }));
 }
+
+/** Resolves when `write` does, or as soon as a flush leaves a failed write waiting for a retry. */
+export function waitForWriteOrFailure(write: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useStorageStatusStore.subscribe(({ hasFailedWrite }) => {
+      if (hasFailedWrite) stopWaiting();
+    });
+    function stopWaiting(): void {
+      unsubscribe();
+      resolve();
+    }
+    void write.then(stopWaiting);
+  });
+}
