@@ -31,6 +31,15 @@ test.each([
   ['JSON from another app', '{"sessions":[]}', 'notSnapshot'],
   ['a truncated file', text.slice(0, -20), 'corrupt'],
   ['a negative rep count', text.replace('"reps":10', '"reps":-1'), 'corrupt'],
+  ['1,000 reps in a set', text.replace('"reps":10', '"reps":1000'), 'corrupt'],
+  ['a weight of 1e308 kg', text.replace('"weightKg":null', '"weightKg":1e308'), 'corrupt'],
+  [
+    '201 sets in a session',
+    serializeSnapshot(
+      createTestSnapshot({ sessions: [createSession({ sets: Array(201).fill(createSetRecord()) })] }),
+    ),
+    'corrupt',
+  ],
   ['an infinite number', text.replace('"calories":100', '"calories":1e999'), 'corrupt'],
   [
     'a date that does not exist',

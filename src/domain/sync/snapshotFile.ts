@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MAX_SETS_PER_WORKOUT, REP_LIMITS, SECOND_LIMITS, WEIGHT_KG_LIMITS } from '../training/limits';
+import type { SetRecord } from '../training/session';
 import { listSyncedRecords, snapshotSchema, type Snapshot } from './snapshot';
 
 const SNAPSHOT_FORMAT = 'formcue-snapshot';
@@ -42,6 +44,17 @@ function hasSupportedDates(snapshot: Snapshot): boolean {
     .every((date) => !date || SUPPORTED_YEAR_PATTERN.test(date));
 }
 
+function isSetWithinLimits({ reps, seconds, weightKg }: SetRecord): boolean {
+  return reps <= REP_LIMITS.max && seconds <= SECOND_LIMITS.max && (weightKg ?? 0) <= WEIGHT_KG_LIMITS.max;
+}
+
+function isWithinLimits({ sessions, routines }: Snapshot): boolean {
+  return (
+    sessions.every(({ sets }) => sets.length <= MAX_SETS_PER_WORKOUT && sets.every(isSetWithinLimits)) &&
+    routines.every(({ items }) => items.length <= MAX_SETS_PER_WORKOUT)
+  );
+}
+
 /** Throws `SnapshotError` unless the whole of `text` is valid, so that nothing is applied in part. */
 export function parseSnapshot(text: string): Snapshot {
   const json = parseJson(text);
@@ -49,6 +62,7 @@ export function parseSnapshot(text: string): Snapshot {
   if (!header.success) throw new SnapshotError('notSnapshot');
   if (header.data.schemaVersion > SNAPSHOT_SCHEMA_VERSION) throw new SnapshotError('newerVersion');
   const snapshot = snapshotSchema.safeParse(json);
-  if (!snapshot.success || !hasSupportedDates(snapshot.data)) throw new SnapshotError('corrupt');
+  if (!snapshot.success || !hasSupportedDates(snapshot.data) || !isWithinLimits(snapshot.data))
+    throw new SnapshotError('corrupt');
   return snapshot.data;
 }
