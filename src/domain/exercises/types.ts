@@ -121,6 +121,8 @@ export type ExerciseDefinition<Id extends string = string> = {
   beta: boolean;
   proOnly: boolean;
   metValue: number;
+  /** Left and right take turns within a set, and each side is one rep. */
+  isAlternating?: boolean;
   placement: PhonePlacement;
   formRules: readonly FormRule[];
 } & ({ mode: 'reps'; tracking: RepTracking } | { mode: 'hold'; tracking: HoldTracking });

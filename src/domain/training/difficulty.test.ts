@@ -67,3 +67,13 @@ test('never scales a hold below 5 s', () => {
     { targetSeconds: 5 },
   ]);
 });
+
+test.each([
+  [14, 1.05, 14],
+  [14, 1.1, 16],
+  [2, 0.7, 2],
+])('scales %i lunges by %d to the even target %i', (targetReps, factor, expectedReps) => {
+  expect(scaleTargets([{ exerciseId: 'lunge', targetReps, restSec: 0 }], factor)).toMatchObject([
+    { targetReps: expectedReps },
+  ]);
+});

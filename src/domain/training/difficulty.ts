@@ -1,3 +1,4 @@
+import { getExercise } from '../exercises/catalogue';
 import { calculateMean, clampValue } from '../math';
 import type { DifficultyAdjustment, PlannedSet } from './plan';
 import { createPlannedSet, getTarget } from './plannedSets';
@@ -54,8 +55,11 @@ export function adaptDifficulty(
 
 export function scaleTargets(items: readonly PlannedSet[], difficultyFactor: number): PlannedSet[] {
   return items.map((item) => {
-    const minTarget = item.targetSeconds === undefined ? MIN_TARGET_REPS : MIN_TARGET_SECONDS;
-    const target = Math.max(minTarget, Math.round(roundFraction(getTarget(item) * difficultyFactor)));
+    // An even target gives both sides the same number of reps.
+    const step = getExercise(item.exerciseId).isAlternating ? 2 : 1;
+    const minTarget = item.targetSeconds === undefined ? MIN_TARGET_REPS * step : MIN_TARGET_SECONDS;
+    const stepCount = Math.round(roundFraction((getTarget(item) * difficultyFactor) / step));
+    const target = Math.max(minTarget, stepCount * step);
     return createPlannedSet(item.exerciseId, target, item.restSec);
   });
 }

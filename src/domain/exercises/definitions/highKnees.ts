@@ -12,6 +12,7 @@ export const highKnees = defineExercise({
   beta: false,
   proOnly: false,
   metValue: MET_VALUES.vigorousCalisthenics,
+  isAlternating: true,
   placement: PLACEMENTS.standingSide,
   mode: 'reps',
   tracking: {

@@ -12,6 +12,7 @@ export const lunge = defineExercise({
   beta: false,
   proOnly: false,
   metValue: MET_VALUES.moderateCalisthenics,
+  isAlternating: true,
   placement: PLACEMENTS.standingSide,
   mode: 'reps',
   tracking: {

@@ -12,6 +12,7 @@ export const mountainClimber = defineExercise({
   beta: true,
   proOnly: false,
   metValue: MET_VALUES.vigorousCalisthenics,
+  isAlternating: true,
   placement: PLACEMENTS.floorSide,
   mode: 'reps',
   tracking: {

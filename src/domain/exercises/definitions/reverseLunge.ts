@@ -12,5 +12,6 @@ export const reverseLunge = defineExercise({
   beta: true,
   proOnly: false,
   metValue: MET_VALUES.moderateCalisthenics,
+  isAlternating: true,
   placement: PLACEMENTS.standingSide,
 });

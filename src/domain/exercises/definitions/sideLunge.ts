@@ -12,6 +12,7 @@ export const sideLunge = defineExercise({
   beta: false,
   proOnly: true,
   metValue: MET_VALUES.moderateCalisthenics,
+  isAlternating: true,
   placement: PLACEMENTS.standingFront,
   mode: 'reps',
   tracking: {
