@@ -35,7 +35,7 @@ export function updateProStatus(): void {
 cacheStore.subscribe(updateProStatus);
 
 export function getIsPro(): boolean {
-  return getProStatus().isPro;
+  return useProStatusStore.getState().isPro;
 }
 
 /** Replaces the cached grants with the account's complete list. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useProStatusStore } from '../../store/entitlementStore';
+import { getIsPro, useProStatusStore } from '../../store/entitlementStore';
 import { usePaywallStore } from '../../store/paywallStore';
 
 interface ProGateControls {
@@ -15,7 +15,7 @@ export function useProGate(): ProGateControls {
   const isPro = useProStatusStore((status) => status.isPro);
   const requirePro = useCallback(
     (onUnlocked: () => void) => {
-      if (useProStatusStore.getState().isPro) return onUnlocked();
+      if (getIsPro()) return onUnlocked();
       usePaywallStore.setState({ onUnlocked });
       navigation.navigate('Paywall');
     },

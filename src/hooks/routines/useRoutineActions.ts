@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getExercise } from '../../domain/exercises/catalogue';
 import type { Routine } from '../../domain/training/plan';
 import { createCopyName } from '../../domain/training/routineForm';
 import { createId } from '../../store/createId';
@@ -24,13 +23,6 @@ export function useRoutineActions(routine: Routine): RoutineActions {
   const { requirePro } = useProGate();
   const startWorkout = useStartWorkout();
 
-  function startRoutine(): void {
-    const plan = { items: routine.items, routineName: routine.name };
-    const hasProExercise = routine.items.some((item) => getExercise(item.exerciseId).proOnly);
-    if (hasProExercise) requirePro(() => startWorkout(plan));
-    else startWorkout(plan);
-  }
-
   function saveCopy(): void {
     const name = createCopyName(routine.name, (text) => t('routines:copyName', { name: text }));
     void saveRoutine({ id: createId(), name, items: routine.items, createdAt: new Date().toISOString() });
@@ -45,7 +37,7 @@ export function useRoutineActions(routine: Routine): RoutineActions {
   }
 
   return {
-    startRoutine,
+    startRoutine: () => startWorkout({ items: routine.items, routineName: routine.name }),
     editRoutine: () => navigation.navigate('RoutineBuilder', { routineId: routine.id }),
     duplicateRoutine: () => requirePro(saveCopy),
     removeRoutine,
