@@ -1,7 +1,8 @@
 import type { ReadProblem } from '../store/persistence/storageStatusStore';
 
 /** Names a non-fatal report. It is a fixed list, so that no user data can be passed in. */
-export type ErrorSource = 'render' | 'reminders' | 'healthAccess' | 'cloudSync' | `storage.${ReadProblem}`;
+export type ErrorSource =
+  'render' | 'reminders' | 'healthAccess' | 'accountStartup' | 'cloudSync' | `storage.${ReadProblem}`;
 
 export interface CrashReporter {
   /** False in a build without Firebase's configuration files. */
