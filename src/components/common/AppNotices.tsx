@@ -43,6 +43,7 @@ export function AppNotices(): ReactElement {
         <Notice
           icon={TriangleAlert}
           color="warning"
+          isAnnounced
           message={t(`common:storage.${readProblem}`)}
           action={{ label: t('common:actions.close'), onPress: () => setIsReadProblemDismissed(true) }}
         />

@@ -13,6 +13,7 @@ export function LoadingBlock({ height }: { height: number }): ReactElement {
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 700 }), -1, true)), [opacity]);
   return (
     <Animated.View
+      accessible
       role="progressbar"
       accessibilityLabel={t('common:labels.loading')}
       style={{ height, opacity, borderRadius: radius.card, backgroundColor: colors.surfaceElevated }}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ColorName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
@@ -12,13 +13,22 @@ interface NoticeProps {
   message: string;
   icon?: LucideIcon;
   color?: ColorName;
+  /** Has the screen reader say `message`. The default is true only for an error. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress(): void };
 }
 
 /** A one-sentence banner with an optional action. */
-export function Notice({ message, icon: Icon, color = 'accent', action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  icon: Icon,
+  color = 'accent',
+  isAnnounced = color === 'error',
+  action,
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={styles.notice}>
       {Icon && <Icon size={20} color={colors[color]} />}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
@@ -17,6 +17,20 @@ export interface SheetProps {
   hasDraggableContent?: boolean;
   onClose(): void;
   children?: ReactNode;
+}
+
+// The library's own background and handle are screen reader stops with English labels and no action.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
 }
 
 /** iOS presents one modal at a time, so a flow with several steps changes the content of one sheet. */
@@ -40,7 +54,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.fill}>
         <Pressable
           role="button"
           accessibilityLabel={t('common:actions.close')}
@@ -51,12 +65,14 @@ export function Sheet({
           <View pointerEvents="box-none" style={styles.fill}>
             <BottomSheet
               accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
               enablePanDownToClose
               enableContentPanningGesture={!hasDraggableContent}
               topInset={insets.top + spacing.lg}
               onClose={onClose}
-              backgroundStyle={styles.background}
-              handleIndicatorStyle={styles.handle}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -85,6 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  handle: { width: 36, backgroundColor: colors.textSecondary },
+  handleArea: { alignItems: 'center', padding: 10 },
+  handle: { width: 36, height: 4, borderRadius: radius.full, backgroundColor: colors.textSecondary },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

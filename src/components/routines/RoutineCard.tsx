@@ -15,8 +15,8 @@ import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { MenuSheet } from '../common/MenuSheet';
 import { ThumbnailRow } from '../programs/ThumbnailRow';
-import { MenuSheet } from './MenuSheet';
 
 export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
   const { t } = useTranslation();

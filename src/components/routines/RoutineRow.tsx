@@ -23,9 +23,9 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { MenuSheet } from '../common/MenuSheet';
 import { NumberCell, NumberCellErrors } from '../common/NumberCell';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
-import { MenuSheet } from './MenuSheet';
 
 interface RoutineRowProps {
   row: RoutineRowValues;

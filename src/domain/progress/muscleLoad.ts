@@ -4,7 +4,7 @@ import type { SetRecord } from '../training/session';
 
 const SECONDARY_MUSCLE_FACTOR = 0.5;
 
-export interface MuscleLoad {
+interface MuscleLoad {
   muscleId: MuscleId;
   /** 0 to 1, relative to the most loaded muscle. */
   fraction: number;

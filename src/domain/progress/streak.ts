@@ -1,4 +1,4 @@
-export const MAX_FREEZE_COUNT = 2;
+const MAX_FREEZE_COUNT = 2;
 export const DAYS_PER_FREEZE = 7;
 
 export interface Streak {

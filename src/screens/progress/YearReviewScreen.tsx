@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
+import { ChipRow } from '../../components/common/ChipRow';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
-import { ChipRow } from '../../components/progress/ChipRow';
 import { YearReviewPreview } from '../../components/progress/yearReview/YearReviewPreview';
 import { useShareAction } from '../../hooks/progress/useShareAction';
 import { useYearReview } from '../../hooks/progress/useYearReview';

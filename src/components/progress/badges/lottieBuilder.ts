@@ -8,7 +8,7 @@ const SHAPE_LAYER_TYPE = 4;
 const EASE_OUT = { o: { x: 0.15, y: 0.6 }, i: { x: 0.4, y: 1 } };
 
 export type Keyframes<Value> = [frame: number, value: Value][];
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 export interface AnimatedShape {
   /** A geometry, followed by its fill or stroke. */

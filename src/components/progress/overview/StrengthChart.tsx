@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { hasMetric, STRENGTH_METRICS, type StrengthMetric } from '../../../domain/progress/series';
 import type { ExerciseEntry } from '../../../domain/progress/sessions';
 import { Chip } from '../../common/Chip';
+import { ChipRow } from '../../common/ChipRow';
 import { MetricChart } from '../charts/MetricChart';
-import { ChipRow } from '../ChipRow';
 
 /** Charts one of the metrics for which `entries` have values. */
 export function StrengthChart({ entries }: { entries: readonly ExerciseEntry[] }): ReactElement {

@@ -6,13 +6,13 @@ export const GOALS = ['fitness', 'strength', 'cardio', 'core'] as const;
 export type Goal = (typeof GOALS)[number];
 
 export const PROGRAM_LEVELS = [1, 2, 3, 4, 5] as const;
-export type ProgramLevel = (typeof PROGRAM_LEVELS)[number];
+type ProgramLevel = (typeof PROGRAM_LEVELS)[number];
 
 /** `intro` and `recovery` weeks have one round fewer. A `recovery` week also repeats the first targets. */
 export type WeekPhase = 'intro' | 'build' | 'recovery' | 'peak';
 
 /** Selects a workout's name in the `programs` translations. */
-export type WorkoutNameId =
+type WorkoutNameId =
   | 'fullBody'
   | 'fullBodyA'
   | 'fullBodyB'

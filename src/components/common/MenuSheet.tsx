@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '../common/ListGroup';
-import { ListRow, type ListRowProps } from '../common/ListRow';
-import { Sheet, type SheetProps } from '../common/Sheet';
+import { ListGroup } from './ListGroup';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Sheet, type SheetProps } from './Sheet';
 
-export interface MenuItem extends Pick<ListRowProps, 'title' | 'icon' | 'isDestructive'> {
+interface MenuItem extends Pick<ListRowProps, 'title' | 'icon' | 'isDestructive'> {
   isHidden?: boolean;
   onPress(): void;
 }
