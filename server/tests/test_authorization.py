@@ -18,7 +18,7 @@ ACTIVE_ACCOUNT_OPERATIONS = OPERATIONS.keys() - PUBLIC_OPERATIONS - SESSION_ENDI
 
 
 @pytest.fixture
-async def parameters(sam, friend, challenge_id):
+async def valid_parameters(sam, friend, challenge_id):
     await sam.upload_total(reps=100)
     await sam.join_challenge(challenge_id)
     await sam.upload_backup(b"private workouts")
@@ -27,7 +27,7 @@ async def parameters(sam, friend, challenge_id):
 
 
 @pytest.fixture
-def call_operations(create_account, parameters):
+def call_operations(create_account, valid_parameters):
     async def call_as_new_accounts(operation_ids, prepare_caller=None):
         """Returns the responses by operation id. Each has its own caller, so that none affects another."""
         responses = {}
@@ -35,7 +35,7 @@ def call_operations(create_account, parameters):
             caller = await create_account("Caller")
             if prepare_caller:
                 await prepare_caller(caller)
-            responses[operation_id] = await send_valid_request(caller, operation_id, parameters)
+            responses[operation_id] = await send_valid_request(caller, operation_id, valid_parameters)
         return responses
 
     return call_as_new_accounts
@@ -55,16 +55,16 @@ async def read_own_data(account):
     return [await account.get_json(path) for path in paths] + [item["progress"] for item in challenges]
 
 
-async def test_an_anonymous_caller_gets_401_from_all_but_the_public_operations(client, parameters):
-    responses = {name: await send_valid_request(client, name, parameters) for name in OPERATIONS}
+async def test_an_anonymous_caller_gets_401_from_all_but_the_public_operations(client, valid_parameters):
+    responses = {name: await send_valid_request(client, name, valid_parameters) for name in OPERATIONS}
 
     assert {name for name, response in responses.items() if response.status_code != 401} == PUBLIC_OPERATIONS
 
 
-async def test_a_deleted_caller_gets_401_from_all_but_the_public_operations(maya, parameters):
+async def test_a_deleted_caller_gets_401_from_all_but_the_public_operations(maya, valid_parameters):
     await maya.delete_account()
 
-    responses = {name: await send_valid_request(maya, name, parameters) for name in OPERATIONS}
+    responses = {name: await send_valid_request(maya, name, valid_parameters) for name in OPERATIONS}
 
     assert {name for name, response in responses.items() if response.status_code != 401} == PUBLIC_OPERATIONS
 
@@ -90,9 +90,9 @@ async def test_an_unrelated_caller_cannot_cheer_or_download_the_backup(call_oper
     }
 
 
-async def test_an_unrelated_caller_reads_no_private_data(call_operations, parameters, sam, friend):
+async def test_an_unrelated_caller_reads_no_private_data(call_operations, valid_parameters, sam, friend):
     backup_sha256 = (await sam.get_json("/backup/status"))["current"]["sha256"]
-    private_values = [sam.email, friend.id, parameters["invite_id"], backup_sha256, "private workouts"]
+    private_values = [sam.email, friend.id, valid_parameters["invite_id"], backup_sha256, "private workouts"]
 
     responses = await call_operations(OPERATIONS)
 

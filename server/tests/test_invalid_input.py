@@ -33,7 +33,7 @@ PARAMETER_OPERATIONS = [name for name, operation in OPERATIONS.items() if operat
 
 
 @pytest.fixture
-async def parameters(friend, challenge_id):
+async def valid_parameters(friend, challenge_id):
     return create_parameters(friend.id, await friend.create_invite(), challenge_id)
 
 
@@ -76,28 +76,30 @@ def request_strategy(operation_id):
 )
 @given(data=st.data())
 async def test_generated_requests_cause_no_server_error(
-    sam, parameters, request_strategy, operation_id, data
+    sam, valid_parameters, request_strategy, operation_id, data
 ):
     generated_parameters, body = data.draw(request_strategy)
 
-    assert_no_server_error(await send_request(sam, operation_id, parameters | generated_parameters, body))
+    assert_no_server_error(
+        await send_request(sam, operation_id, valid_parameters | generated_parameters, body)
+    )
 
 
 @pytest.mark.parametrize("operation_id", PARAMETER_OPERATIONS)
-async def test_extreme_parameters_cause_no_server_error(sam, parameters, operation_id):
-    body = create_body(operation_id, parameters["user_id"])
+async def test_extreme_parameters_cause_no_server_error(sam, valid_parameters, operation_id):
+    body = create_body(operation_id, valid_parameters["user_id"])
 
     for parameter in OPERATIONS[operation_id].parameters:
         for value in EXTREME_VALUES:
-            changed_parameters = parameters | {parameter["name"]: str(value)}
+            changed_parameters = valid_parameters | {parameter["name"]: str(value)}
             assert_no_server_error(await send_request(sam, operation_id, changed_parameters, body))
 
 
 @pytest.mark.parametrize("operation_id", JSON_OPERATIONS)
-async def test_extreme_fields_cause_no_server_error(sam, parameters, operation_id):
+async def test_extreme_fields_cause_no_server_error(sam, valid_parameters, operation_id):
     for value in EXTREME_VALUES:
-        for body in replace_each_field(create_body(operation_id, parameters["user_id"]), value):
-            assert_no_server_error(await send_request(sam, operation_id, parameters, body))
+        for body in replace_each_field(create_body(operation_id, valid_parameters["user_id"]), value):
+            assert_no_server_error(await send_request(sam, operation_id, valid_parameters, body))
 
 
 @pytest.mark.parametrize("operation_id", JSON_OPERATIONS)

@@ -45,11 +45,13 @@ async def test_the_hash_of_a_rewarded_address_is_deleted_within_30_days(
     invitee = await create_account("Noah")
     await invitee.accept_invite(invite)
     await invitee.delete_account()
+    email_hash = hash_secret(settings, invitee.email)
+    assert await find_tables_containing(db_session, email_hash) == {"rewarded_addresses"}
     clock.shift(timedelta(days=29, hours=1))
 
     await delete_expired_data(db_session, storage)
 
-    assert await find_tables_containing(db_session, hash_secret(settings, invitee.email)) == set()
+    assert await find_tables_containing(db_session, email_hash) == set()
 
 
 @pytest.mark.parametrize(("age_minutes", "is_kept"), [(50, True), (70, False)])

@@ -23,10 +23,10 @@ async def proxies(settings):
         "smtp": TcpProxy(settings.smtp_host, settings.smtp_port),
     }
     for proxy in proxies.values():
-        await proxy.start()
+        await proxy.start_listening()
     yield proxies
     for proxy in proxies.values():
-        proxy.stop()
+        proxy.stop_listening()
 
 
 @pytest.fixture(scope="module")

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from formcue.shared.models import Base
 from tests.support.routes import create_body, create_parameters, send_request
 
-QUEUED_OPERATIONS = [
+REPLAYABLE_OPERATIONS = [
     "accept_invite",
     "block_user",
     "create_cheer",
@@ -26,7 +26,7 @@ async def read_all_rows(db_session):
     return {table.name: set(await db_session.execute(select(table))) for table in Base.metadata.sorted_tables}
 
 
-@pytest.mark.parametrize("operation_id", QUEUED_OPERATIONS)
+@pytest.mark.parametrize("operation_id", REPLAYABLE_OPERATIONS)
 async def test_a_replayed_write_succeeds_and_changes_no_row(
     db_session, sam, friend, maya, challenge_id, operation_id
 ):

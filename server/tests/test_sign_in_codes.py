@@ -164,9 +164,9 @@ async def test_a_rate_limited_request_says_when_to_retry(sign_in_flow):
     response = await sign_in_flow.request_code(EMAIL)
 
     assert get_error(response) == (429, "rate_limited")
-    assert (
-        600 < int(response.headers["Retry-After"]) == response.json()["details"]["retryAfterSeconds"] <= 900
-    )
+    retry_after_seconds = response.json()["details"]["retryAfterSeconds"]
+    assert 600 < retry_after_seconds <= 900
+    assert response.headers["Retry-After"] == str(retry_after_seconds)
 
 
 @pytest.mark.parametrize("path", ["/api/v1/auth/codes", "/api/v1/auth/sessions"])

@@ -23,7 +23,7 @@ async def create_upcoming_challenges(db_session: AsyncSession) -> None:
     days = [get_utc_date() + timedelta(days=offset) for offset in DAY_OFFSETS]
     rows = [
         {
-            "board_key": Board("challenge", period, metric, dates).key,
+            "board_key": Board("challenge", period, metric, dates).get_key(),
             "period": period,
             "metric": metric,
             "target": target,

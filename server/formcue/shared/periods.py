@@ -1,9 +1,10 @@
 """Calendar weeks and months. Totals carry the user's local date, so periods have no time zone."""
 
 from calendar import monthrange
+from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum, auto
-from typing import Annotated, NamedTuple
+from typing import Annotated
 
 from fastapi import Depends, Query
 
@@ -15,13 +16,14 @@ class Period(StrEnum):
     MONTH = auto()
 
 
-class DateRange(NamedTuple):
+@dataclass(frozen=True, order=True)
+class DateRange:
     """Both dates are inclusive."""
 
     start_date: date
     end_date: date
 
-    def contains(self, day: date) -> bool:
+    def __contains__(self, day: date) -> bool:
         return self.start_date <= day <= self.end_date
 
 
@@ -46,7 +48,7 @@ async def get_local_date(
     ] = None,
 ) -> date:
     """Returns local_date, or the UTC date if local_date is missing or is today in no time zone."""
-    return local_date if local_date and get_current_dates().contains(local_date) else get_utc_date()
+    return local_date if local_date and local_date in get_current_dates() else get_utc_date()
 
 
 LocalDate = Annotated[date, Depends(get_local_date)]

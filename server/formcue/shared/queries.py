@@ -8,12 +8,12 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Integer, Uuid, bindparam, inspect
+from sqlalchemy import BindParameter, Integer, Select, Uuid, bindparam, inspect
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from formcue.shared.models import Base
-from formcue.shared.pagination import PageRequest
+from formcue.shared.pagination import Item, Page, PageRequest
 
 CALLER_ID: BindParameter[UUID] = bindparam("caller_id", type_=Uuid())
 OFFSET = bindparam("offset", type_=Integer())
@@ -23,6 +23,11 @@ FETCH_COUNT = bindparam("fetch_count", type_=Integer())
 def bind_page(caller_id: UUID, page_request: PageRequest) -> dict[str, object]:
     """Returns the values of CALLER_ID, OFFSET and FETCH_COUNT."""
     return {"caller_id": caller_id, "offset": page_request.offset, "fetch_count": page_request.fetch_count}
+
+
+async def fetch_page(db_session: AsyncSession, query: Select[Item], page_request: PageRequest) -> Page[Item]:
+    items = await db_session.scalars(query.offset(page_request.offset).limit(page_request.fetch_count))
+    return page_request.create_page(items.all())
 
 
 @cache

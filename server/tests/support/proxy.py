@@ -12,11 +12,11 @@ class TcpProxy:
         self._writers = []
         self.port = 0
 
-    async def start(self):
+    async def start_listening(self):
         self._server = await asyncio.start_server(self._forward_connection, "127.0.0.1", self.port)
         self.port = self._server.sockets[0].getsockname()[1]
 
-    def stop(self):
+    def stop_listening(self):
         self._server.close()
         self.abort_connections()
 
@@ -27,11 +27,11 @@ class TcpProxy:
     @asynccontextmanager
     async def simulate_outage(self):
         """Aborts open connections and refuses new ones, as a crashed service does."""
-        self.stop()
+        self.stop_listening()
         try:
             yield
         finally:
-            await self.start()
+            await self.start_listening()
 
     def rewrite_url(self, url):
         return make_url(url).set(host="127.0.0.1", port=self.port).render_as_string(hide_password=False)

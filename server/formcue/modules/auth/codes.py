@@ -62,13 +62,17 @@ async def consume_code(request: Request, db_session: AsyncSession, email: str, c
     settings, rate_limiter = resources.settings, resources.rate_limiter
     await rate_limiter.count_request(settings.code_attempts_per_client, f"attempt:{get_client_key(request)}")
 
-    stored = await db_session.get(SignInCode, hash_secret(settings, email), with_for_update=True)
-    if stored is None or stored.expires_at <= get_now() or stored.failed_attempt_count >= MAX_FAILED_ATTEMPTS:
+    stored_code = await db_session.get(SignInCode, hash_secret(settings, email), with_for_update=True)
+    if (
+        stored_code is None
+        or stored_code.expires_at <= get_now()
+        or stored_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS
+    ):
         raise ApiError(400, ErrorCode.CODE_EXPIRED, "The code has expired, was used or has no attempts left")
 
-    if not secrets.compare_digest(stored.code_hash, hash_secret(settings, f"{email}:{code}")):
-        stored.failed_attempt_count += 1
+    if not secrets.compare_digest(stored_code.code_hash, hash_secret(settings, f"{email}:{code}")):
+        stored_code.failed_attempt_count += 1
         await db_session.commit()
         raise ApiError(400, ErrorCode.INVALID_CODE, "The code is incorrect")
-    await db_session.delete(stored)
+    await db_session.delete(stored_code)
     await db_session.commit()

@@ -48,10 +48,10 @@ async def create_account(
         )
         .returning(SignupToken.email)
     )
-    user_database = UserDatabase(db_session)
-    if email is None or await user_database.get_by_email(email):
+    if email is None or await UserDatabase(db_session).get_by_email(email):
         raise ApiError(400, ErrorCode.INVALID_SIGNUP_TOKEN, "signupToken is unknown, expired or used")
     has_invitee_reward = await is_rewarded_address(db_session, hash_secret(settings, email))
-    return await user_database.create(
-        {"email": email, "display_name": display_name, "has_invitee_reward": has_invitee_reward}
-    )
+    user = User(email=email, display_name=display_name, has_invitee_reward=has_invitee_reward)
+    db_session.add(user)
+    await db_session.flush()
+    return user

@@ -23,8 +23,7 @@ class Challenge(Base):
     start_date: Mapped[date]
     end_date: Mapped[date]
 
-    @property
-    def board(self) -> Board:
+    def get_board(self) -> Board:
         return Board("challenge", self.period, self.metric, DateRange(self.start_date, self.end_date))
 
 

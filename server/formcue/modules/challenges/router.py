@@ -36,7 +36,7 @@ async def get_standings(
 ) -> LeaderboardRead:
     """Ranks the visible participants. Errors: challenge_not_found."""
     challenge = await service.get_challenge(db_session, challenge_id)
-    return await rank_everyone(db_session, current_user, challenge.board, page_request)
+    return await rank_everyone(db_session, current_user, challenge.get_board(), page_request)
 
 
 @router.put("/{challenge_id}/participation", status_code=204)

@@ -41,7 +41,8 @@ async def list_friends(
     db_session: AsyncSession, user_id: UUID, local_date: date, page_request: PageRequest
 ) -> Page[FriendRead]:
     board_keys = {
-        f"{metric}_board_key": get_period_board(Period.WEEK, metric, local_date).key for metric in Metric
+        f"{metric}_board_key": get_period_board(Period.WEEK, metric, local_date).get_key()
+        for metric in Metric
     }
     rows = await db_session.execute(FRIENDS_QUERY, bind_page(user_id, page_request) | board_keys)
     friends = [

@@ -18,6 +18,7 @@ from formcue.modules.users.models import User
 from formcue.shared.clock import get_now
 from formcue.shared.errors import ApiError, ErrorCode
 from formcue.shared.pagination import Page, PageRequest
+from formcue.shared.queries import fetch_page
 
 INVITE_LIFETIME = timedelta(days=14)
 INVITE_REUSE_AGE = timedelta(days=1)
@@ -54,9 +55,9 @@ def select_usable_invites(inviter_id: UUID) -> Select[Invite]:
 async def list_invites(
     db_session: AsyncSession, settings: Settings, inviter_id: UUID, page_request: PageRequest
 ) -> Page[InviteRead]:
-    query = select_usable_invites(inviter_id).offset(page_request.offset).limit(page_request.fetch_count)
-    invites = await db_session.scalars(query)
-    return page_request.create_page([serialize_invite(settings, invite) for invite in invites])
+    page = await fetch_page(db_session, select_usable_invites(inviter_id), page_request)
+    invites = [serialize_invite(settings, invite) for invite in page.items]
+    return Page(items=invites, next_offset=page.next_offset)
 
 
 async def create_invite(db_session: AsyncSession, settings: Settings, inviter_id: UUID) -> InviteRead:

@@ -18,8 +18,7 @@ class Board:
     metric: Metric
     dates: DateRange
 
-    @property
-    def key(self) -> str:
+    def get_key(self) -> str:
         return f"{self.dates.end_date}:{self.kind}:{self.period}:{self.metric}"
 
 
@@ -34,9 +33,10 @@ def get_period_board(period: Period, metric: Metric, day: date) -> Board:
 
 def list_current_boards() -> set[Board]:
     """Returns the leaderboards that are running in any time zone."""
+    current_dates = get_current_dates()
     return {
         get_period_board(period, metric, day)
         for period in Period
         for metric in Metric
-        for day in get_current_dates()
+        for day in (current_dates.start_date, current_dates.end_date)
     }

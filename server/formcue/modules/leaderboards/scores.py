@@ -48,7 +48,7 @@ ScoresByBoardKey = dict[str, int]
 
 async def list_joined_boards(db_session: AsyncSession, user_id: UUID) -> set[Board]:
     challenges = await db_session.scalars(JOINED_CHALLENGES_QUERY, {"caller_id": user_id})
-    return {challenge.board for challenge in challenges}
+    return {challenge.get_board() for challenge in challenges}
 
 
 async def calculate_scores(db_session: AsyncSession, user_id: UUID) -> ScoresByBoardKey:
@@ -56,9 +56,9 @@ async def calculate_scores(db_session: AsyncSession, user_id: UUID) -> ScoresByB
 
     scores = {}
     for board in list_current_boards() | await list_joined_boards(db_session, user_id):
-        value = sum(day[board.metric] for day in days if board.dates.contains(day["date"]))
+        value = sum(day[board.metric] for day in days if day["date"] in board.dates)
         if value > 0 or board.kind == "challenge":
-            scores[board.key] = value
+            scores[board.get_key()] = value
     return scores
 
 

@@ -34,7 +34,7 @@ def create_leaderboard(
 async def rank_everyone(
     db_session: AsyncSession, caller: User, board: Board, page_request: PageRequest
 ) -> LeaderboardRead:
-    parameters = bind_page(caller.id, page_request) | {"board_key": board.key}
+    parameters = bind_page(caller.id, page_request) | {"board_key": board.get_key()}
     rows = (await db_session.execute(BOARD_PAGE_QUERY, parameters)).all()
     page = page_request.create_page(
         [create_entry(rank, user_id, name, value) for rank, user_id, name, value, *_ in rows if user_id]
@@ -48,7 +48,7 @@ async def rank_friends(
     db_session: AsyncSession, caller: User, board: Board, page_request: PageRequest
 ) -> LeaderboardRead:
     """Ranks the caller and their friends, if visible, including those with a total of 0."""
-    parameters = {"caller_id": caller.id, "board_key": board.key}
+    parameters = {"caller_id": caller.id, "board_key": board.get_key()}
     rows = (await db_session.execute(FRIEND_RANKS_QUERY, parameters)).all()
     page_rows = rows[page_request.offset : page_request.offset + page_request.fetch_count]
     page = page_request.create_page([create_entry(*row) for row in page_rows])

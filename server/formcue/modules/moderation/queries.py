@@ -1,7 +1,7 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -9,7 +9,8 @@ from formcue.modules.moderation.models import AuditEntry
 from formcue.modules.reports.models import Report, ReportReason, ReportStatus
 from formcue.modules.users.models import User
 from formcue.shared.errors import ApiError, ErrorCode
-from formcue.shared.pagination import Item, Page, PageRequest
+from formcue.shared.pagination import Page, PageRequest
+from formcue.shared.queries import fetch_page
 
 REPORTS_QUERY = (
     select(Report)
@@ -17,11 +18,6 @@ REPORTS_QUERY = (
     .where(User.deleted_at.is_(None))
     .options(contains_eager(Report.target_user), joinedload(Report.reporter))
 )
-
-
-async def fetch_page(db_session: AsyncSession, query: Select[Item], page_request: PageRequest) -> Page[Item]:
-    items = await db_session.scalars(query.offset(page_request.offset).limit(page_request.fetch_count))
-    return page_request.create_page(items.all())
 
 
 async def list_reports(

@@ -32,7 +32,7 @@ async def upsert_totals(db_session: AsyncSession, user_id: UUID, totals: list[Da
     rows_by_key = {
         (total.device_id, total.date): {"user_id": user_id, **total.model_dump(by_alias=False)}
         for total in totals
-        if retained_dates.contains(total.date)
+        if total.date in retained_dates
     }
     await upsert_rows(db_session, DailyTotal, list(rows_by_key.values()))
 

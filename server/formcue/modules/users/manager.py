@@ -1,6 +1,5 @@
 """Connects fastapi-users to the users table."""
 
-from typing import Any
 from uuid import UUID
 
 from fastapi_users import BaseUserManager, UUIDIDMixin
@@ -13,7 +12,7 @@ from formcue.shared.dependencies import DbSession
 
 
 class UserDatabase(BaseUserDatabase[User, UUID]):
-    """Unlike the library's SQLAlchemy adapter, skips deleted users and leaves the commit to the request."""
+    """Unlike the library's SQLAlchemy adapter, skips deleted users."""
 
     def __init__(self, db_session: AsyncSession) -> None:
         self._db_session = db_session
@@ -21,12 +20,6 @@ class UserDatabase(BaseUserDatabase[User, UUID]):
     async def get_by_email(self, email: str) -> User | None:
         query = select(User).where(User.email == email, User.deleted_at.is_(None))
         return (await self._db_session.scalars(query)).one_or_none()
-
-    async def create(self, create_dict: dict[str, Any]) -> User:
-        user = User(**create_dict)
-        self._db_session.add(user)
-        await self._db_session.flush()
-        return user
 
 
 class UserManager(UUIDIDMixin, BaseUserManager[User, UUID]):
