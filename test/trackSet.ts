@@ -2,12 +2,12 @@ import { createAthleteFrames } from '../dev/athlete/SyntheticAthlete';
 import { getExercise } from '../src/domain/exercises/catalogue';
 import { SetTracker } from '../src/domain/tracking/SetTracker';
 
-const REST = { type: 'rest', seconds: 0.5 };
+export const REST_STEP = { type: 'rest', seconds: 0.5 };
 
 export function createRepFrames(exerciseId, repCount, { faultId, ...cameraOptions } = {}) {
   return createAthleteFrames({
     exerciseId,
-    steps: [REST, { type: 'reps', repCount, faultId }, REST],
+    steps: [REST_STEP, { type: 'reps', repCount, faultId }, REST_STEP],
     ...cameraOptions,
   });
 }

@@ -1,7 +1,6 @@
-import { getExercise } from '../../src/domain/exercises/catalogue';
 import { LANDMARK_COUNT, LANDMARK_INDEX } from '../../src/domain/pose/landmarks';
 import { classifyCameraView } from '../../src/domain/tracking/bodyFrame';
-import { SetTracker } from '../../src/domain/tracking/SetTracker';
+import { trackSet } from '../../test/trackSet';
 import { createAthleteFrames, SyntheticAthlete } from './SyntheticAthlete';
 
 const REST = { type: 'rest', seconds: 1 };
@@ -72,15 +71,14 @@ test('reports no pose while out of view', () => {
 });
 
 test('a break stops the hold timer', () => {
-  const tracker = new SetTracker(getExercise('plank'));
   const steps = [
     { type: 'hold', seconds: 3 },
     { type: 'break', seconds: 3 },
   ];
 
-  for (const frame of createAthleteFrames({ exerciseId: 'plank', steps })) tracker.processFrame(frame);
+  const { holdSeconds } = trackSet('plank', createAthleteFrames({ exerciseId: 'plank', steps }));
 
-  expect(tracker.getResult().holdSeconds).toBeCloseTo(3, 0);
+  expect(holdSeconds).toBeCloseTo(3, 0);
 });
 
 test('keeps the last pose after the last step', () => {

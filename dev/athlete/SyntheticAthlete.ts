@@ -1,7 +1,6 @@
-import { addVectors } from '../../src/domain/demonstration/solver/vector';
 import { getExercise, type ExerciseId } from '../../src/domain/exercises/catalogue';
 import { calculateSum } from '../../src/domain/math';
-import { subtractVectors } from '../../src/domain/pose/geometry';
+import { addVectors, subtractVectors } from '../../src/domain/pose/geometry';
 import type { PoseFrame, Vector3 } from '../../src/domain/pose/types';
 import { createClip, type AthleteStep, type Clip } from './athleteSteps';
 import { VirtualCamera, type CameraSetup } from './VirtualCamera';
@@ -31,13 +30,13 @@ function blendFromClip(clip: Clip, previousClip: Clip): Clip {
   const from = previousClip.getLandmarks(previousClip.durationSeconds);
   const to = clip.getLandmarks(0);
   if (!from || !to) return clip;
-  const gaps = from.map((point, index) => subtractVectors(point, to[index]));
+  const offsets = from.map((point, index) => subtractVectors(point, to[index]));
   return {
     durationSeconds: clip.durationSeconds,
     getLandmarks(seconds) {
       const weight = Math.max(0, 1 - seconds / TRANSITION_SECONDS);
       return (
-        clip.getLandmarks(seconds)?.map((point, index) => addVectors(point, gaps[index], weight)) ?? null
+        clip.getLandmarks(seconds)?.map((point, index) => addVectors(point, offsets[index], weight)) ?? null
       );
     },
   };

@@ -1,9 +1,9 @@
+import { Y_AXIS } from '../../src/domain/demonstration/solver/axes';
 import {
   createRotation,
   rotateVector,
   type Quaternion,
 } from '../../src/domain/demonstration/solver/quaternion';
-import { Y_AXIS } from '../../src/domain/demonstration/solver/vector';
 import type { PhonePlacement } from '../../src/domain/exercises/types';
 import { clampValue } from '../../src/domain/math';
 import { subtractVectors } from '../../src/domain/pose/geometry';

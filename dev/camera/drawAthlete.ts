@@ -1,5 +1,6 @@
 import { measureDirection, measureDistance } from '../../src/domain/cameraSet/overlayGeometry';
 import { calculateSum } from '../../src/domain/math';
+import { interpolateVectors } from '../../src/domain/pose/geometry';
 import { BODY_SIDES, LANDMARK_INDEX, type LandmarkName } from '../../src/domain/pose/landmarks';
 import type { BodySide, Pose, Vector3 } from '../../src/domain/pose/types';
 import { getCenterPoint } from '../../src/domain/tracking/bodyFrame';
@@ -23,24 +24,16 @@ interface BodyPart {
   capsules: Capsule[];
 }
 
-function interpolatePoints(a: Vector3, b: Vector3, fraction: number): Vector3 {
-  return {
-    x: a.x + (b.x - a.x) * fraction,
-    y: a.y + (b.y - a.y) * fraction,
-    z: a.z + (b.z - a.z) * fraction,
-  };
-}
-
 function createLimbs(points: Vector3[], side: BodySide): BodyPart[] {
   const getPoint = (name: LandmarkName): Vector3 => points[LANDMARK_INDEX[name][side]];
   const [shoulder, elbow, wrist] = [getPoint('shoulder'), getPoint('elbow'), getPoint('wrist')];
   const [hip, knee, ankle] = [getPoint('hip'), getPoint('knee'), getPoint('ankle')];
   const isFar = shoulder.z - getCenterPoint(points, 'shoulder').z > SHADING_DEPTH;
   const { skin, shorts, shoes } = isFar ? FAR_COLORS : NEAR_COLORS;
-  const calf = interpolatePoints(knee, ankle, 0.3);
-  const thigh = interpolatePoints(hip, knee, 0.35);
-  const biceps = interpolatePoints(shoulder, elbow, 0.5);
-  const forearm = interpolatePoints(elbow, wrist, 0.25);
+  const calf = interpolateVectors(knee, ankle, 0.3);
+  const thigh = interpolateVectors(hip, knee, 0.35);
+  const biceps = interpolateVectors(shoulder, elbow, 0.5);
+  const forearm = interpolateVectors(elbow, wrist, 0.25);
   const leg: Capsule[] = [
     [skin, calf, 0.06, ankle, 0.032],
     [skin, knee, 0.054, calf, 0.06],
@@ -67,24 +60,24 @@ function createTrunk(points: Vector3[]): BodyPart {
   const [neck, pelvis, head] = (['shoulder', 'hip', 'ear'] as const).map((name) =>
     getCenterPoint(points, name),
   );
-  const waist = interpolatePoints(pelvis, neck, 0.22);
+  const waist = interpolateVectors(pelvis, neck, 0.22);
   const flanks = BODY_SIDES.map((side): Capsule => {
     const shoulder = points[LANDMARK_INDEX.shoulder[side]];
     const hip = points[LANDMARK_INDEX.hip[side]];
-    const chest = interpolatePoints(interpolatePoints(shoulder, neck, 0.5), pelvis, 0.1);
-    return [shirt, chest, 0.105, interpolatePoints(hip, neck, 0.24), 0.078];
+    const chest = interpolateVectors(interpolateVectors(shoulder, neck, 0.5), pelvis, 0.1);
+    return [shirt, chest, 0.105, interpolateVectors(hip, neck, 0.24), 0.078];
   });
-  const crown = interpolatePoints(neck, head, 1.12);
-  const face = interpolatePoints(head, points[NOSE_INDEX], 0.2);
+  const crown = interpolateVectors(neck, head, 1.12);
+  const face = interpolateVectors(head, points[NOSE_INDEX], 0.2);
   return {
     depth: 0,
     capsules: [
       [FAR_COLORS.skin, neck, 0.06, head, 0.048],
       [shorts, pelvis, 0.1, waist, 0.1],
-      [shirt, interpolatePoints(neck, pelvis, 0.16), 0.115, waist, 0.105],
+      [shirt, interpolateVectors(neck, pelvis, 0.16), 0.115, waist, 0.105],
       ...flanks,
       [HAIR_COLOR, crown, 0.094, head, 0.09],
-      [skin, face, 0.08, interpolatePoints(face, neck, 0.2), 0.066],
+      [skin, face, 0.08, interpolateVectors(face, neck, 0.2), 0.066],
     ],
   };
 }
@@ -107,8 +100,8 @@ export function drawAthlete(context: CanvasRenderingContext2D, pose: Pose, layou
     y: y * layout.height,
     z: worldLandmarks[index].z,
   }));
-  const measureSpread = (cloud: Vector3[]): number =>
-    calculateSum(cloud.map((point) => measureDistance(point, getCenterPoint(cloud, 'hip'))));
+  const measureSpread = (bodyPoints: Vector3[]): number =>
+    calculateSum(bodyPoints.map((point) => measureDistance(point, getCenterPoint(bodyPoints, 'hip'))));
   const pixelsPerMetre = measureSpread(points) / measureSpread(worldLandmarks);
 
   const parts = [createTrunk(points), ...BODY_SIDES.flatMap((side) => createLimbs(points, side))];

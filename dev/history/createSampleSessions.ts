@@ -3,7 +3,7 @@ import { clampValue } from '../../src/domain/math';
 import { convertToEpochDay } from '../../src/domain/progress/calendar';
 import { estimateCalories } from '../../src/domain/training/calories';
 import type { Session, SetRecord } from '../../src/domain/training/session';
-import { createRandom } from './createRandom';
+import { createRandom } from '../createRandom';
 
 const SETS_PER_EXERCISE = 3;
 const BODY_WEIGHT_KG = 74;

@@ -2,7 +2,7 @@ import { getLocalDate } from '../../src/domain/dates';
 import { addDays } from '../../src/domain/progress/calendar';
 import { applyHistoryChanges, useHistoryStore, waitForFullHistory } from '../../src/store/historyStore';
 import { listRecords } from '../../src/store/persistence/MonthlyHistory';
-import { createRandom } from './createRandom';
+import { createRandom } from '../createRandom';
 import { createSampleSessions } from './createSampleSessions';
 
 const DAY_COUNTS = { 'new-user': 0, 'three-months': 91, 'ten-years': 3652 };

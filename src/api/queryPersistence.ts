@@ -6,11 +6,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
+import { MS_PER_DAY } from '../domain/dates';
 import { getStorage } from '../store/persistence/hydration';
 
 const STORAGE_KEY = 'queries';
 /** Limits cached reads only. Queued writes never expire. */
-const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_QUERY_AGE_MS = 30 * MS_PER_DAY;
 
 const entrySchema = z.looseObject({ state: z.looseObject({}) });
 const persistedClientSchema = z

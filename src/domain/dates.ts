@@ -1,5 +1,8 @@
 import dayjs from 'dayjs';
 
+export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
 /** Returns the device's calendar date at `timestampMs` as YYYY-MM-DD. */
 export function getLocalDate(timestampMs: number): string {
   return dayjs(timestampMs).format('YYYY-MM-DD');

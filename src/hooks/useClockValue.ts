@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-const MS_PER_HOUR = 3_600_000;
+import { MS_PER_HOUR } from '../domain/dates';
 
 /** Timers stop in the background, so returning to the app also checks the clock. */
 function subscribeToHour(onChange: () => void): () => void {

@@ -1,9 +1,9 @@
 import { calculatePercentile } from '../math';
-import { calculateDistance, calculateLength } from '../pose/geometry';
+import { calculateDistance, calculateLength, normalizeVector } from '../pose/geometry';
 import type { Vector3 } from '../pose/types';
 
 export const SAMPLE_INTERVAL_MS = 50;
-/** The median over this window removes the jolt of a landing on a wooden floor. */
+/** The median over this window removes the acceleration spike of a jump landing near the phone. */
 const MEDIAN_WINDOW_MS = 450;
 /** The phone moves while its filtered acceleration differs from any value in this window. */
 const STILLNESS_WINDOW_MS = 800;
@@ -40,8 +40,7 @@ export class MotionDetector {
     this.isMoving = this.filteredSamples.some(
       (sample) => calculateDistance(sample.acceleration, median) > MAX_STILL_CHANGE,
     );
-    const length = calculateLength(median);
-    if (length > 0) this.gravity = { x: median.x / length, y: median.y / length, z: median.z / length };
+    if (calculateLength(median) > 0) this.gravity = normalizeVector(median);
   }
 
   private calculateMedian(axis: keyof Vector3): number {

@@ -30,7 +30,7 @@ function assessPosition({ imageWidth, imageHeight }: CameraFrame, { landmarks }:
   return torsoLength < MIN_TORSO_LENGTH * Math.max(imageWidth, imageHeight) ? 'too-far' : 'ready';
 }
 
-/** Returns the most important thing that the user should change before `exercise` starts. */
+/** Returns the highest-priority framing problem of `frame` for `exercise`, or `ready`. */
 export function assessFraming(frame: CameraFrame, exercise: ExerciseDefinition): FramingStatus {
   const { pose } = frame;
   const { placement, tracking } = exercise;

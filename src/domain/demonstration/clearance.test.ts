@@ -1,10 +1,9 @@
 import { createSampleTimes, DEMONSTRATION_VARIANTS } from '../../../test/demonstrationVariants';
 import { loadFigureSkin } from '../../../test/figureSkin';
-import { calculateDistance, calculateMidpoint } from '../pose/geometry';
+import { addVectors, calculateDirection, calculateDistance, calculateMidpoint } from '../pose/geometry';
 import { Demonstration } from './Demonstration';
 import { locateBodyPoint } from './readPose';
 import { BONE_SIDES } from './skeleton';
-import { addVectors, calculateDirection } from './solver/vector';
 
 // Each read of a global goes through Jest's sandbox, which is too slow for millions of vertices.
 const { abs, min, sqrt } = Math;

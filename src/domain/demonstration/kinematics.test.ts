@@ -1,6 +1,7 @@
 import { createSampleTimes, DEMONSTRATION_VARIANTS } from '../../../test/demonstrationVariants';
 import {
   calculateAngleBetween,
+  calculateDirection,
   calculateDistance,
   calculateDotProduct,
   calculateJointAngle,
@@ -9,8 +10,8 @@ import {
 import { MOVEMENTS } from './movementCatalogue';
 import { locateBodyPoint, measureJointAngle, rotateWithBone } from './readPose';
 import { BONE_SIDES, BONES, createSkeletonPose } from './skeleton';
+import { DOWN, Y_AXIS, Z_AXIS } from './solver/axes';
 import { solvePosture } from './solver/solvePosture';
-import { calculateDirection, DOWN, Y_AXIS, Z_AXIS } from './solver/vector';
 import { createTimeline } from './timeline';
 
 const SAMPLE_COUNT = 60;

@@ -1,8 +1,7 @@
-import { calculateMidpoint } from '../pose/geometry';
+import { addVectors, calculateMidpoint, normalizeVector } from '../pose/geometry';
 import { locateBodyPoint, rotateWithBone, type BodyPoint } from './readPose';
 import { BONE_SIDES, type SkeletonPose } from './skeleton';
 import { BIND_HANDLE_AXIS, BIND_HANDLE_CENTER, BIND_PALM_AXIS } from './solver/solveHand';
-import { addVectors, normalizeVector } from './solver/vector';
 import type { Dumbbell, DumbbellGrip } from './types';
 
 const HANDLE: BodyPoint = {

@@ -1,18 +1,18 @@
-import { calculateJointAngle, subtractVectors } from '../pose/geometry';
+import { addVectors, calculateJointAngle, subtractVectors } from '../pose/geometry';
 import { JOINT_LANDMARKS, type JointName, type LandmarkName } from '../pose/landmarks';
 import type { Vector3 } from '../pose/types';
 import {
   BIND_POSITIONS,
   BONE_INDEX,
-  getBoneName,
   type BoneSide,
   type CenterBoneName,
+  createVector,
+  getBoneName,
   type Point3,
   type SideBoneName,
   type SkeletonPose,
 } from './skeleton';
 import { rotateVector } from './solver/quaternion';
-import { addVectors, createVector } from './solver/vector';
 
 /** A point that moves with `bone`. */
 export interface BodyPoint {

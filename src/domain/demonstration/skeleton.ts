@@ -2,6 +2,8 @@
  * The figure's skeleton. Metres; +Y is up, +Z is forward and +X is the figure's left. The figure is
  * 1.80 m tall and is bound in an A-pose, in which every bone's rotation is the identity.
  */
+import type { Vector3 } from '../pose/types';
+
 export type Point3 = readonly [x: number, y: number, z: number];
 
 const CENTER_JOINTS = {
@@ -104,4 +106,8 @@ export function createSkeletonPose(): SkeletonPose {
     positions: new Float32Array(BONES.flatMap((bone) => bone.bindPosition)),
     rotations: new Float32Array(BONES.flatMap(() => [0, 0, 0, 1])),
   };
+}
+
+export function createVector(point: Point3): Vector3 {
+  return { x: point[0], y: point[1], z: point[2] };
 }

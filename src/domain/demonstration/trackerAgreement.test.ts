@@ -1,6 +1,6 @@
 import { createAthleteFrames } from '../../../dev/athlete/SyntheticAthlete';
+import { createRepFrames, REST_STEP, trackSet } from '../../../test/trackSet';
 import { EXERCISES } from '../exercises/catalogue';
-import { SetTracker } from '../tracking/SetTracker';
 import { Demonstration } from './Demonstration';
 
 /** Exercises in one group move the counted joint alike, so each may count as the others. */
@@ -13,18 +13,11 @@ const LOOK_ALIKE_GROUPS = [
   ['sit-up', 'crunch'],
 ];
 
-const REST = { type: 'rest', seconds: 0.5 };
 const REP_EXERCISES = EXERCISES.filter((exercise) => exercise.mode === 'reps');
 const HOLD_EXERCISES = EXERCISES.filter((exercise) => exercise.mode === 'hold');
 
-function trackFrames(exercise, frames) {
-  const tracker = new SetTracker(exercise);
-  for (const frame of frames) tracker.processFrame(frame);
-  return tracker.getResult();
-}
-
 function trackSteps(exercise, steps, options = {}) {
-  return trackFrames(exercise, createAthleteFrames({ exerciseId: exercise.id, steps, ...options }));
+  return trackSet(exercise.id, createAthleteFrames({ exerciseId: exercise.id, steps, ...options }));
 }
 
 function areLookAlikes(firstId, secondId) {
@@ -35,7 +28,7 @@ describe('correct form', () => {
   test.each(REP_EXERCISES)('$id counts every rep of 10 loops and scores 95 or more', (exercise) => {
     const repCount = 10 * new Demonstration(exercise.id).repsPerLoop;
 
-    const result = trackSteps(exercise, [REST, { type: 'reps', repCount }, REST]);
+    const result = trackSet(exercise.id, createRepFrames(exercise.id, repCount));
 
     expect(result).toMatchObject({ repCount, partialRepCount: 0, faultIds: [] });
     expect(result.formScore).toBeGreaterThanOrEqual(95);
@@ -54,7 +47,7 @@ describe.each(EXERCISES)('mistakes of $id', (exercise) => {
     const view = views.includes(exercise.placement.view) ? exercise.placement.view : views[0];
     const step = exercise.mode === 'reps' ? { type: 'reps', repCount: 3 } : { type: 'hold', seconds: 4 };
 
-    const result = trackSteps(exercise, [REST, { ...step, faultId }], { view });
+    const result = trackSteps(exercise, [REST_STEP, { ...step, faultId }], { view });
 
     expect(result.faultIds[0]).toBe(faultId);
   });
@@ -65,11 +58,11 @@ describe('other exercises', () => {
     // Every second frame, 15 a second, keeps the 800 or so replays fast.
     const frames = createAthleteFrames({
       exerciseId: id,
-      steps: [REST, { type: 'reps', repCount: 2 }],
+      steps: [REST_STEP, { type: 'reps', repCount: 2 }],
     }).filter((_, index) => index % 2 === 0);
 
     const countedIds = REP_EXERCISES.filter((other) => other.id !== id && !areLookAlikes(id, other.id))
-      .filter((other) => trackFrames(other, frames).repCount > 0)
+      .filter((other) => trackSet(other.id, frames).repCount > 0)
       .map((other) => other.id);
 
     expect(countedIds).toEqual([]);

@@ -43,7 +43,7 @@ export interface Keyframe {
   isMistakePeak?: boolean;
 }
 
-export interface Staging {
+export interface SceneSetup {
   camera: CameraAngle;
   /** Replaces the camera's yaw for mistakes that it would hide. */
   mistakeYawDegrees?: Partial<Record<FaultId, number>>;
@@ -55,7 +55,7 @@ export interface Staging {
   alternatesSides?: boolean;
 }
 
-export interface Movement extends Staging {
+export interface Movement extends SceneSetup {
   /** Returns one rep, or one breath of a hold: correct, or with the mistake `faultId`. */
   createKeyframes(faultId?: FaultId): Keyframe[];
 }

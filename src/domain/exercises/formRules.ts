@@ -69,7 +69,6 @@ export const TORSO_LEAN: FormRule = {
 export const BACKWARD_LEAN: FormRule = {
   ...TORSO_LEAN,
   messageId: 'backward-lean',
-  metric: { measurement: 'imageTorsoInclination', statistic: 'peak' },
   tolerance: 14,
   limit: 32,
   weight: 25,

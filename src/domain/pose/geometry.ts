@@ -42,3 +42,25 @@ export function calculateAngleBetween(a: Vector3, b: Vector3): number {
 export function calculateJointAngle(start: Vector3, vertex: Vector3, end: Vector3): number {
   return calculateAngleBetween(subtractVectors(start, vertex), subtractVectors(end, vertex));
 }
+
+/** Returns `a + b * scale`. */
+export function addVectors(a: Vector3, b: Vector3, scale = 1): Vector3 {
+  return { x: a.x + b.x * scale, y: a.y + b.y * scale, z: a.z + b.z * scale };
+}
+
+export function scaleVector({ x, y, z }: Vector3, scale: number): Vector3 {
+  return { x: x * scale, y: y * scale, z: z * scale };
+}
+
+export function calculateDirection(start: Vector3, end: Vector3): Vector3 {
+  return normalizeVector(subtractVectors(end, start));
+}
+
+export function interpolateVectors(start: Vector3, end: Vector3, fraction: number): Vector3 {
+  return addVectors(start, subtractVectors(end, start), fraction);
+}
+
+/** Removes from `vector` its component along the unit vector `normal`. */
+export function projectOntoPlane(vector: Vector3, normal: Vector3): Vector3 {
+  return addVectors(vector, normal, -calculateDotProduct(vector, normal));
+}

@@ -1,8 +1,8 @@
+import { MS_PER_DAY } from '../dates';
 import type { Entitlement, EntitlementCache, InviteGrant, PaidPeriod } from './entitlement';
 
-const DAY_MS = 86_400_000;
 /** A device that is offline on the renewal date cannot learn of the renewal, so Pro continues this long. */
-const RENEWAL_GRACE_PERIOD_MS = 7 * DAY_MS;
+const RENEWAL_GRACE_PERIOD_MS = 7 * MS_PER_DAY;
 
 export interface ProStatus {
   isPro: boolean;
@@ -34,7 +34,7 @@ function calculateInviteEndMs(grants: InviteGrant[], paidPeriods: PaidPeriod[], 
     .sort((first, second) => first.grantedAtMs - second.grantedAtMs);
   let endMs = 0;
   for (const { grantedAtMs, days } of sortedGrants) {
-    endMs = addUnpaidTime(Math.max(endMs, grantedAtMs), days * DAY_MS, sortedPeriods);
+    endMs = addUnpaidTime(Math.max(endMs, grantedAtMs), days * MS_PER_DAY, sortedPeriods);
   }
   return endMs;
 }
@@ -51,7 +51,7 @@ export function calculateProStatus(cache: EntitlementCache, nowMs: number): ProS
     ? [...endedPeriods, { startMs: entitlement.startedAtMs, endMs: paidEndMs }]
     : endedPeriods;
   const inviteEndMs = calculateInviteEndMs(inviteGrants, paidPeriods, nowMs);
-  const inviteDayCount = Math.max(0, Math.ceil((inviteEndMs - Math.max(nowMs, paidEndMs)) / DAY_MS));
+  const inviteDayCount = Math.max(0, Math.ceil((inviteEndMs - Math.max(nowMs, paidEndMs)) / MS_PER_DAY));
   return {
     isPro: isPaid || inviteDayCount > 0,
     entitlement: isPaid ? entitlement : null,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createSession } from '../../../test/createSession';
 import { createUpdatedAt } from '../dates';
+import { omitHealthData } from '../integrations/cloudCopies';
 import { mergeSnapshots } from './mergeSnapshots';
 import { EMPTY_SNAPSHOT } from './snapshot';
 import { parseSnapshot, serializeSnapshot } from './snapshotFile';
@@ -21,14 +22,6 @@ const operationLists = fc.array(
   }),
   { maxLength: 60, size: 'max' },
 );
-
-function omitHealthData(snapshot) {
-  return {
-    ...snapshot,
-    sessions: snapshot.sessions.map((session) => ({ ...session, avgHeartRate: undefined })),
-    profile: { ...snapshot.profile, weightKg: null },
-  };
-}
 
 /** Runs `operations` on three devices, and returns their snapshots and the ids that no device deleted. */
 function simulateDevices(operations) {

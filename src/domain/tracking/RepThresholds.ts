@@ -55,15 +55,18 @@ export class RepThresholds {
     return this.isAttempt(start, excursion) && excursion >= this.getRequiredExcursion(start);
   }
 
-  /** People often begin a set further out than they return between reps, so `startDepth` is capped. */
+  /**
+   * A set often begins at a smaller depth than its reps return to, so `startDepth` is limited to one
+   * minimum excursion before `startDegrees`, or to two before `peakDepth` if that is smaller.
+   */
   getReturnDepth(startDepth: number, peakDepth: number): number {
-    const minStartDepth = this.convertToDepth(this.tracking.startDegrees) - this.tracking.minExcursionDegrees;
-    return (
-      peakDepth -
-      RETURN_FRACTION *
-        (peakDepth -
-          Math.max(startDepth, Math.min(minStartDepth, peakDepth - 2 * this.tracking.minExcursionDegrees)))
+    const { startDegrees, minExcursionDegrees } = this.tracking;
+    const minStartDepth = Math.min(
+      this.convertToDepth(startDegrees) - minExcursionDegrees,
+      peakDepth - 2 * minExcursionDegrees,
     );
+    const excursion = peakDepth - Math.max(startDepth, minStartDepth);
+    return peakDepth - RETURN_FRACTION * excursion;
   }
 
   recordFullRep(rangeDegrees: number): void {

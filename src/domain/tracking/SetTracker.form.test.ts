@@ -1,4 +1,4 @@
-import { mirrorFrames, setVisibility } from '../../../test/poseTransforms';
+import { mirrorFrames, setLandmarkVisibility } from '../../../test/poseTransforms';
 import { animateStickFigure, createSquatPose, STANDING } from '../../../test/stickFigure';
 import { createRepFrames, trackSet } from '../../../test/trackSet';
 import { BODY_SIDES, LANDMARK_INDEX } from '../pose/landmarks';
@@ -66,7 +66,7 @@ test('is silent about knee tracking from the side', () => {
 
 test('is silent about knee tracking when the ankles are hidden', () => {
   const { left, right } = LANDMARK_INDEX.ankle;
-  const frames = setVisibility(createRepFrames('squat', 3, { faultId: 'knee-valgus' }), {
+  const frames = setLandmarkVisibility(createRepFrames('squat', 3, { faultId: 'knee-valgus' }), {
     [left]: 0.2,
     [right]: 0.2,
   });

@@ -5,7 +5,7 @@ import {
   mirrorFrames,
   moveInImage,
   resampleFrames,
-  setVisibility,
+  setLandmarkVisibility,
   tiltCamera,
 } from '../../../test/poseTransforms';
 import { animateStickFigure, createSquatPose, createStickFrame, STANDING } from '../../../test/stickFigure';
@@ -128,25 +128,26 @@ describe('confidence', () => {
   const hiddenKnees = { [knee.left]: 0.3, [knee.right]: 0.3 };
 
   test('counts nothing while both knees are under 0.5', () => {
-    expect(trackSet('squat', setVisibility(createSquats(3), hiddenKnees)).repCount).toBe(0);
+    expect(trackSet('squat', setLandmarkVisibility(createSquats(3), hiddenKnees)).repCount).toBe(0);
   });
 
   test('prompts the user while both knees are under 0.5', () => {
-    expect(trackSet('squat', setVisibility(createSquats(3), hiddenKnees)).cues).toEqual([
+    expect(trackSet('squat', setLandmarkVisibility(createSquats(3), hiddenKnees)).cues).toEqual([
       { kind: 'out-of-view', target: 'knee' },
     ]);
   });
 
   test('does not count a rep during which the knees drop under 0.5', () => {
     const frames = createSquats(3);
-    frames.splice(84, 12, ...setVisibility(frames.slice(84, 96), hiddenKnees));
+    frames.splice(84, 12, ...setLandmarkVisibility(frames.slice(84, 96), hiddenKnees));
 
     expect(trackSet('squat', frames).repCount).toBe(2);
   });
 
   test('counts on the near side when the far side is at 0.2', () => {
     expect(
-      trackSet('squat', setVisibility(createSquats(10), { [knee.left]: 0.2, [knee.right]: 0.9 })).repCount,
+      trackSet('squat', setLandmarkVisibility(createSquats(10), { [knee.left]: 0.2, [knee.right]: 0.9 }))
+        .repCount,
     ).toBe(10);
   });
 

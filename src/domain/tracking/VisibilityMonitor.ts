@@ -24,7 +24,7 @@ export class VisibilityMonitor {
     return this.hiddenSinceMs === null;
   }
 
-  /** `isMidRep` skips the prompt delay, because low confidence has just cost the user a rep. */
+  /** `isMidRep` skips the prompt delay, because low visibility discards the rep in progress. */
   processFrame(body: BodyFrame | null, timestampMs: number, isMidRep: boolean): Cue | null {
     if (body) this.selectSide(body);
     if (body && getVisibility(body, this.keyJoint, this.side) >= MIN_VISIBILITY) {
@@ -41,9 +41,9 @@ export class VisibilityMonitor {
 
   private selectSide(body: BodyFrame): void {
     const oppositeSide = getOppositeSide(this.side);
-    const advantage = this.scoreSide(body, oppositeSide) - this.scoreSide(body, this.side);
+    const visibilityGain = this.scoreSide(body, oppositeSide) - this.scoreSide(body, this.side);
     const margin = this.selectedSide ? SIDE_SWITCH_MARGIN : 0;
-    this.selectedSide = advantage > margin ? oppositeSide : this.side;
+    this.selectedSide = visibilityGain > margin ? oppositeSide : this.side;
   }
 
   private scoreSide(body: BodyFrame, side: BodySide): number {

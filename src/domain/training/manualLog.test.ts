@@ -67,7 +67,7 @@ describe('editSession', () => {
     source: 'camera',
     durationSeconds: 754,
     sets: [
-      createSetRecord({ id: 'a', formScore: 91, cues: ['squat-depth'] }),
+      createSetRecord({ id: 'a', formScore: 91, cues: ['knee-valgus'] }),
       createSetRecord({ id: 'b', exerciseId: 'push-up', formScore: 70 }),
       createSetRecord({ id: 'c', formScore: 85 }),
     ],
@@ -88,7 +88,7 @@ describe('editSession', () => {
   test('keeps the form score and cues of an edited set', () => {
     const session = editCircuit({ squatRows: [createRow('a', '12', '20')] });
 
-    expect(session.sets[0]).toMatchObject({ reps: 12, weightKg: 20, formScore: 91, cues: ['squat-depth'] });
+    expect(session.sets[0]).toMatchObject({ reps: 12, weightKg: 20, formScore: 91, cues: ['knee-valgus'] });
   });
 
   test('drops removed sets and appends new ones', () => {

@@ -1,7 +1,8 @@
+import { MS_PER_HOUR } from '../dates';
 import type { WorkoutPlan } from '../training/plan';
 import { isFreeWorkout, listRecords, type Workout } from './workout';
 
-const ABANDONED_TIMEOUT_MS = 12 * 3_600_000;
+const ABANDONED_TIMEOUT_MS = 12 * MS_PER_HOUR;
 
 /** An abandoned workout is saved without the user, so that its sets reach history and the streak. */
 export function isWorkoutAbandoned(workout: Workout, nowMs: number): boolean {

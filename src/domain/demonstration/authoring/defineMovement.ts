@@ -1,7 +1,7 @@
 import type { FaultId } from '../../exercises/faults';
-import type { Keyframe, Movement, Staging } from '../types';
+import type { Keyframe, Movement, SceneSetup } from '../types';
 
-export interface MovementDefinition<Form> extends Staging {
+export interface MovementDefinition<Form> extends SceneSetup {
   /** The values of correct form that a mistake can change. */
   form: Form;
   /** The changes that show each mistake. A tempo mistake needs no entry: its form rule sets its speed. */
@@ -13,10 +13,10 @@ export function defineMovement<Form>({
   form,
   mistakes,
   createKeyframes,
-  ...staging
+  ...sceneSetup
 }: MovementDefinition<Form>): Movement {
   return {
-    ...staging,
+    ...sceneSetup,
     createKeyframes: (faultId) => createKeyframes({ ...form, ...(faultId && mistakes[faultId]) }),
   };
 }

@@ -1,15 +1,14 @@
-import { subtractVectors } from '../../pose/geometry';
+import { addVectors, subtractVectors } from '../../pose/geometry';
 import type { Vector3 } from '../../pose/types';
-import { BONES, type CenterBoneName, type SideBoneName } from '../skeleton';
+import { BONES, type CenterBoneName, createVector, type SideBoneName } from '../skeleton';
 import { rotateVector, type Quaternion } from './quaternion';
-import { addVectors, createVector } from './vector';
 
 /** The solver works on the centre line and the left side. The right side is solved as a mirror image. */
-export type JointName = CenterBoneName | SideBoneName;
+export type UnsidedBoneName = CenterBoneName | SideBoneName;
 
 /** One bone's world-space transform. */
 export interface Joint {
-  name: JointName;
+  name: UnsidedBoneName;
   position: Vector3;
   rotation: Quaternion;
 }
@@ -19,7 +18,7 @@ export const BIND = Object.fromEntries(
     name.replace(/L$/, ''),
     createVector(bindPosition),
   ]),
-) as Record<JointName, Vector3>;
+) as Record<UnsidedBoneName, Vector3>;
 
 /** Returns where the bind-pose point `bindPoint` lies when it moves with `joint`. */
 export function transformPoint(joint: Joint, bindPoint: Vector3): Vector3 {
@@ -29,6 +28,6 @@ export function transformPoint(joint: Joint, bindPoint: Vector3): Vector3 {
   );
 }
 
-export function createChildJoint(parent: Joint, name: JointName, rotation: Quaternion): Joint {
+export function createChildJoint(parent: Joint, name: UnsidedBoneName, rotation: Quaternion): Joint {
   return { name, position: transformPoint(parent, BIND[name]), rotation };
 }

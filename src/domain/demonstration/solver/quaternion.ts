@@ -1,6 +1,10 @@
-import { calculateDotProduct, DEGREES_PER_RADIAN } from '../../pose/geometry';
+import {
+  calculateCrossProduct,
+  calculateDotProduct,
+  DEGREES_PER_RADIAN,
+  normalizeVector,
+} from '../../pose/geometry';
 import type { Vector3 } from '../../pose/types';
-import { calculateCrossProduct, normalizeVector } from './vector';
 
 export interface Quaternion extends Vector3 {
   w: number;
@@ -35,7 +39,7 @@ export function rotateLocally(rotation: Quaternion, axis: Vector3, degrees: numb
   return multiplyRotations(rotation, createRotation(axis, degrees));
 }
 
-export function invertRotation({ x, y, z, w }: Quaternion): Quaternion {
+function invertRotation({ x, y, z, w }: Quaternion): Quaternion {
   return { x: -x, y: -y, z: -z, w };
 }
 
@@ -69,7 +73,7 @@ export function interpolateRotations(start: Quaternion, end: Quaternion, fractio
 }
 
 /** Returns the rotation that points X along `primary` and Y as near to `secondary` as possible. */
-export function createBasisRotation(primary: Vector3, secondary: Vector3): Quaternion {
+function createBasisRotation(primary: Vector3, secondary: Vector3): Quaternion {
   const u = normalizeVector(primary);
   const w = normalizeVector(calculateCrossProduct(u, secondary));
   const v = calculateCrossProduct(w, u);

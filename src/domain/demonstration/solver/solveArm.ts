@@ -1,8 +1,16 @@
 import { clampValue } from '../../math';
-import { calculateAngleBetween, calculateDistance } from '../../pose/geometry';
+import {
+  addVectors,
+  calculateAngleBetween,
+  calculateCrossProduct,
+  calculateDirection,
+  calculateDistance,
+  interpolateVectors,
+} from '../../pose/geometry';
 import type { Vector3 } from '../../pose/types';
 import type { Arm, HandTarget } from '../posture';
-import type { Point3 } from '../skeleton';
+import { createVector, type Point3 } from '../skeleton';
+import { DOWN, X_AXIS, Y_AXIS, Z_AXIS } from './axes';
 import { BIND, createChildJoint, transformPoint, type Joint } from './joint';
 import {
   createAligner,
@@ -17,17 +25,6 @@ import {
 import { alignHand, solveHand } from './solveHand';
 import type { Trunk } from './solveTrunk';
 import { solveTwoBone, type LimbDirections, type LimbLengths } from './solveTwoBone';
-import {
-  addVectors,
-  calculateCrossProduct,
-  calculateDirection,
-  createVector,
-  DOWN,
-  interpolateVectors,
-  X_AXIS,
-  Y_AXIS,
-  Z_AXIS,
-} from './vector';
 
 interface ArmSolution extends LimbDirections {
   handRotation: Quaternion;

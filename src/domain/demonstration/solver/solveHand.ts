@@ -1,7 +1,16 @@
-import { calculateDistance } from '../../pose/geometry';
+import {
+  addVectors,
+  calculateCrossProduct,
+  calculateDirection,
+  calculateDistance,
+  interpolateVectors,
+  normalizeVector,
+  projectOntoPlane,
+  scaleVector,
+} from '../../pose/geometry';
 import type { Vector3 } from '../../pose/types';
 import type { Point3 } from '../skeleton';
-import { BIND, createChildJoint, type Joint, type JointName } from './joint';
+import { BIND, createChildJoint, type Joint, type UnsidedBoneName } from './joint';
 import {
   createAligner,
   createShortestArc,
@@ -10,17 +19,8 @@ import {
   rotateLocally,
   type Quaternion,
 } from './quaternion';
-import {
-  addVectors,
-  calculateCrossProduct,
-  calculateDirection,
-  interpolateVectors,
-  normalizeVector,
-  projectOntoPlane,
-  scaleVector,
-} from './vector';
 
-type Digit = readonly [JointName, JointName, JointName];
+type Digit = readonly [UnsidedBoneName, UnsidedBoneName, UnsidedBoneName];
 
 const THUMB: Digit = ['finger1_1', 'finger1_2', 'finger1_3'];
 const FINGERS: Digit[] = [

@@ -1,20 +1,18 @@
 import { clampValue } from '../../math';
-import { calculateDistance, subtractVectors } from '../../pose/geometry';
-import type { Vector3 } from '../../pose/types';
-import type { FootTarget, Leg, LegAngles } from '../posture';
-import { BIND, createChildJoint, transformPoint, type Joint } from './joint';
-import { createAligner, createRotation, rotateLocally, rotateVector, type Quaternion } from './quaternion';
-import { solveTwoBone, type LimbDirections, type LimbLengths } from './solveTwoBone';
 import {
   addVectors,
   calculateCrossProduct,
   calculateDirection,
-  createVector,
-  DOWN,
-  X_AXIS,
-  Y_AXIS,
-  Z_AXIS,
-} from './vector';
+  calculateDistance,
+  subtractVectors,
+} from '../../pose/geometry';
+import type { Vector3 } from '../../pose/types';
+import type { FootTarget, Leg, LegAngles } from '../posture';
+import { createVector } from '../skeleton';
+import { DOWN, X_AXIS, Y_AXIS, Z_AXIS } from './axes';
+import { BIND, createChildJoint, transformPoint, type Joint } from './joint';
+import { createAligner, createRotation, rotateLocally, rotateVector, type Quaternion } from './quaternion';
+import { solveTwoBone, type LimbDirections, type LimbLengths } from './solveTwoBone';
 
 interface LegSolution extends LimbDirections {
   footRotation: Quaternion;

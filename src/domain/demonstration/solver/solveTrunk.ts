@@ -1,6 +1,7 @@
-import { subtractVectors } from '../../pose/geometry';
+import { addVectors, subtractVectors } from '../../pose/geometry';
 import type { Posture } from '../posture';
-import type { CenterBoneName } from '../skeleton';
+import { type CenterBoneName, createVector } from '../skeleton';
+import { X_AXIS, Z_AXIS } from './axes';
 import { BIND, createChildJoint, type Joint } from './joint';
 import {
   createRotation,
@@ -9,7 +10,6 @@ import {
   rotateVector,
   type Quaternion,
 } from './quaternion';
-import { addVectors, createVector, X_AXIS, Z_AXIS } from './vector';
 
 export type Trunk = Record<CenterBoneName, Joint>;
 

@@ -1,12 +1,12 @@
-import { calculateDistance } from '../../pose/geometry';
-import type { Vector3 } from '../../pose/types';
 import {
   addVectors,
   calculateCrossProduct,
   calculateDirection,
+  calculateDistance,
   normalizeVector,
   projectOntoPlane,
-} from './vector';
+} from '../../pose/geometry';
+import type { Vector3 } from '../../pose/types';
 
 /** Unit vectors along a limb's two bones, and along the axis of the joint between them. */
 export interface LimbDirections {
