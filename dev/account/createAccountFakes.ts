@@ -7,6 +7,7 @@ import type {
   PickedFile,
   TokenStorage,
 } from '../../src/services/accountServices';
+import { ListenerSet } from '../fakes/ListenerSet';
 import { FakeApi } from './fakeApi/FakeApi';
 
 class FakeTokenStorage implements TokenStorage {
@@ -27,17 +28,16 @@ class FakeTokenStorage implements TokenStorage {
 
 class FakeNetwork implements NetworkMonitor {
   private isOnline = true;
-  private readonly listeners = new Set<(isOnline: boolean) => void>();
+  private readonly listeners = new ListenerSet<boolean>();
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
-    this.listeners.forEach((listener) => listener(isOnline));
+    this.listeners.emitEvent(isOnline);
   }
 
   subscribeToConnectivity(onChange: (isOnline: boolean) => void): () => void {
     onChange(this.isOnline);
-    this.listeners.add(onChange);
-    return () => this.listeners.delete(onChange);
+    return this.listeners.addListener(onChange);
   }
 }
 

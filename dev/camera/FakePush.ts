@@ -1,10 +1,11 @@
 import type { PermissionStatus } from '../../src/services/permissions';
 import type { Push, ScheduledNotification } from '../../src/services/push';
+import { ListenerSet } from '../fakes/ListenerSet';
 
 export class FakePush implements Push {
   permissionStatus: PermissionStatus = 'undetermined';
   readonly notificationsById = new Map<string, ScheduledNotification>();
-  private readonly listeners = new Set<(notificationId: string) => void>();
+  private readonly listeners = new ListenerSet<string>();
 
   async getPermissionStatus(): Promise<PermissionStatus> {
     return this.permissionStatus;
@@ -16,8 +17,7 @@ export class FakePush implements Push {
   }
 
   onMessage(listener: (notificationId: string) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   async schedule(notification: ScheduledNotification): Promise<void> {
@@ -38,6 +38,6 @@ export class FakePush implements Push {
 
   /** Acts as the user tapping a notification. */
   openNotification(notificationId: string): void {
-    for (const listener of this.listeners) listener(notificationId);
+    this.listeners.emitEvent(notificationId);
   }
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { HeartRateReading, Watch, WatchAvailability, WatchState } from '../../src/services/watch';
+import { ListenerSet } from '../fakes/ListenerSet';
 
 interface FakeWatchState {
   availability: WatchAvailability;
@@ -22,7 +23,7 @@ export class FakeWatch implements Watch {
     bpm: null,
   }));
   private lastSentState: WatchState | null = null;
-  private readonly listeners = new Set<(reading: HeartRateReading) => void>();
+  private readonly listeners = new ListenerSet<HeartRateReading>();
 
   async getAvailability(): Promise<WatchAvailability> {
     return this.store.getState().availability;
@@ -40,8 +41,7 @@ export class FakeWatch implements Watch {
   }
 
   onHeartRate(listener: (reading: HeartRateReading) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   setConnection(changes: Partial<Pick<FakeWatchState, 'availability' | 'isReachable'>>): void {
@@ -51,7 +51,7 @@ export class FakeWatch implements Watch {
 
   sendHeartRate(bpm: number, measuredAtMs = Date.now()): void {
     this.store.setState({ bpm });
-    if (this.isConnected()) for (const listener of this.listeners) listener({ bpm, measuredAtMs });
+    if (this.isConnected()) this.listeners.emitEvent({ bpm, measuredAtMs });
   }
 
   private isConnected(): boolean {

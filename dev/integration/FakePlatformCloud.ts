@@ -27,7 +27,7 @@ export class FakePlatformCloud implements PlatformCloud {
   constructor(private readonly fileStorage: KeyValueStorage = new FakeStorage()) {}
 
   async isAvailable(): Promise<boolean> {
-    return this.stateStore.getState().mode !== 'unavailable';
+    return this.getMode() !== 'unavailable';
   }
 
   async signIn(): Promise<void> {
@@ -35,7 +35,8 @@ export class FakePlatformCloud implements PlatformCloud {
   }
 
   async listFiles(): Promise<CloudFile[]> {
-    const isDownloaded = this.assertReachable() !== 'notDownloaded';
+    this.assertReachable();
+    const isDownloaded = this.getMode() !== 'notDownloaded';
     const names = await this.fileStorage.getAllKeys();
     return Promise.all(
       names.map(async (name) => ({
@@ -51,7 +52,8 @@ export class FakePlatformCloud implements PlatformCloud {
   }
 
   async writeFile(name: string, text: string): Promise<void> {
-    if (this.assertReachable() === 'full') throw new CloudError('full');
+    this.assertReachable();
+    if (this.getMode() === 'full') throw new CloudError('full');
     const modifiedAtMs = Math.max(Date.now(), (await this.loadFile(name)).modifiedAtMs + 1);
     await this.fileStorage.setItem(name, JSON.stringify({ text, modifiedAtMs }));
   }
@@ -70,10 +72,12 @@ export class FakePlatformCloud implements PlatformCloud {
     return json === null ? { text: '', modifiedAtMs: 0 } : JSON.parse(json);
   }
 
-  /** Returns the mode, or throws if it rejects every request. */
-  private assertReachable(): CloudMode {
-    const { mode } = this.stateStore.getState();
+  private getMode(): CloudMode {
+    return this.stateStore.getState().mode;
+  }
+
+  private assertReachable(): void {
+    const mode = this.getMode();
     if (mode === 'signedOut' || mode === 'unreachable') throw new CloudError(mode);
-    return mode;
   }
 }

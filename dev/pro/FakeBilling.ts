@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { Entitlement } from '../../src/domain/pro/entitlement';
 import { calculatePeriodEndMs, PLAN_IDS, type Plan, type PlanId } from '../../src/domain/pro/plans';
 import type { Billing, BillingResult } from '../../src/services/billing';
+import { ListenerSet } from '../fakes/ListenerSet';
 
 export const FAKE_OUTCOMES = ['granted', 'denied', 'cancelled', 'pending', 'unreachable'] as const;
 type FakeOutcome = (typeof FAKE_OUTCOMES)[number];
@@ -31,7 +32,7 @@ export class FakeBilling implements Billing {
   }));
   purchaseCallCount = 0;
   subscriptionSettingsOpenCount = 0;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
 
   constructor(storage?: AccountStorage) {
     this.accountStore.setState(JSON.parse(storage?.getItem(STORAGE_KEY) ?? '{}'));
@@ -69,8 +70,7 @@ export class FakeBilling implements Billing {
   }
 
   addChangeListener(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   async openSubscriptionSettings(): Promise<void> {
@@ -84,30 +84,26 @@ export class FakeBilling implements Billing {
   /** Simulates a purchase that completes outside the app, such as an approved pending one. */
   grantPlan(planId: PlanId): void {
     this.startPlan(planId);
-    this.notifyListeners();
+    this.listeners.emitEvent();
   }
 
   cancelRenewal(): void {
     this.accountStore.setState(({ entitlement }) => ({
       entitlement: entitlement && { ...entitlement, willRenew: false },
     }));
-    this.notifyListeners();
+    this.listeners.emitEvent();
   }
 
   /** Simulates a refund or an expiry. */
   revokePlan(): void {
     this.accountStore.setState({ entitlement: null });
-    this.notifyListeners();
+    this.listeners.emitEvent();
   }
 
   private startPlan(planId: PlanId): Entitlement {
     const entitlement = createEntitlement(planId, Date.now());
     this.accountStore.setState({ entitlement, pendingPlanId: null });
     return entitlement;
-  }
-
-  private notifyListeners(): void {
-    this.listeners.forEach((listener) => listener());
   }
 
   /** Returns the configured outcome, or throws if it is `unreachable`. */

@@ -1,7 +1,8 @@
+import type { ProServices } from '../../src/services/proServices';
 import { FakeAppIcons, FakeBackgroundPhotos, FakeSystemAppearance } from './fakeAppearance';
 import { FakeBilling } from './FakeBilling';
 
-export interface ProFakes {
+export interface ProFakes extends ProServices {
   billing: FakeBilling;
   appIcons: FakeAppIcons;
   backgroundPhotos: FakeBackgroundPhotos;

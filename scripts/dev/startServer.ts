@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { API_PORT } from '../../dev/account/getDevServerUrl';
 import { startMailSink } from '../../dev/server/mailSink';
 import { createServerEnvironment } from '../../dev/server/serverEnvironment';
 import {
@@ -16,7 +17,6 @@ import { PYTHON_PATH, SERVER_INSTALL_COMMAND } from '../pythonPath';
 
 // All interfaces, so that a phone reaches the API at Metro's host.
 const API_HOST = '0.0.0.0';
-const API_PORT = 8000;
 const DATA_DIRECTORY = 'dev/.data';
 
 export const API_URL = `http://localhost:${API_PORT}`;
