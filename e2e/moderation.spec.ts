@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { runPythonModule } from '../dev/server/serverProcesses';
+import { createUser } from './support/apiRequests';
+import { createServerBackend } from './support/serverFixtures';
 import { startServerStack, type ServerStack } from './support/serverStack';
 
 const MODERATOR_EMAIL = 'moderator@example.com';
@@ -10,22 +12,12 @@ const MODERATOR_EMAIL = 'moderator@example.com';
 let stack: ServerStack;
 let reporter;
 
-function getAuthHeaders(account) {
-  return { Authorization: `Bearer ${account.token}` };
-}
-
-async function createReportedAccount(request, displayName, reason, text) {
-  const account = await stack.createAccount(`${randomUUID()}@example.com`, displayName);
-  await request.post(`${stack.apiUrl}/api/v1/reports`, {
-    headers: getAuthHeaders(reporter),
-    data: { id: randomUUID(), targetUserId: account.profile.id, reason, text },
-    failOnStatusCode: true,
+async function createReportedUser(displayName, reason, text) {
+  const user = await createUser(createServerBackend(stack), displayName);
+  await reporter.api.POST('/api/v1/reports', {
+    body: { id: randomUUID(), targetUserId: user.id, reason, text },
   });
-  return account;
-}
-
-async function getProfileStatus(request, account) {
-  return (await request.get(`${stack.apiUrl}/api/v1/me`, { headers: getAuthHeaders(account) })).status();
+  return user;
 }
 
 async function signInToConsole(page) {
@@ -39,32 +31,29 @@ async function signInToConsole(page) {
 test.describe('Moderation console', () => {
   test.beforeAll(async () => {
     stack = await startServerStack();
-    reporter = await stack.createAccount('reporter@example.com', 'Priya');
-    await stack.createAccount(MODERATOR_EMAIL, 'Morgan');
+    reporter = await createUser(createServerBackend(stack), 'Priya');
+    await createUser(createServerBackend(stack), 'Morgan', MODERATOR_EMAIL);
     await runPythonModule(['formcue', 'grant-moderator', MODERATOR_EMAIL], stack.environment);
   });
 
   test.afterAll(() => stack?.stop());
 
-  test('a reported account is locked out from its suspension until it is reinstated', async ({
-    page,
-    request,
-  }) => {
-    const account = await createReportedAccount(request, 'Max', 'cheating', '<b>5,000 reps</b> every day');
+  test('a reported account is locked out from its suspension until it is reinstated', async ({ page }) => {
+    const { api } = await createReportedUser('Max', 'cheating', '<b>5,000 reps</b> every day');
     await signInToConsole(page);
 
     const report = page.getByRole('article').filter({ hasText: '<b>5,000 reps</b> every day' });
     await report.getByRole('button', { name: 'Suspend account' }).click();
     await expect(page.getByRole('status')).toHaveText('Suspended');
-    expect(await getProfileStatus(request, account)).toBe(403);
+    await expect(api.GET('/api/v1/me')).rejects.toMatchObject({ code: 'account_suspended' });
 
     await page.getByRole('button', { name: 'Reinstate account' }).click();
     await expect(page.getByRole('status')).toHaveText('Active');
-    expect(await getProfileStatus(request, account)).toBe(200);
+    expect((await api.GET('/api/v1/me')).response.status).toBe(200);
   });
 
-  test('a dismissed report moves from the queue to the audit log', async ({ page, request }) => {
-    await createReportedAccount(request, 'Noah', 'spam', 'Too many cheers');
+  test('a dismissed report moves from the queue to the audit log', async ({ page }) => {
+    await createReportedUser('Noah', 'spam', 'Too many cheers');
     await signInToConsole(page);
 
     await page.getByRole('link', { name: 'Spam' }).click();

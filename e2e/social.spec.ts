@@ -1,16 +1,10 @@
 import { getLocalDate } from '../src/domain/dates';
 import { createSession } from '../test/createSession';
 import { openSocial } from './support/account';
+import { createEmail, createFriends, createUser } from './support/apiRequests';
 import { addSessions } from './support/history';
 import { grantPro } from './support/pro';
-import {
-  createEmail,
-  createFriends,
-  createServerBackend,
-  createUser,
-  expect,
-  test,
-} from './support/serverFixtures';
+import { createServerBackend, expect, test } from './support/serverFixtures';
 
 let backend;
 

@@ -1,12 +1,6 @@
 import { readBody } from '../../src/api/client';
-import {
-  createEmail,
-  createFriends,
-  createUser,
-  expect,
-  requestCode,
-  submitCode,
-} from '../support/serverFixtures';
+import { createEmail, createFriends, createUser, requestCode, submitCode } from '../support/apiRequests';
+import { expect } from '../support/serverFixtures';
 import { describeBackends, expectApiError, listItems, test } from './describeBackends';
 
 function getWrongCode(code) {

@@ -1,6 +1,7 @@
 import { calculateSha256 } from '../../dev/account/createAccountFakes';
 import { readBody } from '../../src/api/client';
-import { createUser, expect } from '../support/serverFixtures';
+import { createUser } from '../support/apiRequests';
+import { expect } from '../support/serverFixtures';
 import { describeBackends, expectApiError, test } from './describeBackends';
 
 async function uploadBackup({ api }, text, baseRevision) {

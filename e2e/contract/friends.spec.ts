@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createApiClient, readBody } from '../../src/api/client';
-import { acceptInvite, createFriends, createInvite, createUser, expect } from '../support/serverFixtures';
+import { acceptInvite, createFriends, createInvite, createUser } from '../support/apiRequests';
+import { expect } from '../support/serverFixtures';
 import { describeBackends, expectApiError, listItems, test } from './describeBackends';
 
 async function listGrantedDays({ api }) {

@@ -1,5 +1,6 @@
 import { getLocalDate } from '../../src/domain/dates';
-import { createFriends, createUser, expect, setVisibility } from '../support/serverFixtures';
+import { createFriends, createUser, setVisibility } from '../support/apiRequests';
+import { expect } from '../support/serverFixtures';
 import { describeBackends, expectApiError, listItems, test } from './describeBackends';
 
 function uploadReps({ api }, reps, deviceId = 'phone') {
@@ -56,13 +57,21 @@ describeBackends(() => {
     expect(await listItems(alex, 'friends')).toMatchObject([{ weekTotals: { reps: 25 } }]);
   });
 
-  test('a hidden friend has neither totals nor a rank', async ({ backend }) => {
+  test('a hidden friend has no totals', async ({ backend }) => {
     const [sam, alex] = await createFriends(backend);
     await shareReps(sam, 10);
 
     await setVisibility(sam, false);
 
     expect(await listItems(alex, 'friends')).toMatchObject([{ weekTotals: null }]);
+  });
+
+  test('a hidden friend has no rank', async ({ backend }) => {
+    const [sam, alex] = await createFriends(backend);
+    await shareReps(sam, 10);
+
+    await setVisibility(sam, false);
+
     expect(await readLeaderboard(alex)).toEqual([]);
   });
 

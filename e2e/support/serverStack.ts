@@ -17,9 +17,6 @@ import {
   stopProcess,
   type ServerProcess,
 } from '../../dev/server/serverProcesses';
-import type { components } from '../../src/api/schema';
-
-type Session = components['schemas']['SessionRead'];
 
 const HOST = '127.0.0.1';
 const WAIT_TIMEOUT_MS = 90_000;
@@ -32,7 +29,6 @@ export interface ServerStack {
   environment: Record<string, string>;
   /** Waits for a code sent to email, and returns the latest one that has not been read. */
   readCode: (email: string) => Promise<string>;
-  createAccount: (email: string, displayName: string) => Promise<Session>;
   stop: () => Promise<void>;
 }
 
@@ -61,25 +57,6 @@ async function waitUntilReady(apiUrl: string, worker: ServerProcess): Promise<vo
     'the API',
     async () => (await fetch(`${apiUrl}/api/v1/health/ready`).catch(() => null))?.ok,
   );
-}
-
-async function postJson<Result>(url: string, body: object): Promise<Result> {
-  const headers = { 'Content-Type': 'application/json' };
-  const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
-  const result = JSON.parse((await response.text()) || '{}');
-  if (!response.ok && result.code !== 'account_not_found') throw new Error(`POST ${url}: ${result.code}`);
-  return result;
-}
-
-async function createAccount(stack: ServerStack, email: string, displayName: string): Promise<Session> {
-  const authUrl = `${stack.apiUrl}/api/v1/auth`;
-  await postJson(`${authUrl}/codes`, { email });
-  const code = await stack.readCode(email);
-  const { details } = await postJson<components['schemas']['ErrorRead']>(`${authUrl}/sessions`, {
-    email,
-    code,
-  });
-  return postJson(`${authUrl}/accounts`, { signupToken: details.signupToken, displayName });
 }
 
 async function createIsolatedEnvironment(
@@ -133,15 +110,7 @@ export async function startServerStack({
     const worker = startCelery('worker', { ...environment, LOG_LEVEL: 'INFO' });
     processes.push(apiProcess, worker, startCelery('beat', environment));
     await waitUntilReady(apiUrl, worker);
-    const stack: ServerStack = {
-      apiUrl,
-      apiProcess,
-      environment,
-      readCode,
-      createAccount: (email, displayName) => createAccount(stack, email, displayName),
-      stop: stopStack,
-    };
-    return stack;
+    return { apiUrl, apiProcess, environment, readCode, stop: stopStack };
   } catch (error) {
     await stopStack().catch(console.warn);
     throw error;
