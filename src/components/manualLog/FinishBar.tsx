@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { calculateSetTotals } from '../../domain/progress/totals';
 import { parseSets, type ManualLogValues } from '../../domain/training/manualLog';
-import { formatWeight } from '../../i18n/format';
+import { formatWeight, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -33,7 +33,7 @@ export function FinishBar({ label, onFinish }: FinishBarProps): ReactElement | n
       <View accessible testID="log-totals" style={styles.totals}>
         <AppText variant="subheading">{t('common:amounts.sets', { count: sets.length })}</AppText>
         <AppText variant="label" color="textSecondary">
-          {totals.filter(Boolean).join(' · ')}
+          {joinDetails(totals.filter((total) => total !== false))}
         </AppText>
       </View>
       <Button label={label} onPress={onFinish} style={styles.button} />

@@ -3,6 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { parseNumber } from '../../domain/input/parseNumber';
 import { WEIGHT_KG_LIMITS } from '../../domain/training/limits';
 import {
   DEFAULT_MINUTES_PER_SET,
@@ -10,8 +11,8 @@ import {
   type ManualLogValues,
 } from '../../domain/training/manualLog';
 import type { WeightUnit } from '../../domain/training/weight';
-import { useNumberField } from '../../hooks/manualLog/useNumberField';
 import { formatNumberInput } from '../../i18n/format';
+import { formatNumberError } from '../../i18n/formatNumberError';
 import { convertWeightInput } from '../../i18n/formatWeightInput';
 import { updateProfile } from '../../store/profileStore';
 import { hideToast } from '../../store/toastStore';
@@ -20,20 +21,29 @@ import { TextField } from '../common/TextField';
 import { UnitSelector } from '../common/UnitSelector';
 import { DateField } from './DateField';
 
+function validateDuration(text: string): string | undefined {
+  const { error } = parseNumber(text, DURATION_MINUTE_LIMITS);
+  return error === 'empty' ? undefined : formatNumberError(error, DURATION_MINUTE_LIMITS);
+}
+
 export function LogDetails(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<ManualLogValues>();
   const { field: dateField } = useController({ control, name: 'localDate' });
-  const durationField = useNumberField('durationMinutes', {
-    limits: DURATION_MINUTE_LIMITS,
-    isOptional: true,
-  });
+  const duration = useController({ control, name: 'durationMinutes', rules: { validate: validateDuration } });
+  const durationField = {
+    ref: duration.field.ref,
+    value: duration.field.value,
+    errorMessage: duration.fieldState.error?.message,
+    onChangeText: duration.field.onChange,
+  };
   const rowCount = useWatch({ control, name: 'exercises' }).flatMap((exercise) => exercise.rows).length;
   return (
     <View style={styles.row}>
       <DateField localDate={dateField.value} onChange={dateField.onChange} />
       <TextField
         {...durationField}
+        inputMode="decimal"
         label={t('manualLog:duration')}
         placeholder={
           rowCount > 0 ? formatNumberInput(rowCount * DEFAULT_MINUTES_PER_SET) : t('manualLog:optional')
@@ -54,12 +64,12 @@ export function LogUnitSelector(): ReactElement {
   function changeUnit(nextUnit: WeightUnit): void {
     // An undo would restore a row whose text is in the previous unit.
     hideToast();
-    getValues('exercises').forEach(({ rows }, exerciseIndex) =>
-      rows.forEach(({ weight }, rowIndex) => {
-        const name = `exercises.${exerciseIndex}.rows.${rowIndex}.weight` as const;
-        setValue(name, convertWeightInput(weight, { from: unit, to: nextUnit }, WEIGHT_KG_LIMITS));
-      }),
-    );
+    const units = { from: unit, to: nextUnit };
+    const exercises = getValues('exercises').map(({ exerciseId, rows }) => ({
+      exerciseId,
+      rows: rows.map((row) => ({ ...row, weight: convertWeightInput(row.weight, units, WEIGHT_KG_LIMITS) })),
+    }));
+    setValue('exercises', exercises);
     setValue('unit', nextUnit);
     void updateProfile({ units: nextUnit });
   }

@@ -1,46 +1,30 @@
+/** An exercise's card is split into parts, so that the list can virtualize its rows. */
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getExercise, type ExerciseId } from '../../domain/exercises/catalogue';
-import { findLastSets } from '../../domain/progress/sessions';
-import type { ManualLogValues } from '../../domain/training/manualLog';
-import type { Session } from '../../domain/training/session';
-import { useLogRows } from '../../hooks/manualLog/useLogExercises';
+import type { WeightUnit } from '../../domain/training/weight';
 import { radius, spacing } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { setColumns } from './setColumns';
-import { SetRow } from './SetRow';
 
-interface LogExerciseCardProps {
+interface LogCardHeaderProps {
   exerciseId: ExerciseId;
-  exerciseIndex: number;
-  /** The sessions before this one, oldest first. */
-  earlierSessions: readonly Session[];
+  unit: WeightUnit;
   onRemove(): void;
 }
 
-export function LogExerciseCard({
-  exerciseId,
-  exerciseIndex,
-  earlierSessions,
-  onRemove,
-}: LogExerciseCardProps): ReactElement {
+export function LogCardHeader({ exerciseId, unit, onRemove }: LogCardHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const unit = useWatch<ManualLogValues, 'unit'>({ name: 'unit' });
-  const { rows, addRow, removeRow } = useLogRows(exerciseIndex);
-  const previousSets = useMemo(
-    () => findLastSets(earlierSessions, exerciseId),
-    [earlierSessions, exerciseId],
-  );
+  const styles = useStyles();
   const { mode, category } = getExercise(exerciseId);
   const name = t(`catalogue:exercises.${exerciseId}.name`);
   const columnTitles = [
@@ -52,7 +36,7 @@ export function LogExerciseCard({
   ];
 
   return (
-    <Card testID={`log-${exerciseId}`} style={styles.card}>
+    <View style={[styles.part, styles.header]}>
       <View style={styles.bar}>
         <ExerciseThumbnail exerciseId={exerciseId} size={48} />
         <View style={styles.fill}>
@@ -71,56 +55,80 @@ export function LogExerciseCard({
           onPress={onRemove}
         />
       </View>
-      <View>
-        <View aria-hidden style={[setColumns.row, styles.columnTitles]}>
-          {columnTitles.map((title, index) => (
-            <AppText
-              key={title}
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.2}
-              style={index === 0 ? setColumns.number : setColumns.value}
-            >
-              {title}
-            </AppText>
-          ))}
-          <View style={setColumns.check} />
-        </View>
-        {rows.map((row, rowIndex) => (
-          <SetRow
-            key={row.id}
-            exerciseId={exerciseId}
-            exerciseIndex={exerciseIndex}
-            rowIndex={rowIndex}
-            unit={unit}
-            previousSet={previousSets.at(rowIndex)}
-            onDelete={rows.length > 1 ? () => removeRow(rowIndex) : onRemove}
-          />
+      <View aria-hidden style={setColumns.row}>
+        {columnTitles.map((title, index) => (
+          <AppText
+            key={title}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+            style={index === 0 ? setColumns.number : setColumns.value}
+          >
+            {title}
+          </AppText>
         ))}
+        <View style={setColumns.check} />
       </View>
-      <View style={styles.bar}>
-        <Button
-          label={t('manualLog:addSet')}
-          icon={Plus}
-          variant="secondary"
-          isCompact
-          onPress={addRow}
-          style={styles.fill}
-        />
-        <IconButton
-          icon={Minus}
-          accessibilityLabel={t('manualLog:removeLastSet')}
-          disabled={rows.length === 1}
-          onPress={() => removeRow(rows.length - 1)}
-          style={styles.removeButton}
-        />
-      </View>
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: 0, paddingVertical: spacing.md },
+export function LogCardRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().part}>{children}</View>;
+}
+
+interface LogCardFooterProps {
+  rowCount: number;
+  onAddRow(): void;
+  onRemoveLastRow(): void;
+}
+
+export function LogCardFooter({ rowCount, onAddRow, onRemoveLastRow }: LogCardFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.part, styles.bar, styles.footer]}>
+      <Button
+        label={t('manualLog:addSet')}
+        icon={Plus}
+        variant="secondary"
+        isCompact
+        onPress={onAddRow}
+        style={styles.fill}
+      />
+      <IconButton
+        icon={Minus}
+        accessibilityLabel={t('manualLog:removeLastSet')}
+        disabled={rowCount === 1}
+        onPress={onRemoveLastRow}
+        style={styles.removeButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  part: {
+    borderStartWidth: 1,
+    borderEndWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+  },
+  footer: {
+    marginBottom: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomStartRadius: radius.card,
+    borderBottomEndRadius: radius.card,
+  },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -129,6 +137,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
   },
   fill: { flex: 1 },
-  columnTitles: { paddingBottom: spacing.xs },
   removeButton: { borderRadius: radius.card },
-});
+}));

@@ -1,32 +1,85 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { ManualLogValues } from '../../domain/training/manualLog';
-import { useLogExercises } from '../../hooks/manualLog/useLogExercises';
-import { useHistoryStore } from '../../store/historyStore';
+import { listInvalidRows } from '../../domain/training/manualLogRows';
+import { useLogActions } from '../../hooks/manualLog/useLogActions';
+import { useLogItems, type LogItem } from '../../hooks/manualLog/useLogItems';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
 import { ExercisePicker } from '../exercises/ExercisePicker';
-import { LogExerciseCard } from './LogExerciseCard';
+import { LogCardFooter, LogCardHeader, LogCardRow } from './LogExerciseCard';
+import { SetRow } from './SetRow';
 
-export function LogExerciseList(): ReactElement {
+/** Fills a tablet's screen. */
+const INITIAL_ITEM_COUNT = 20;
+/** The mounted part of the list, in screen heights. */
+const WINDOW_SIZE = 5;
+
+export function LogExerciseList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { exercises, addExercise, removeExercise } = useLogExercises();
+  const { control, getValues } = useFormContext<ManualLogValues>();
+  const { submitCount } = useFormState({ control });
+  const unit = useWatch({ control, name: 'unit' });
+  const items = useLogItems();
+  const actions = useLogActions();
+  const listRef = useRef<FlatList<LogItem>>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const sessionId = useWatch<ManualLogValues, 'sessionId'>({ name: 'sessionId' });
-  const sessions = useHistoryStore((history) => history.sessions);
-  const earlierSessions = useMemo(() => {
-    const sessionIndex = sessions.findIndex(({ id }) => id === sessionId);
-    return sessionIndex === -1 ? sessions : sessions.slice(0, sessionIndex);
-  }, [sessions, sessionId]);
+
+  const scrollToInvalidRow = useEffectEvent(() => {
+    const setId = listInvalidRows(getValues()).at(0)?.setId;
+    const index = items.findIndex(({ key }) => key === setId);
+    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  });
+  useEffect(() => {
+    if (submitCount > 0) scrollToInvalidRow();
+  }, [submitCount]);
 
   function selectExercise(exerciseId: ExerciseId): void {
     setIsPickerOpen(false);
-    addExercise(exerciseId);
+    actions.addExercise(exerciseId);
+  }
+
+  function renderItem({ item }: { item: LogItem }): ReactElement {
+    const { exerciseId, exerciseIndex } = item;
+    if (item.type === 'header')
+      return (
+        <LogCardHeader
+          exerciseId={exerciseId}
+          unit={unit}
+          onRemove={() => actions.removeExercise(exerciseIndex)}
+        />
+      );
+    if (item.type === 'footer')
+      return (
+        <LogCardFooter
+          rowCount={item.rowCount}
+          onAddRow={() => actions.addRow(exerciseIndex)}
+          onRemoveLastRow={() => actions.removeRow(exerciseIndex, item.rowCount - 1)}
+        />
+      );
+    return (
+      <LogCardRow>
+        <SetRow
+          exerciseId={exerciseId}
+          exerciseIndex={exerciseIndex}
+          rowIndex={item.rowIndex}
+          amount={item.row.amount}
+          weight={item.row.weight.text}
+          isChecked={item.row.isChecked}
+          previousSet={item.previousSet}
+          unit={unit}
+          isSubmitted={submitCount > 0}
+          actions={actions}
+        />
+      </LogCardRow>
+    );
   }
 
   const addButtonProps = {
@@ -34,28 +87,35 @@ export function LogExerciseList(): ReactElement {
     icon: Plus,
     onPress: () => setIsPickerOpen(true),
   };
+
   return (
     <>
-      {exercises.map(({ id, exerciseId }, exerciseIndex) => (
-        <LogExerciseCard
-          key={id}
-          exerciseId={exerciseId}
-          exerciseIndex={exerciseIndex}
-          earlierSessions={earlierSessions}
-          onRemove={() => removeExercise(exerciseIndex)}
-        />
-      ))}
-      {exercises.length === 0 ? (
-        <StatusMessage
-          icon={NotebookPen}
-          title={t('manualLog:empty.title')}
-          message={t('manualLog:empty.message')}
-        >
-          <Button {...addButtonProps} />
-        </StatusMessage>
-      ) : (
-        <Button {...addButtonProps} variant="secondary" />
-      )}
+      <FlatList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+        windowSize={WINDOW_SIZE}
+        // Android takes the focus from a text field that is clipped.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <StatusMessage
+            icon={NotebookPen}
+            title={t('manualLog:empty.title')}
+            message={t('manualLog:empty.message')}
+          >
+            <Button {...addButtonProps} />
+          </StatusMessage>
+        }
+        ListFooterComponent={items.length > 0 ? <Button {...addButtonProps} variant="secondary" /> : null}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+      />
       <ExercisePicker
         isOpen={isPickerOpen}
         onSelect={selectExercise}
@@ -64,3 +124,8 @@ export function LogExerciseList(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.lg, paddingBottom: spacing.lg },
+});

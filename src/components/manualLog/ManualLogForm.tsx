@@ -26,12 +26,18 @@ export function ManualLogForm({ onSaved, ...options }: ManualLogFormProps): Reac
       <Screen
         title={t(`manualLog:${mode}.title`)}
         navigationButton="close"
+        isScrollable={false}
         headerActions={<LogUnitSelector />}
         footer={<FinishBar label={t(`manualLog:${mode}.submit`)} onFinish={log.finishLog} />}
       >
-        {log.isRestored && <Notice icon={History} message={t('manualLog:restored')} />}
-        <LogDetails />
-        <LogExerciseList />
+        <LogExerciseList
+          header={
+            <>
+              {log.isRestored && <Notice icon={History} message={t('manualLog:restored')} />}
+              <LogDetails />
+            </>
+          }
+        />
       </Screen>
       <Sheet
         isOpen={log.uncheckedRowCount > 0}

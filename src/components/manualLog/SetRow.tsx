@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,16 +21,17 @@ const NO_VALUE = '–';
 
 interface SetRowProps extends SetRowOptions {
   previousSet: SetRecord | undefined;
-  onDelete(): void;
 }
 
-export function SetRow({ previousSet, onDelete, ...options }: SetRowProps): ReactElement {
+export const SetRow = memo(function SetRow({ previousSet, ...options }: SetRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { amountField, weightField, isChecked, toggleCheck } = useSetRow(options);
+  const { amountField, weightField, toggleCheck } = useSetRow(options);
+  const { exerciseIndex, rowIndex, isChecked, actions } = options;
+  const deleteRow = (): void => actions.removeRow(exerciseIndex, rowIndex);
   const isHold = getExercise(options.exerciseId).mode === 'hold';
-  const number = options.rowIndex + 1;
+  const number = rowIndex + 1;
 
   function formatPreviousSet({ reps, seconds, weightKg }: SetRecord): string {
     if (isHold) return t('common:amounts.seconds', { value: seconds });
@@ -42,7 +43,7 @@ export function SetRow({ previousSet, onDelete, ...options }: SetRowProps): Reac
   }
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={deleteRow}>
       <View testID="set-row" style={[setColumns.row, styles.row, isChecked && styles.checkedRow]}>
         <AppText weight="semibold" isNumeric maxFontSizeMultiplier={1.3} style={setColumns.number}>
           {formatNumber(number)}
@@ -69,7 +70,7 @@ export function SetRow({ previousSet, onDelete, ...options }: SetRowProps): Reac
           aria-checked={isChecked}
           accessibilityLabel={t('manualLog:row.done', { number })}
           accessibilityActions={[{ name: 'delete', label: t('common:actions.delete') }]}
-          onAccessibilityAction={onDelete}
+          onAccessibilityAction={deleteRow}
           onPress={toggleCheck}
           style={[setColumns.check, styles.checkTarget]}
         >
@@ -84,7 +85,7 @@ export function SetRow({ previousSet, onDelete, ...options }: SetRowProps): Reac
       />
     </SwipeToDelete>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingVertical: spacing.xs },

@@ -1,63 +1,59 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useState } from 'react';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
-import { WEIGHT_KG_LIMITS } from '../../domain/training/limits';
-import type { ManualLogValues } from '../../domain/training/manualLog';
-import { getAmountLimits } from '../../domain/training/plannedSets';
-import { convertWeightLimits, type WeightUnit } from '../../domain/training/weight';
-import { useNumberField, type NumberField } from './useNumberField';
+import { findFieldError, getFieldLimits, type RowField } from '../../domain/training/manualLogRows';
+import type { WeightUnit } from '../../domain/training/weight';
+import { formatNumberError } from '../../i18n/formatNumberError';
+import type { LogActions } from './useLogActions';
 
-export interface SetRowOptions {
+export interface SetRowOptions extends Record<RowField, string> {
   exerciseId: ExerciseId;
   exerciseIndex: number;
   rowIndex: number;
   unit: WeightUnit;
+  isChecked: boolean;
+  isSubmitted: boolean;
+  actions: LogActions;
+}
+
+/** Props for a `TextField`. */
+interface NumberField {
+  value: string;
+  inputMode: 'numeric' | 'decimal';
+  errorMessage: string | undefined;
+  onChangeText(text: string): void;
 }
 
 interface SetRowFields {
   amountField: NumberField;
   weightField: NumberField;
-  isChecked: boolean;
-  toggleCheck(): Promise<void>;
+  toggleCheck(): void;
 }
 
-const LINK_FLAGS = { amount: 'isAmountLinked', 'weight.text': 'isWeightLinked' } as const;
+/** Errors are shown once the user has tried to check the row or to finish the log. */
+export function useSetRow(options: SetRowOptions): SetRowFields {
+  const { exerciseIndex, rowIndex, actions } = options;
+  const [hasFailedCheck, setHasFailedCheck] = useState(false);
+  const limits = getFieldLimits(options.exerciseId, options.unit);
 
-export function useSetRow({ exerciseId, exerciseIndex, rowIndex, unit }: SetRowOptions): SetRowFields {
-  const { control, getFieldState, getValues, setValue, trigger } = useFormContext<ManualLogValues>();
-  const rowsName = `exercises.${exerciseIndex}.rows` as const;
-  const rowName = `${rowsName}.${rowIndex}` as const;
-  const amountField = useNumberField(`${rowName}.amount`, { limits: getAmountLimits(exerciseId) });
-  const weightField = useNumberField(`${rowName}.weight.text`, {
-    limits: convertWeightLimits(WEIGHT_KG_LIMITS, unit),
-    isOptional: true,
-  });
-  const { field: checkField } = useController({ control, name: `${rowName}.isChecked` });
-
-  /** Writes `text` to this row and to the linked, unchecked rows directly below it. */
-  function changeText(fieldName: keyof typeof LINK_FLAGS, text: string): void {
-    const linkFlag = LINK_FLAGS[fieldName];
-    const rows = getValues(rowsName);
-    const unlinkedIndex = rows.findIndex(
-      (row, index) => index > rowIndex && (row.isChecked || !row[linkFlag]),
-    );
-    const endIndex = unlinkedIndex === -1 ? rows.length : unlinkedIndex;
-    setValue(`${rowName}.${linkFlag}`, false);
-    for (let index = rowIndex; index < endIndex; index++) {
-      const name = `${rowsName}.${index}.${fieldName}` as const;
-      setValue(name, text, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
-    }
+  function findErrorMessage(field: RowField): string | undefined {
+    return formatNumberError(findFieldError(field, options[field], limits[field]), limits[field]);
   }
 
-  async function toggleCheck(): Promise<void> {
-    if (checkField.value) checkField.onChange(false);
-    else if (await trigger([`${rowName}.amount`, `${rowName}.weight.text`])) checkField.onChange(true);
+  function createField(field: RowField): NumberField {
+    return {
+      value: options[field],
+      inputMode: limits[field].isInteger ? 'numeric' : 'decimal',
+      errorMessage: options.isSubmitted || hasFailedCheck ? findErrorMessage(field) : undefined,
+      onChangeText: (text) => actions.changeText(exerciseIndex, rowIndex, field, text),
+    };
   }
 
-  return {
-    amountField: { ...amountField, onChangeText: (text) => changeText('amount', text) },
-    weightField: { ...weightField, onChangeText: (text) => changeText('weight.text', text) },
-    isChecked: checkField.value,
-    toggleCheck,
-  };
+  function toggleCheck(): void {
+    const isInvalid = findErrorMessage('amount') !== undefined || findErrorMessage('weight') !== undefined;
+    if (isInvalid && !options.isChecked) setHasFailedCheck(true);
+    else actions.toggleCheck(exerciseIndex, rowIndex);
+  }
+
+  return { amountField: createField('amount'), weightField: createField('weight'), toggleCheck };
 }

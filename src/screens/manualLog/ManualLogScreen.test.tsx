@@ -15,6 +15,8 @@ import { ManualLogScreen } from './ManualLogScreen';
 let services;
 
 beforeEach(async () => {
+  // The list renders more rows on a timer.
+  jest.useFakeTimers();
   services = await setUpServices();
 });
 
@@ -82,6 +84,15 @@ describe('typing sets', () => {
     expect(getFieldValues(/^Weight/)).toEqual(['45', '45', '60']);
   });
 
+  test('a set without reps cannot be checked', async () => {
+    openLog();
+
+    await pressLabel('Set 1 done');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Set 1 done')).not.toBeChecked();
+  });
+
   test('undo restores a deleted set at its position', async () => {
     await saveSquatSession([40, 50, 60]);
     openLog();
@@ -90,6 +101,31 @@ describe('typing sets', () => {
     await act(async () => useToastStore.getState().toast.action.onPress());
 
     expect(getFieldValues(/^Weight/)).toEqual(['40', '50', '60']);
+  });
+});
+
+test('a new log of a Pro exercise needs Pro', async () => {
+  openLog({ exerciseId: 'burpee' });
+
+  expect(await screen.findByLabelText('Restore purchases')).toBeOnTheScreen();
+});
+
+describe('a log of 200 sets', () => {
+  test('mounts only the first rows', async () => {
+    await saveSquatSession(Array(200).fill(50));
+
+    openLog();
+
+    expect(getFieldValues(/^Reps/).length).toBeLessThan(25);
+  });
+
+  test('is not saved while a row that is not mounted is invalid', async () => {
+    await saveSquatSession([...Array(199).fill(50), 1001]);
+    openLog();
+
+    await pressLabel('Finish');
+
+    expect(getSessions()).toHaveLength(1);
   });
 });
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ManualLogForm } from '../../components/manualLog/ManualLogForm';
+import { ProGate } from '../../components/pro/ProGate';
 import { MissingSession } from '../../components/workoutSummary/MissingSession';
+import { getExercise } from '../../domain/exercises/catalogue';
 import type { RootScreenProps } from '../../navigation/types';
 import { useHistoryStore } from '../../store/historyStore';
 
@@ -11,10 +13,12 @@ export function ManualLogScreen({ route, navigation }: RootScreenProps<'ManualLo
 
   if (sessionId === undefined)
     return (
-      <ManualLogForm
-        initialExerciseId={exerciseId}
-        onSaved={(savedId) => navigation.replace('WorkoutSummary', { sessionId: savedId })}
-      />
+      <ProGate isRequired={exerciseId !== undefined && getExercise(exerciseId).proOnly}>
+        <ManualLogForm
+          initialExerciseId={exerciseId}
+          onSaved={(savedId) => navigation.replace('WorkoutSummary', { sessionId: savedId })}
+        />
+      </ProGate>
     );
   if (!original) return <MissingSession />;
   return <ManualLogForm key={sessionId} original={original} onSaved={() => navigation.goBack()} />;
