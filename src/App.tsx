@@ -13,6 +13,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
 import { applyLayoutDirection, consumeRestoredRoute, type RestoredRouteName } from './store/directionReload';
+import './store/persistedStores';
 import { hydrateStores } from './store/persistence/hydration';
 import { loadFonts } from './theme/loadFonts';
 

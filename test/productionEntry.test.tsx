@@ -8,6 +8,7 @@ import './nativeModules/iCloud';
 import './nativeModules/notifications';
 
 import { readdirSync, readFileSync } from 'node:fs';
+import { relative } from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -15,11 +16,11 @@ import { getLinkingURL } from 'expo-linking';
 import { AppRegistry, Platform } from 'react-native';
 
 import { navigationRef } from '../src/navigation/navigationRef';
+import { ROUTE_ENTRIES } from '../src/navigation/routes';
+import { loadPoseModels } from '../src/platform/camera/poseModels';
 import { finishOnboarding } from '../src/store/onboardingStore';
 
-jest.mock('@mediapipe/pose/pose_landmark_full.tflite', () => 1);
-jest.mock('@mediapipe/pose/pose_landmark_lite.tflite', () => 2);
-jest.mock('@mediapipe/pose/pose_solution_packed_assets.data', () => 3);
+jest.mock('../src/platform/camera/poseModels', () => ({ loadPoseModels: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -63,7 +64,46 @@ function launchApp(url = null) {
 
 const waitForLaunch = (assertion) => waitFor(assertion, { timeout: LAUNCH_TIMEOUT_MS });
 
+/** The modules that were evaluated by the time a returning user saw Home. */
+let launchModulePaths;
+
+beforeAll(async () => {
+  const onboarding = { schemaVersion: 1, data: { isFinished: true, quizAnswers: null } };
+  await AsyncStorage.setItem('onboarding', JSON.stringify(onboarding));
+  launchApp();
+  await waitForLaunch(() => screen.getByLabelText('Free workout'));
+  launchModulePaths = Object.keys(require.cache).map((modulePath) => relative('.', modulePath));
+  screen.unmount();
+});
+
 beforeEach(() => AsyncStorage.clear());
+
+test.each([
+  ['three', /node_modules\/(three|@react-three)\//],
+  ['the demonstration player', /^src\/components\/demonstration\//],
+  ['the demonstration solver and its movements', /^src\/domain\/demonstration\/(movements|solver)\//],
+  ['unused languages', /^src\/i18n\/locales\/(?!en\/)/],
+  ['screens other than Home', /^src\/screens\/(?!home\/)/],
+])('launch does not evaluate %s', (_description, pathPattern) => {
+  expect(launchModulePaths.filter((modulePath) => pathPattern.test(modulePath))).toEqual([]);
+});
+
+test('launch does not load the pose models', () => {
+  expect(loadPoseModels).not.toHaveBeenCalled();
+});
+
+test('launch registers every persisted store', () => {
+  const storePaths = readdirSync('src', { recursive: true })
+    .map((filePath) => `src/${filePath}`)
+    .filter((filePath) => /(?<!\.test)\.tsx?$/.test(filePath))
+    .filter((filePath) => readFileSync(filePath, 'utf8').includes('= createPersistedStore('));
+
+  expect(launchModulePaths).toEqual(expect.arrayContaining(storePaths));
+});
+
+test.each(ROUTE_ENTRIES)('the route %s loads its screen', (_name, { getComponent }) => {
+  expect(typeof getComponent()).toBe('function');
+});
 
 test('shows onboarding on a new installation', async () => {
   launchApp();

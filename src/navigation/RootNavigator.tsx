@@ -65,8 +65,8 @@ export function RootNavigator({ restoredRouteName }: RootNavigatorProps): ReactE
       {statusBar}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTE_ENTRIES.map(([name, { component, options }]) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {ROUTE_ENTRIES.map(([name, { getComponent, options }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,12 +1,9 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each screen at launch. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useIsTablet } from '../hooks/useIsTablet';
-import { ExercisesScreen } from '../screens/exercises/ExercisesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
-import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import { SocialScreen } from '../screens/social/SocialScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -20,10 +17,19 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Exercises" component={ExercisesScreen} />
-      <Tab.Screen name="Programs" component={ProgramsScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Social" component={SocialScreen} />
+      <Tab.Screen
+        name="Exercises"
+        getComponent={() => require('../screens/exercises/ExercisesScreen').ExercisesScreen}
+      />
+      <Tab.Screen
+        name="Programs"
+        getComponent={() => require('../screens/programs/ProgramsScreen').ProgramsScreen}
+      />
+      <Tab.Screen
+        name="Progress"
+        getComponent={() => require('../screens/progress/ProgressScreen').ProgressScreen}
+      />
+      <Tab.Screen name="Social" getComponent={() => require('../screens/social/SocialScreen').SocialScreen} />
     </Tab.Navigator>
   );
 }

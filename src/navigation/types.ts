@@ -22,16 +22,15 @@ export type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
-export interface RouteDefinition<Props> {
-  component: ComponentType<Props>;
+export interface RouteDefinition {
+  /** Evaluates the screen's module, when the screen first opens. */
+  getComponent(): ComponentType;
   /** The deep link path. The screen validates parameters that arrive through it. */
   path?: string;
   options?: NativeStackNavigationOptions;
 }
 
-export type RouteTable<Params> = {
-  [Name in keyof Params & keyof RootParams]: RouteDefinition<RootScreenProps<Name>>;
-};
+export type RouteTable<Params> = Record<keyof Params, RouteDefinition>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,9 +1,13 @@
-import { ExerciseDetailScreen } from '../../screens/exercises/ExerciseDetailScreen';
-import { FormCorrectionScreen } from '../../screens/exercises/FormCorrectionScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each screen at launch. */
 import type { ExerciseParams } from '../params/exerciseParams';
 import type { RouteTable } from '../types';
 
 export const EXERCISE_ROUTES: RouteTable<ExerciseParams> = {
-  ExerciseDetail: { component: ExerciseDetailScreen, path: 'exercises/:exerciseId' },
-  FormCorrection: { component: FormCorrectionScreen },
+  ExerciseDetail: {
+    getComponent: () => require('../../screens/exercises/ExerciseDetailScreen').ExerciseDetailScreen,
+    path: 'exercises/:exerciseId',
+  },
+  FormCorrection: {
+    getComponent: () => require('../../screens/exercises/FormCorrectionScreen').FormCorrectionScreen,
+  },
 };

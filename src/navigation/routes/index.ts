@@ -15,5 +15,4 @@ const ROUTES: RouteTable<FeatureParams> = {
   ...WORKOUT_ROUTES,
 };
 
-/** `RouteTable` has already checked each component against its parameters. */
-export const ROUTE_ENTRIES = Object.entries(ROUTES) as [keyof FeatureParams, RouteDefinition<object>][];
+export const ROUTE_ENTRIES = Object.entries(ROUTES) as [keyof FeatureParams, RouteDefinition][];

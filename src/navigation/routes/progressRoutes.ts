@@ -1,9 +1,11 @@
-import { SessionDetailScreen } from '../../screens/progress/SessionDetailScreen';
-import { YearReviewScreen } from '../../screens/progress/YearReviewScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each screen at launch. */
 import type { ProgressParams } from '../params/progressParams';
 import type { RouteTable } from '../types';
 
 export const PROGRESS_ROUTES: RouteTable<ProgressParams> = {
-  SessionDetail: { component: SessionDetailScreen, path: 'sessions/:sessionId' },
-  YearReview: { component: YearReviewScreen },
+  SessionDetail: {
+    getComponent: () => require('../../screens/progress/SessionDetailScreen').SessionDetailScreen,
+    path: 'sessions/:sessionId',
+  },
+  YearReview: { getComponent: () => require('../../screens/progress/YearReviewScreen').YearReviewScreen },
 };

@@ -1,11 +1,15 @@
-import { PaywallScreen } from '../../screens/pro/PaywallScreen';
-import { LicensesScreen } from '../../screens/settings/LicensesScreen';
-import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each screen at launch. */
 import type { SettingsParams } from '../params/settingsParams';
 import type { RouteTable } from '../types';
 
 export const SETTINGS_ROUTES: RouteTable<SettingsParams> = {
-  Settings: { component: SettingsScreen, path: 'settings' },
-  Licenses: { component: LicensesScreen },
-  Paywall: { component: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+  Settings: {
+    getComponent: () => require('../../screens/settings/SettingsScreen').SettingsScreen,
+    path: 'settings',
+  },
+  Licenses: { getComponent: () => require('../../screens/settings/LicensesScreen').LicensesScreen },
+  Paywall: {
+    getComponent: () => require('../../screens/pro/PaywallScreen').PaywallScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
 };

@@ -1,15 +1,18 @@
-import { OtherHistoryScreen } from '../../screens/account/OtherHistoryScreen';
-import { SignInScreen } from '../../screens/account/SignInScreen';
-import { BlockedPeopleScreen } from '../../screens/social/BlockedPeopleScreen';
-import { ChallengeScreen } from '../../screens/social/ChallengeScreen';
-import { InviteScreen } from '../../screens/social/InviteScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each screen at launch. */
 import type { SocialParams } from '../params/socialParams';
 import type { RouteTable } from '../types';
 
 export const SOCIAL_ROUTES: RouteTable<SocialParams> = {
-  BlockedPeople: { component: BlockedPeopleScreen },
-  Challenge: { component: ChallengeScreen },
-  Invite: { component: InviteScreen, path: 'invite/:token' },
-  OtherHistory: { component: OtherHistoryScreen },
-  SignIn: { component: SignInScreen },
+  BlockedPeople: {
+    getComponent: () => require('../../screens/social/BlockedPeopleScreen').BlockedPeopleScreen,
+  },
+  Challenge: { getComponent: () => require('../../screens/social/ChallengeScreen').ChallengeScreen },
+  Invite: {
+    getComponent: () => require('../../screens/social/InviteScreen').InviteScreen,
+    path: 'invite/:token',
+  },
+  OtherHistory: {
+    getComponent: () => require('../../screens/account/OtherHistoryScreen').OtherHistoryScreen,
+  },
+  SignIn: { getComponent: () => require('../../screens/account/SignInScreen').SignInScreen },
 };

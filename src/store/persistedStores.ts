@@ -1,0 +1,22 @@
+/** Registers every persisted store before hydration. One that only a lazy screen imports would render unloaded. */
+import './accountStore';
+import './celebrationStore';
+import './deviceSettingsStore';
+import './deviceStore';
+import './directionReload';
+import './enrollmentStore';
+import './entitlementStore';
+import './eraseLocalData';
+import './historyStore';
+import './integrations/cloudSyncStore';
+import './integrations/healthExport';
+import './integrations/reminders';
+import './manualLogDraftStore';
+import './onboardingStore';
+import './profileStore';
+import './receivedInviteStore';
+import './routineStore';
+import './setVideoStore';
+import './settingsStore';
+import './voiceStore';
+import './workoutStore';
