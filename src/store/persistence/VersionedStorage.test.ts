@@ -59,3 +59,16 @@ test('stores a pending write to a kept key and erases the other keys', async () 
 
   expect([...rawStorage.valuesByKey.keys()]).toEqual(['cloudSync']);
 });
+
+test('resolves a failing write when an erase drops it', async () => {
+  const rawStorage = new FakeStorage();
+  rawStorage.rejectsWrites = true;
+  const storage = new VersionedStorage(rawStorage);
+  const onResolved = jest.fn();
+  void storage.writeValue('profile', 'data').then(onResolved);
+  await storage.writeQueue.flushWrites();
+
+  await storage.eraseAllValues([]);
+
+  expect(onResolved).toHaveBeenCalled();
+});

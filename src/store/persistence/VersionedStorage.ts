@@ -84,7 +84,7 @@ export class VersionedStorage {
   async eraseAllValues(keptKeys: readonly string[]): Promise<void> {
     this.isErasing = true;
     try {
-      this.writeQueue.cancelWrites(keptKeys);
+      this.writeQueue.discardWrites(keptKeys);
       await this.writeQueue.flushWrites();
       const erasedKeys = (await this.storage.getAllKeys()).filter((key) => !keptKeys.includes(key));
       await Promise.all(erasedKeys.map((key) => this.storage.removeItem(key)));

@@ -13,7 +13,7 @@ export class WriteQueue {
 
   constructor(private readonly onFlush: (hasFailedWrite: boolean) => void) {}
 
-  /** Resolves once this write, or a newer one for `key`, has succeeded. It never rejects. */
+  /** Resolves once this write, or a newer one for `key`, has succeeded or is discarded. It never rejects. */
   enqueueWrite(key: string, performWrite: () => Promise<void>): Promise<void> {
     return new Promise((resolve) => {
       const resolvers = [...(this.pendingWritesByKey.get(key)?.resolvers ?? []), resolve];
@@ -28,10 +28,18 @@ export class WriteQueue {
     return this.currentFlush;
   }
 
-  cancelWrites(keptKeys: readonly string[] = []): void {
+  /** Drops every pending write. Their promises never settle, as if the process had been killed. */
+  cancelWrites(): void {
     clearTimeout(this.retryTimer);
-    for (const key of this.pendingWritesByKey.keys()) {
-      if (!keptKeys.includes(key)) this.pendingWritesByKey.delete(key);
+    this.pendingWritesByKey.clear();
+  }
+
+  /** Drops the pending writes outside `keptKeys`, and resolves them so that their callers continue. */
+  discardWrites(keptKeys: readonly string[]): void {
+    for (const [key, { resolvers }] of this.pendingWritesByKey) {
+      if (keptKeys.includes(key)) continue;
+      this.pendingWritesByKey.delete(key);
+      for (const resolve of resolvers) resolve();
     }
   }
 
