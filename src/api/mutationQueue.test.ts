@@ -15,6 +15,7 @@ import {
 } from '../../test/account/accountApp';
 import { FAULTS } from '../../test/account/FaultyTransport';
 import { createSession } from '../../test/createSession';
+import { MS_PER_DAY } from '../domain/dates';
 import { deleteSession } from '../store/historyStore';
 import { useAccountSessionStore } from './accountSession';
 import { signOut } from './authentication';
@@ -22,7 +23,6 @@ import { enqueueWrite } from './mutationQueue';
 import { listPendingWrites } from './writes';
 
 const WRITE_PATTERN = /^(PUT|POST|DELETE)/;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let server, services, sam, alex, person;
 
@@ -136,7 +136,7 @@ test.each([2, 400])(
   async (dayCount) => {
     await runAction(() => server.setReachable(false));
     await queueWrite({ type: 'block', person });
-    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    jest.setSystemTime(Date.now() + dayCount * MS_PER_DAY);
     server.setReachable(true);
 
     await launchApp(services);
@@ -145,16 +145,22 @@ test.each([2, 400])(
   },
 );
 
-test('a rejected write is reported and does not block the next one', async () => {
-  await setOnline(services, false);
-  await queueWrite({ type: 'cheer', id: 'cheer-1', person });
-  await queueWrite({ type: 'joinChallenge', challengeId: 'week-reps' });
-  server.database.removeFriendship(alex, sam.profile.id);
+describe('a rejected write', () => {
+  beforeEach(async () => {
+    await setOnline(services, false);
+    await queueWrite({ type: 'cheer', id: 'cheer-1', person });
+    await queueWrite({ type: 'joinChallenge', challengeId: 'week-reps' });
+    server.database.removeFriendship(alex, sam.profile.id);
+    await setOnline(services, true);
+  });
 
-  await setOnline(services, true);
+  test('is reported', () => {
+    expect(getToastMessage()).toBe("Your cheer for Alex wasn't sent. You're no longer friends.");
+  });
 
-  expect(getToastMessage()).toBe("Your cheer for Alex wasn't sent. You're no longer friends.");
-  expect(sam.challengeIds).toEqual(new Set(['week-reps']));
+  test('does not block the next one', () => {
+    expect(sam.challengeIds).toEqual(new Set(['week-reps']));
+  });
 });
 
 describe('visibility', () => {

@@ -62,7 +62,7 @@ describe('start', () => {
     set.keepStill(1);
     set.keepStill(5, { pose: null });
 
-    expect(set.eventTypes).not.toContain('start');
+    expect(set.eventTypes.slice(-3)).toEqual(['countdown', 'suspend', 'no-person']);
   });
 
   test('starts after a manual countdown with nobody in view', () => {

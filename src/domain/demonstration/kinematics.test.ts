@@ -40,40 +40,45 @@ const JOINT_RANGES = [
     name: 'knee flexion',
     min: -5,
     max: 145,
-    measure: (pose, side) => -measureForwardSwing(pose, side, 'thigh', ['shin', 'foot']),
+    measureDegrees: (pose, side) => -measureForwardSwing(pose, side, 'thigh', ['shin', 'foot']),
   },
   {
     name: 'hip flexion',
     min: -35,
     max: 135,
-    measure: (pose, side) => measureForwardSwing(pose, side, 'pelvis', ['thigh', 'shin']),
+    measureDegrees: (pose, side) => measureForwardSwing(pose, side, 'pelvis', ['thigh', 'shin']),
   },
   {
     name: 'plantar flexion',
     min: -40,
     max: 60,
-    measure: (pose, side) => measureForwardSwing(pose, side, 'foot', ['shin', 'foot']),
+    measureDegrees: (pose, side) => measureForwardSwing(pose, side, 'foot', ['shin', 'foot']),
   },
   {
     name: 'elbow flexion',
     min: 0,
     max: 150,
-    measure: (pose, side) => 180 - measureJointAngle(pose, 'elbow', side),
+    measureDegrees: (pose, side) => 180 - measureJointAngle(pose, 'elbow', side),
   },
   {
     name: 'wrist bend',
     min: 0,
     max: 100,
-    measure: (pose, side) =>
+    measureDegrees: (pose, side) =>
       180 - calculateJointAngle(...locateJoints(pose, side, ['forearm', 'hand', 'finger3_1'])),
   },
   {
     name: 'spine bend',
     min: 0,
     max: 50,
-    measure: (pose, side) => measureBend(pose, side, 'pelvis', 'chest'),
+    measureDegrees: (pose, side) => measureBend(pose, side, 'pelvis', 'chest'),
   },
-  { name: 'neck bend', min: 0, max: 50, measure: (pose, side) => measureBend(pose, side, 'chest', 'head') },
+  {
+    name: 'neck bend',
+    min: 0,
+    max: 50,
+    measureDegrees: (pose, side) => measureBend(pose, side, 'chest', 'head'),
+  },
 ];
 
 const CONTACTS = [
@@ -125,8 +130,8 @@ describe.each(DEMONSTRATION_VARIANTS)('$name', ({ exerciseId, faultId }) => {
   });
 
   test('joints stay within human ranges', () => {
-    const violations = JOINT_RANGES.flatMap(({ name, min, max, measure }) => {
-      const angles = samples.flatMap(({ pose }) => BONE_SIDES.map((side) => measure(pose, side)));
+    const violations = JOINT_RANGES.flatMap(({ name, min, max, measureDegrees }) => {
+      const angles = samples.flatMap(({ pose }) => BONE_SIDES.map((side) => measureDegrees(pose, side)));
       const [lowest, highest] = [Math.min(...angles), Math.max(...angles)];
       return lowest >= min && highest <= max ? [] : [`${name}: ${lowest.toFixed()} to ${highest.toFixed()}`];
     });

@@ -59,9 +59,9 @@ test('gives only the more important of two cues', () => {
 });
 
 test('is silent about knee tracking from the side', () => {
-  expect(
-    trackSet('squat', createRepFrames('squat', 3, { faultId: 'knee-valgus', view: 'side' })).cues,
-  ).toEqual([]);
+  const frames = createRepFrames('squat', 3, { faultId: 'knee-valgus', view: 'side' });
+
+  expect(trackSet('squat', frames)).toMatchObject({ repCount: 3, cues: [] });
 });
 
 test('is silent about knee tracking when the ankles are hidden', () => {
@@ -71,7 +71,7 @@ test('is silent about knee tracking when the ankles are hidden', () => {
     [right]: 0.2,
   });
 
-  expect(trackSet('squat', frames).cues).toEqual([]);
+  expect(trackSet('squat', frames)).toMatchObject({ repCount: 3, cues: [] });
 });
 
 test.each([false, true])("names the user's own lower arm, isMirrored=%s", (isMirrored) => {

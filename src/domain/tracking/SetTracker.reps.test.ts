@@ -173,12 +173,9 @@ describe('camera', () => {
   });
 
   test('counts the same with dropped frames', () => {
-    expect(
-      trackSet(
-        'squat',
-        createSquats(5).filter((_, index) => index % 11 > 4),
-      ).repCount,
-    ).toBe(5);
+    const frames = createSquats(5).filter((_, index) => index % 11 > 4);
+
+    expect(trackSet('squat', frames).repCount).toBe(5);
   });
 
   test.each(['front', 'oblique', 'side'])(

@@ -253,7 +253,7 @@ describe('while sync is on', () => {
       expect(await readCloudFiles()).toMatchObject([{ sessions: [] }]);
     });
 
-    test('spares a device that first switches sync on afterwards', async () => {
+    test('does not erase a device that first switches sync on afterwards', async () => {
       const tablet = await installDevice('from-tablet');
       await launchAndSync(phone);
       await eraseAndSync(phone);

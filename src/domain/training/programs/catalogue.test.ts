@@ -28,7 +28,8 @@ test('every goal is the main goal of a program', () => {
 
 describe.each(PROGRAMS)('$id', (program) => {
   test('lasts 3 to 8 weeks', () => {
-    expect([3, 4, 5, 6, 7, 8]).toContain(program.weekPhases.length);
+    expect(program.weekPhases.length).toBeGreaterThanOrEqual(3);
+    expect(program.weekPhases.length).toBeLessThanOrEqual(8);
   });
 
   test('adds volume in every week that is not for recovery', () => {
