@@ -1,9 +1,7 @@
-import { del, get, keys, set } from 'idb-keyval';
-
-import type { KeyValueStorage } from '../src/services/storage';
 import type { Services } from '../src/services/types';
 import { createBrowserAccountServices } from './account/createBrowserAccountServices';
 import { createBrowserCameraSetServices } from './camera/createBrowserCameraSetServices';
+import { createIndexedDbStorage } from './createIndexedDbStorage';
 import { createBrowserDeviceServices } from './devices/createBrowserDeviceServices';
 import { createBrowserIntegrationServices } from './integration/createBrowserIntegrationServices';
 import { createBrowserLanguageServices } from './language/createBrowserLanguageServices';
@@ -12,14 +10,6 @@ import { createBrowserProServices } from './pro/createBrowserProServices';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
 import { exposeToTests } from './exposeToTests';
 import { FakeSystemSettings } from './fakes/FakeSystemSettings';
-
-/** AsyncStorage's browser build uses localStorage, whose 5 MB cannot hold ten years of history. */
-const indexedDbStorage: KeyValueStorage = {
-  getAllKeys: () => keys<string>(),
-  getItem: async (key) => (await get<string>(key)) ?? null,
-  setItem: set,
-  removeItem: del,
-};
 
 /** react-native-web ignores `thumbColor` while a switch is on. */
 const SWITCH_THUMB_STYLE = '<style>div:has(+ input[role="switch"]) { background: white !important; }</style>';
@@ -36,7 +26,8 @@ export function createBrowserServices(): Services {
     ...createBrowserLanguageServices(),
     ...createBrowserProServices(),
     ...createBrowserSharingServices(),
-    storage: indexedDbStorage,
+    // AsyncStorage's browser build uses localStorage, whose 5 MB cannot hold ten years of history.
+    storage: createIndexedDbStorage('keyval-store'),
   };
   exposeToTests({ services });
   return services;

@@ -8,7 +8,7 @@ import { createSharingFakes, type SharingFakes } from '../sharing/createSharingF
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
-export interface FakeServices
+interface FakeServices
   extends AccountFakes, CameraSetFakes, DeviceFakes, IntegrationFakes, LanguageFakes, ProFakes, SharingFakes {
   storage: FakeStorage;
   systemSettings: FakeSystemSettings;

@@ -1,7 +1,7 @@
 import { getLocalDate } from '../../src/domain/dates';
 import { addDays } from '../../src/domain/progress/calendar';
 import { applyHistoryChanges, useHistoryStore, waitForFullHistory } from '../../src/store/historyStore';
-import { listRecords } from '../../src/store/persistence/MonthlyHistory';
+import { listHistoryRecords } from '../../src/store/persistence/MonthlyHistory';
 import { createRandom } from '../createRandom';
 import { createSampleSessions } from './createSampleSessions';
 
@@ -23,6 +23,6 @@ export async function loadSampleHistory(name: SampleHistoryName): Promise<void> 
     )
     .map((daysAgo) => addDays(today, -daysAgo));
   await waitForFullHistory();
-  const removedIds = listRecords(useHistoryStore.getState()).map(({ id }) => id);
+  const removedIds = listHistoryRecords(useHistoryStore.getState()).map(({ id }) => id);
   await applyHistoryChanges({ sessions: createSampleSessions(dates), tombstones: [] }, removedIds);
 }

@@ -31,7 +31,6 @@ export class FakeBilling implements Billing {
     pendingPlanId: null,
   }));
   purchaseCallCount = 0;
-  subscriptionSettingsOpenCount = 0;
   private readonly listeners = new ListenerSet();
 
   constructor(storage?: AccountStorage) {
@@ -73,9 +72,7 @@ export class FakeBilling implements Billing {
     return this.listeners.addListener(listener);
   }
 
-  async openSubscriptionSettings(): Promise<void> {
-    this.subscriptionSettingsOpenCount += 1;
-  }
+  async openSubscriptionSettings(): Promise<void> {}
 
   setOutcome(outcome: FakeOutcome): void {
     this.accountStore.setState({ outcome });

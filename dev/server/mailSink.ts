@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
-export interface MailSink {
+interface MailSink {
   port: number;
   close: () => Promise<void>;
 }

@@ -2,7 +2,6 @@ import type { Sharing, SharingServices, TextFile } from '../../src/services/shar
 
 export class FakeSharing implements Sharing {
   readonly sharedFiles: TextFile[] = [];
-  readonly sharedImageUris: string[] = [];
   rejectsSharing = false;
 
   async shareTextFile(file: TextFile): Promise<void> {
@@ -11,8 +10,7 @@ export class FakeSharing implements Sharing {
   }
 
   async shareImage(uri: string): Promise<void> {
-    if (this.rejectsSharing) throw new Error('Sharing an image failed');
-    this.sharedImageUris.push(uri);
+    if (this.rejectsSharing) throw new Error(`Sharing failed, uri=${uri}`);
   }
 }
 

@@ -4,11 +4,6 @@ export async function grantPro(app, planId = 'yearly') {
   await app.page.waitForFunction(() => formcue.entitlement.getIsPro());
 }
 
-export async function revokePro(app) {
-  await app.page.evaluate(() => formcue.services.billing.revokePlan());
-  await app.page.waitForFunction(() => !formcue.entitlement.getIsPro());
-}
-
 export async function setBillingOutcome(app, outcome) {
   await app.page.evaluate((value) => formcue.services.billing.setOutcome(value), outcome);
 }

@@ -19,7 +19,7 @@ interface Manifest {
   dependencies?: Record<string, string>;
 }
 
-export interface LicensedWork {
+interface LicensedWork {
   name: string;
   /** An SPDX expression. */
   license: string;

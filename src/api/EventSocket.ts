@@ -6,7 +6,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 /** The server sends a heartbeat every 25 s. */
 const IDLE_TIMEOUT_MS = 60_000;
 
-export interface EventSocketListener {
+interface EventSocketListener {
   onEvent(event: ServerEvent): void;
   /** An authenticated connection was lost. */
   onDisconnect(): void;

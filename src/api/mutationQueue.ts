@@ -11,7 +11,7 @@ interface MutationQueueOptions {
   api: ApiClient;
   /** Stops retries and rejection reports. */
   signal: AbortSignal;
-  /** The server refused `write` for good. The queue continues with the next one. */
+  /** The server rejected `write` permanently. The queue continues with the next one. */
   onRejected(write: QueuedWrite, error: unknown): void;
 }
 

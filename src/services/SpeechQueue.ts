@@ -12,7 +12,7 @@ interface QueuedUtterance extends Utterance {
 
 /** An utterance that cannot start within this time is dropped. */
 const MAX_DELAY_MS = { count: 700, cue: 2500, announcement: Infinity };
-/** Music stays low for this long after speech, so that it does not pump between consecutive reps. */
+/** Other audio stays ducked this long after speech, so that its volume is constant between reps. */
 const RESTORE_DELAY_MS = 2500;
 /** Bounds the wait for a speech engine that never reports the end of an utterance. */
 const UTTERANCE_TIMEOUT_MS = 20_000;
@@ -22,8 +22,8 @@ function ignoreAudioError(): void {}
 
 /** Speaks one utterance at a time, keeps at most one of each kind waiting, and ducks music meanwhile. */
 export class SpeechQueue {
-  private waiting: QueuedUtterance[] = [];
-  private current: QueuedUtterance | null = null;
+  private pendingUtterances: QueuedUtterance[] = [];
+  private currentUtterance: QueuedUtterance | null = null;
   private isDucked = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
   /** Runs native audio calls in order. */
@@ -36,18 +36,18 @@ export class SpeechQueue {
 
   enqueueUtterance(utterance: Utterance, language: string): void {
     const { kind } = utterance;
-    this.waiting = [
-      ...this.waiting.filter((other) => other.kind !== kind),
+    this.pendingUtterances = [
+      ...this.pendingUtterances.filter((other) => other.kind !== kind),
       { ...utterance, language, expiresAtMs: Date.now() + MAX_DELAY_MS[kind] },
     ];
-    if (kind === 'count' && this.current?.kind === 'count') this.stopCurrentUtterance();
-    if (!this.current) this.speakNextUtterance();
+    if (kind === 'count' && this.currentUtterance?.kind === 'count') this.stopCurrentUtterance();
+    if (!this.currentUtterance) this.speakNextUtterance();
   }
 
-  /** Drops all speech. Music stays low, because more is about to follow. */
+  /** Drops every utterance, and leaves other audio ducked for the next one. */
   clearQueue(): void {
-    this.waiting = [];
-    if (!this.current) return;
+    this.pendingUtterances = [];
+    if (!this.currentUtterance) return;
     this.stopCurrentUtterance();
     this.speakNextUtterance();
   }
@@ -63,7 +63,7 @@ export class SpeechQueue {
   }
 
   private stopCurrentUtterance(): void {
-    this.current = null;
+    this.currentUtterance = null;
     this.runAudioOperation(() => this.speech.stopSpeaking());
   }
 
@@ -75,22 +75,22 @@ export class SpeechQueue {
 
   private speakNextUtterance(): void {
     clearTimeout(this.timer);
-    this.waiting = this.waiting.filter(({ expiresAtMs }) => expiresAtMs >= Date.now());
-    const utterance = this.waiting.shift() ?? null;
-    this.current = utterance;
+    this.pendingUtterances = this.pendingUtterances.filter(({ expiresAtMs }) => expiresAtMs >= Date.now());
+    const utterance = this.pendingUtterances.shift() ?? null;
+    this.currentUtterance = utterance;
     if (!utterance) {
       this.timer = setTimeout(() => this.restoreOtherAudio(), RESTORE_DELAY_MS);
       return;
     }
 
     const handleEnd = (): void => {
-      if (this.current === utterance) this.speakNextUtterance();
+      if (this.currentUtterance === utterance) this.speakNextUtterance();
     };
     this.timer = setTimeout(handleEnd, UTTERANCE_TIMEOUT_MS);
     if (!this.isDucked) this.runAudioOperation(() => this.audioFocus.duckOtherAudio());
     this.isDucked = true;
     this.runAudioOperation(() => {
-      if (this.current !== utterance) return;
+      if (this.currentUtterance !== utterance) return;
       this.speech.speakText(utterance.text, utterance.language).then(handleEnd, handleEnd);
     });
   }

@@ -1,7 +1,7 @@
 import type { ReminderTrigger } from '../domain/integrations/reminders';
 import type { PermissionStatus } from './permissions';
 
-export type NotificationTrigger = { type: 'date'; timestampMs: number } | ReminderTrigger;
+type NotificationTrigger = { type: 'date'; timestampMs: number } | ReminderTrigger;
 
 export interface ScheduledNotification {
   /** Scheduling an id again replaces the earlier notification. */

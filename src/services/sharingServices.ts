@@ -13,7 +13,7 @@ export interface Sharing {
   shareImage(uri: string): Promise<void>;
 }
 
-export interface ViewCapture {
+interface ViewCapture {
   /** Returns the URI of a temporary PNG of `view`, which needs `collapsable={false}`. */
   captureView(view: View, pixelSize: { width: number; height: number }): Promise<string>;
 }

@@ -5,7 +5,7 @@ export type WatchAvailability = 'unpaired' | 'notInstalled' | 'ready';
 export interface WatchState {
   /** Increases with every state. The watch ignores a state that is not newer than its last. */
   sentAtMs: number;
-  /** Without a newer state by then, the watch assumes that the phone is gone and stops its sensor. */
+  /** Without a newer state by then, the watch treats the phone as disconnected and stops its sensor. */
   expiresAtMs: number;
   /** The watch taps the wrist if the state arrives before this time. It is 0 without a new rep. */
   tapExpiresAtMs: number;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { TransferProgress } from '../services/accountServices';
 
-export interface BackupStatus {
+interface BackupStatus {
   isRunning: boolean;
   /** Null until the running operation has transferred a byte. */
   progress: TransferProgress | null;

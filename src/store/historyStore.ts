@@ -7,7 +7,7 @@ import { calculateStreak, type Streak } from '../domain/progress/streak';
 import { sessionSchema, type Session } from '../domain/training/session';
 import { HistoryRepository, type HistoryLoadStatus } from './persistence/HistoryRepository';
 import { registerStoreLoader } from './persistence/hydration';
-import { listRecords, type History } from './persistence/MonthlyHistory';
+import { listHistoryRecords, type History } from './persistence/MonthlyHistory';
 
 export type { History };
 
@@ -59,7 +59,7 @@ export function getStreak(today: string): Streak {
  * The records in `removedIds` are dropped without leaving a tombstone.
  */
 export function applyHistoryChanges(changes: History, removedIds: readonly string[] = []): Promise<void> {
-  return getRepository().saveRecords(listRecords(changes), removedIds);
+  return getRepository().saveRecords(listHistoryRecords(changes), removedIds);
 }
 
 function createNextUpdatedAt(id: string): string {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ExerciseId } from '../domain/exercises/catalogue';
 
-export interface LiveSetStatus {
+interface LiveSetStatus {
   exerciseId: ExerciseId;
   /** Reps, or whole seconds for a hold. */
   count: number;

@@ -6,7 +6,7 @@ import { calculateSum } from '../../../src/domain/math';
 import { getWeekDates } from '../../../src/domain/progress/calendar';
 import type { FakeUser } from './FakeDatabase';
 
-export interface DateRange {
+interface DateRange {
   startDate: string;
   endDate: string;
 }

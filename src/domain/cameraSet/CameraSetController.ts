@@ -8,7 +8,7 @@ import { EndDetector } from './EndDetector';
 import { StartSequence } from './StartSequence';
 import type { CameraFrame, CameraSetEvent } from './types';
 
-/** A longer gap between frames means that the system took the camera away. */
+/** A longer gap between frames means that the system interrupted the camera session. */
 const INTERRUPTION_GAP_MS = 3000;
 const MAX_FRAME_DELTA_MS = 500;
 

@@ -51,7 +51,7 @@ export type CenterBoneName = keyof typeof CENTER_JOINTS;
 export type SideBoneName = keyof typeof SIDE_JOINTS;
 export type BoneName = CenterBoneName | `${SideBoneName}${BoneSide}`;
 
-export interface Bone {
+interface Bone {
   name: BoneName;
   parent: BoneName | null;
   /** The joint at which the bone starts, in the bind pose. */

@@ -1,4 +1,4 @@
-/** Conditions that several exercises share. They are loose: they identify a movement, and form rules judge it. */
+/** Conditions that several exercises share. They only identify a movement; form rules score it. */
 import type { MovementCondition, PostureCondition } from './types';
 
 export const TORSO_UPRIGHT: PostureCondition = { measurement: 'torsoInclination', max: 50 };

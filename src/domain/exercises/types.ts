@@ -89,7 +89,7 @@ export interface RepTracking extends Tracking {
    * `either-end` lets the first full rep decide which end is the start position.
    */
   pattern?: 'each-side' | 'either-end';
-  /** Nobody repeats the movement faster than this. */
+  /** A rep that ends sooner than this after the previous one is ignored. */
   minRepIntervalMs: number;
   /** A rep starts at or beyond this angle. */
   startDegrees: number;

@@ -13,7 +13,7 @@ export type NumberError =
   | 'notInteger'
   | 'outOfRange';
 
-export type ParsedNumber = { value: number; error?: undefined } | { value?: undefined; error: NumberError };
+type ParsedNumber = { value: number; error?: undefined } | { value?: undefined; error: NumberError };
 
 /** Code points of zero in the Arabic-Indic, Eastern Arabic-Indic and Devanagari scripts, highest first. */
 const ZERO_CODE_POINTS = [0x966, 0x6f0, 0x660];

@@ -7,7 +7,7 @@ import type { Session, SessionTombstone } from '../training/session';
 /** The server keeps totals for this long. */
 const RETENTION_DAY_COUNT = 45;
 
-/** All that the server learns about workouts, apart from a backup. */
+/** The only workout data sent to the server, apart from a backup. */
 export const sharedTotalSchema = z.object({
   deviceId: z.string(),
   date: z.iso.date(),

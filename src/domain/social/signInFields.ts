@@ -4,7 +4,7 @@ export const CODE_LENGTH = 6;
 
 const CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 const EMAIL_PATTERN = /^[^\s@]{1,64}@[^\s@]{1,250}\.[^\s@.]{2,63}$/;
-/** Zero-width and direction marks, which come along when an address is copied from a contact or a page. */
+/** Zero-width and direction marks, which an address copied from a contact or a page can contain. */
 const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Returns the address in lowercase, or null if `text` is not shaped like one. */

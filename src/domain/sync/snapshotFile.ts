@@ -17,7 +17,7 @@ const SUPPORTED_YEAR_PATTERN = /^[12]\d{3}-/;
 
 const headerSchema = z.object({ format: z.literal(SNAPSHOT_FORMAT), schemaVersion: z.int().positive() });
 
-export type SnapshotProblem = 'notSnapshot' | 'corrupt' | 'newerVersion' | 'tooLarge';
+type SnapshotProblem = 'notSnapshot' | 'corrupt' | 'newerVersion' | 'tooLarge';
 
 export class SnapshotError extends Error {
   constructor(readonly problem: SnapshotProblem) {

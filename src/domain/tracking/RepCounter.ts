@@ -48,7 +48,7 @@ export class RepCounter {
 
   private isNewRep(cycle: Cycle, limb: LimbTracker): boolean {
     const isPartial = cycle.rangeMargin < 0;
-    // The other side is still moving and may yet complete this rep.
+    // The other side is still moving and can still complete this rep.
     if (isPartial && this.tracking.pattern === 'each-side' && this.isActive) return false;
     // Until a full rep shows where the person starts, partial reps are read in the usual direction.
     if (isPartial && limb.options.isReversed && !this.lastFullCycle) return false;

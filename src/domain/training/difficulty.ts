@@ -1,13 +1,16 @@
 import { getExercise } from '../exercises/catalogue';
 import { calculateMean, clampValue } from '../math';
-import type { DifficultyAdjustment, PlannedSet } from './plan';
+import {
+  type DifficultyAdjustment,
+  MAX_DIFFICULTY_FACTOR,
+  MIN_DIFFICULTY_FACTOR,
+  type PlannedSet,
+} from './plan';
 import { createPlannedSet, getTarget } from './plannedSets';
 import type { Session } from './session';
 
 export type ProgramSession = Pick<Session, 'id' | 'startedAt' | 'program' | 'sets'>;
 
-const MIN_FACTOR = 0.7;
-const MAX_FACTOR = 1.3;
 const FACTOR_STEP = 0.05;
 const SESSION_COUNT = 2;
 const RISE_MIN_COMPLETION = 0.95;
@@ -49,7 +52,11 @@ export function adaptDifficulty(
   const adjustment = selectAdjustment(programSessions);
   if (!adjustment) return { factor: previousFactor };
   const step = adjustment.direction === 'up' ? FACTOR_STEP : -FACTOR_STEP;
-  const factor = clampValue(roundFraction(previousFactor + step), MIN_FACTOR, MAX_FACTOR);
+  const factor = clampValue(
+    roundFraction(previousFactor + step),
+    MIN_DIFFICULTY_FACTOR,
+    MAX_DIFFICULTY_FACTOR,
+  );
   return factor === previousFactor ? { factor } : { factor, adjustment };
 }
 

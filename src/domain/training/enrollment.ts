@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { DAYS_PER_WEEK } from '../progress/calendar';
 import { adaptDifficulty, scaleTargets, type ProgramSession } from './difficulty';
 import type { Enrollment, WorkoutPlan } from './plan';
 import { findProgram, type Program } from './programs/catalogue';
@@ -57,7 +58,7 @@ function getDayStatus(program: Program, sessions: readonly Session[], today: str
   const agesInDays = new Set(sessions.map(({ localDate }) => dayjs(today).diff(localDate, 'day')));
   if (agesInDays.has(0)) return 'trainedToday';
   const needsAlternateDay = agesInDays.has(1) && program.daysPerWeek <= MAX_ALTERNATING_DAYS_PER_WEEK;
-  const isWeekComplete = [...agesInDays].filter((age) => age < 7).length >= program.daysPerWeek;
+  const isWeekComplete = [...agesInDays].filter((age) => age < DAYS_PER_WEEK).length >= program.daysPerWeek;
   return needsAlternateDay || isWeekComplete ? 'restDay' : 'due';
 }
 

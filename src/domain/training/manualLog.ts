@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
-import { EXERCISE_IDS, getExercise, type ExerciseId } from '../exercises/catalogue';
+import { EXERCISE_IDS, type ExerciseId } from '../exercises/catalogue';
 import { parseNumber, type NumberLimits } from '../input/parseNumber';
 import { convertToMinutes } from '../progress/totals';
+import { createCountFields } from '../workout/workout';
 import { estimateCalories } from './calories';
 import { WEIGHT_KG_LIMITS } from './limits';
 import { getAmountLimits } from './plannedSets';
@@ -47,12 +48,10 @@ interface SessionContext {
 function parseRow(row: SetRowValues, exerciseId: ExerciseId, unit: WeightUnit): SetRecord | null {
   const amount = parseNumber(row.amount, getAmountLimits(exerciseId)).value;
   if (amount === undefined) return null;
-  const isHold = getExercise(exerciseId).mode === 'hold';
   return {
     id: row.setId,
     exerciseId,
-    reps: isHold ? 0 : amount,
-    seconds: isHold ? amount : 0,
+    ...createCountFields(exerciseId, amount),
     weightKg: parseWeightInput(row.weight, unit, WEIGHT_KG_LIMITS),
     formScore: null,
     cues: [],

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { EXERCISE_IDS } from '../exercises/catalogue';
 
+export const MIN_DIFFICULTY_FACTOR = 0.7;
+export const MAX_DIFFICULTY_FACTOR = 1.3;
+
 export const plannedSetSchema = z.object({
   exerciseId: z.enum(EXERCISE_IDS),
   targetReps: z.int().positive().optional(),
@@ -30,7 +33,7 @@ export const enrollmentSchema = z.object({
   programId: z.string(),
   /** Index of the next day to train. It equals the program's day count once the program is finished. */
   currentDay: z.int().nonnegative(),
-  difficultyFactor: z.number().min(0.7).max(1.3),
+  difficultyFactor: z.number().min(MIN_DIFFICULTY_FACTOR).max(MAX_DIFFICULTY_FACTOR),
   startedAt: z.iso.datetime(),
   /** The session that was recorded last. */
   lastSessionId: z.string().optional(),

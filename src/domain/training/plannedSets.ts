@@ -39,6 +39,10 @@ function hasSameTarget(first: PlannedSet, second: PlannedSet): boolean {
   return first.exerciseId === second.exerciseId && getTarget(first) === getTarget(second);
 }
 
+function isSameSet(first: PlannedSet, second: PlannedSet): boolean {
+  return hasSameTarget(first, second) && first.restSec === second.restSec;
+}
+
 /** Counts the sets of each exercise and target, wherever they occur in `items`. */
 export function groupSetsByTarget(items: readonly PlannedSet[]): SetGroup[] {
   const groups: SetGroup[] = [];
@@ -52,16 +56,13 @@ export function groupSetsByTarget(items: readonly PlannedSet[]): SetGroup[] {
 
 /** Run-length encodes `items`, so that repeating each group's set restores them. */
 export function groupConsecutiveSets(items: readonly PlannedSet[]): SetGroup[] {
-  const startIndices = items.flatMap((plannedSet, index) => {
-    const previousSet = items[index - 1];
-    const isRepeat =
-      index > 0 && hasSameTarget(previousSet, plannedSet) && previousSet.restSec === plannedSet.restSec;
-    return isRepeat ? [] : [index];
-  });
-  return startIndices.map((startIndex, groupIndex) => ({
-    plannedSet: items[startIndex],
-    setCount: (startIndices.at(groupIndex + 1) ?? items.length) - startIndex,
-  }));
+  const groups: SetGroup[] = [];
+  for (const plannedSet of items) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && isSameSet(lastGroup.plannedSet, plannedSet)) lastGroup.setCount += 1;
+    else groups.push({ plannedSet, setCount: 1 });
+  }
+  return groups;
 }
 
 function estimateWorkSeconds({ exerciseId, targetReps = 0, targetSeconds }: PlannedSet): number {

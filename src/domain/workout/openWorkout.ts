@@ -4,7 +4,7 @@ import { isFreeWorkout, listRecords, type Workout } from './workout';
 
 const ABANDONED_TIMEOUT_MS = 12 * MS_PER_HOUR;
 
-/** An abandoned workout is saved without the user, so that its sets reach history and the streak. */
+/** An abandoned workout is saved automatically, so that its sets reach history and the streak. */
 export function isWorkoutAbandoned(workout: Workout, nowMs: number): boolean {
   return nowMs - workout.lastActionAtMs > ABANDONED_TIMEOUT_MS;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getLocalDate } from '../dates';
 import { getExercise, type ExerciseId } from '../exercises/catalogue';
 import { FAULT_IDS } from '../exercises/faults';
+import { clampValue } from '../math';
 import { plannedSetSchema, workoutPlanSchema, type WorkoutPlan } from '../training/plan';
 import { setRecordSchema, type SetRecord } from '../training/session';
 
@@ -108,5 +109,5 @@ export function getRepeatableSetIndex({ sets, setIndex, phase }: Workout): numbe
 }
 
 export function getRemainingRestMs(rest: RestPhase, pausedAtMs: number | null, nowMs: number): number {
-  return Math.min(rest.durationMs, Math.max(0, rest.endsAtMs - (pausedAtMs ?? nowMs)));
+  return clampValue(rest.endsAtMs - (pausedAtMs ?? nowMs), 0, rest.durationMs);
 }

@@ -3,7 +3,7 @@ import {
   createHistory,
   getRecordMonth,
   historySchema,
-  listRecords,
+  listHistoryRecords,
   MonthlyHistory,
   type History,
   type HistoryRecord,
@@ -105,7 +105,7 @@ export class HistoryRepository {
     const storedHistory = await this.storage.readValue(MONTH_KEY_PREFIX + month, historySchema);
     if (!storedHistory) return;
     const newestRecordsById = new Map<string, HistoryRecord>();
-    for (const record of listRecords(storedHistory)) {
+    for (const record of listHistoryRecords(storedHistory)) {
       const knownRecord = newestRecordsById.get(record.id) ?? this.findRecord(record.id);
       if (knownRecord && knownRecord.updatedAt >= record.updatedAt) this.supersededRecords.add(record);
       else newestRecordsById.set(record.id, record);
@@ -129,7 +129,7 @@ export class HistoryRepository {
   }
 
   private writeMonth(month: string): Promise<void> {
-    const currentRecords = listRecords(this.monthlyHistory.getMonthHistory(month));
+    const currentRecords = listHistoryRecords(this.monthlyHistory.getMonthHistory(month));
     const retainedRecords = [...this.supersededRecords].filter((record) => getRecordMonth(record) === month);
     return this.storage.writeValue(
       MONTH_KEY_PREFIX + month,

@@ -22,7 +22,7 @@ export function getRecordMonth(record: HistoryRecord): string {
   return getMonth(record.localDate);
 }
 
-export function listRecords({ sessions, tombstones }: History): HistoryRecord[] {
+export function listHistoryRecords({ sessions, tombstones }: History): HistoryRecord[] {
   return [...sessions, ...tombstones];
 }
 
@@ -79,7 +79,7 @@ export class MonthlyHistory {
 
   private updateMonths(changedRecords: readonly HistoryRecord[]): void {
     for (const [month, records] of groupItems(changedRecords, getRecordMonth)) {
-      const candidates = new Set([...listRecords(this.getMonthHistory(month)), ...records]);
+      const candidates = new Set([...listHistoryRecords(this.getMonthHistory(month)), ...records]);
       const currentRecords = [...candidates].filter((record) => this.findRecord(record.id) === record);
       this.historiesByMonth.set(month, createHistory(currentRecords));
     }

@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { getStorage, registerStoreLoader } from './hydration';
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Applies `changes` at once, and resolves when the new state is stored. */
   saveState(changes: Partial<State>): Promise<void>;
 };

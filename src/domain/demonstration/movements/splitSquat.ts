@@ -7,7 +7,7 @@ import type { Point3 } from '../skeleton';
 
 /** The bottom position, which the split squat and both lunges share. The left foot is in front. */
 export const SPLIT_FORM = { hipY: 0.53, hipZ: -0.04, rearHeelLift: 72, pitch: 8, spineFlexion: -4 };
-export type SplitForm = typeof SPLIT_FORM;
+type SplitForm = typeof SPLIT_FORM;
 
 export const SPLIT_MISTAKES = {
   'insufficient-range': { hipY: 0.755, rearHeelLift: 40 },

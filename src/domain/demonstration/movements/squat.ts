@@ -13,7 +13,7 @@ export const SQUAT_FORM = {
   pitch: 36,
   spineFlexion: 0,
 };
-export type SquatForm = typeof SQUAT_FORM;
+type SquatForm = typeof SQUAT_FORM;
 
 export const SQUAT_MISTAKES = {
   'insufficient-range': { hipY: 0.845, hipZ: -0.12, pitch: 20 },
