@@ -39,20 +39,22 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} color={isDestructive ? 'error' : 'accent'} /> : leading}
       <View style={styles.text}>
-        <AppText weight="medium" color={isDestructive ? 'error' : 'textPrimary'}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText weight="medium" color={isDestructive ? 'error' : 'textPrimary'} style={styles.lineItem}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="textSecondary" style={styles.lineItem}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="label" color="textSecondary">
             {subtitle}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing ?? (onPress && <ForwardIcon size={18} color={colors.textSecondary} />)}
     </>
   );
@@ -83,5 +85,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  lineItem: { flexShrink: 1 },
 }));

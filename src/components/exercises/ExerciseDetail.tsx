@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { findFormRule, type Exercise } from '../../domain/exercises/catalogue';
 import type { FaultId } from '../../domain/exercises/faults';
 import type { FormRule } from '../../domain/exercises/types';
+import { joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
 import { PlacementDiagram } from '../cameraSet/PlacementDiagram';
 import { Card } from '../common/Card';
@@ -52,10 +53,10 @@ export function ExerciseDetail({
     <>
       <ScreenHeader
         title={t(`catalogue:exercises.${exercise.id}.name`)}
-        subtitle={[
+        subtitle={joinDetails([
           t(`catalogue:categories.${exercise.category}`),
           t(`catalogue:equipment.${exercise.equipment}`),
-        ].join(' · ')}
+        ])}
         navigationButton={hasBackButton ? 'back' : undefined}
         headerActions={exercise.beta && <BetaButton />}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Exercise } from '../../domain/exercises/catalogue';
+import { joinDetails } from '../../i18n/format';
 import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
@@ -44,7 +45,7 @@ export function ExerciseRow({ exercise, isLocked, isSelected, onPress }: Exercis
           {exercise.beta && <Tag label={t('common:labels.beta')} color="textSecondary" />}
         </View>
         <AppText variant="label" color="textSecondary">
-          {muscleNames.join(' · ')}
+          {joinDetails(muscleNames)}
         </AppText>
       </View>
       {isLocked && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Exercise } from '../../domain/exercises/catalogue';
+import { joinDetails } from '../../i18n/format';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -26,7 +27,7 @@ export function MuscleLegend({ exercise }: { exercise: Exercise }): ReactElement
             </AppText>
           </View>
           <AppText variant="label" weight="medium">
-            {exercise[role].map((muscleId) => t(`catalogue:muscles.${muscleId}`)).join(' · ')}
+            {joinDetails(exercise[role].map((muscleId) => t(`catalogue:muscles.${muscleId}`)))}
           </AppText>
         </View>
       ))}
