@@ -27,6 +27,10 @@ test('backup and account settings', async ({ app, page }) => {
   await app.saveScreenshot('account-delete');
   await app.pressButton('common:actions.cancel');
 
+  await app.getButton('Alex Morgan').click();
+  await app.saveScreenshot('account-rename');
+  await app.pressButton('common:actions.cancel');
+
   await app.pressButton('account:signOut.action');
   await app.saveScreenshot('account-sign-out');
   await app.pressButton('common:actions.cancel');

@@ -1,6 +1,16 @@
 import { hideToast, openSocial, selectFakeApi, signInAsSampleUser } from '../support/account';
 import { test } from '../support/fixtures';
 
+const KEYBOARD_HEIGHT_FRACTION = 0.42;
+
+/** The preview has no keyboard, so this shrinks the window to the area that one would leave. */
+async function saveScreenshotAboveKeyboard(app, name) {
+  const { width, height } = app.page.viewportSize();
+  await app.page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
+  await app.saveScreenshot(name);
+  await app.page.setViewportSize({ width, height });
+}
+
 test('social tab', async ({ app, page }) => {
   await app.openApp('/social');
   await app.saveScreenshot('social-signed-out');
@@ -64,6 +74,7 @@ test('invite and sign-up', async ({ app, page }) => {
   await app.pressButton('social:accept.signIn');
   await page.getByTestId('email-field').fill('sam@example.com');
   await app.saveScreenshot('sign-in-email');
+  await saveScreenshotAboveKeyboard(app, 'sign-in-email-keyboard');
   await app.pressButton('account:email.submit');
   await page.getByTestId('code-field').fill('482');
   await app.saveScreenshot('sign-in-code');

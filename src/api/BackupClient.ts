@@ -57,6 +57,14 @@ export class BackupClient {
     });
   }
 
+  /** Like `restoreBackup`, except that an account without a backup resolves to null and is no failure. */
+  restoreBackupIfPresent(): Promise<RestoreResult | null> {
+    return this.runOperation(async () => {
+      const { current } = await this.fetchStatus();
+      return current && this.mergeRevision(current);
+    });
+  }
+
   /** Replaces a corrupt backup with this device's data, merged with the previous revision if that is intact. */
   replaceCorruptBackup(): Promise<Backup | null> {
     return this.runOperation(async () => {

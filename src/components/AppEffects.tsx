@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useDeviceEffects } from '../hooks/devices/useDeviceEffects';
 import { useIntegrationEffects } from '../hooks/integrations/useIntegrationEffects';
 import { useLanguageEffects } from '../hooks/language/useLanguageEffects';
-import { useProEffects } from '../hooks/pro/useProEffects';
+import { useEntitlementRefresh } from '../hooks/pro/useEntitlementRefresh';
+import { useAppearanceEffects } from '../hooks/settings/useAppearanceEffects';
 import { useWorkoutEffects } from '../hooks/workout/useWorkoutEffects';
 import { SetVideoExporter } from './setVideo/SetVideoExporter';
 
@@ -11,7 +12,8 @@ import { SetVideoExporter } from './setVideo/SetVideoExporter';
 export function AppEffects(): ReactElement {
   useLanguageEffects();
   useIntegrationEffects();
-  useProEffects();
+  useEntitlementRefresh();
+  useAppearanceEffects();
   useWorkoutEffects();
   useDeviceEffects();
   return <SetVideoExporter />;

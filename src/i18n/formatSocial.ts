@@ -1,7 +1,9 @@
 import i18next from 'i18next';
 
 import type { Challenge, Metric, Schemas } from '../api/types';
-import { formatDate, formatNumber } from './format';
+import { createDateRange } from '../domain/progress/calendar';
+import { isChallengeCompleted } from '../domain/social/challenges';
+import { formatDate } from './format';
 
 export function formatAmount(value: number, metric: Metric): string {
   return metric === 'reps'
@@ -24,15 +26,14 @@ export function formatChallengeTitle({ period, metric }: Challenge): string {
   return i18next.t(`social:challenges.titles.${period}.${metric}`);
 }
 
-export function formatMonthAndDay(date: string): string {
-  return formatDate(date, { month: 'short', day: 'numeric' });
+export function formatChallengeStatus(challenge: Challenge, today: string): string {
+  if (isChallengeCompleted(challenge)) return i18next.t('social:challenges.completed');
+  const count = createDateRange(today, challenge.endDate).length;
+  return count > 0
+    ? i18next.t('social:challenges.daysLeft', { count })
+    : i18next.t('social:challenges.ended');
 }
 
-export function formatByteCount(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / 1024);
-  return kilobytes < 1024
-    ? i18next.t('backup:size.kilobytes', { value: formatNumber(kilobytes) })
-    : i18next.t('backup:size.megabytes', {
-        value: formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 }),
-      });
+export function formatMonthAndDay(date: string): string {
+  return formatDate(date, { month: 'short', day: 'numeric' });
 }

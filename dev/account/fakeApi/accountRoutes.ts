@@ -11,7 +11,7 @@ function normalizeEmail(text: string): string {
 }
 
 /** Rejects links. The server also has a word list. */
-function checkDisplayName(displayName: string): string {
+function parseDisplayName(displayName: string): string {
   if (/:\/\/|www\./.test(displayName)) throw new ApiError(422, 'display_name_not_allowed');
   return displayName.trim();
 }
@@ -41,7 +41,7 @@ export const ACCOUNT_ROUTES = [
   }),
 
   defineRoute<'create_account'>('POST /auth/accounts', ({ database, body }) => {
-    const displayName = checkDisplayName(body.displayName);
+    const displayName = parseDisplayName(body.displayName);
     const email = database.emailsBySignupToken.get(body.signupToken);
     if (!email) throw new ApiError(400, 'invalid_signup_token');
     database.emailsBySignupToken.delete(body.signupToken);
@@ -57,7 +57,7 @@ export const ACCOUNT_ROUTES = [
 
   defineRoute<'update_profile'>('PATCH /me', (request) => {
     const { profile, friendIds } = getCaller(request);
-    profile.displayName = checkDisplayName(request.body.displayName);
+    profile.displayName = parseDisplayName(request.body.displayName);
     request.database.publishEvent([...friendIds], { type: 'friends_changed' });
     return profile;
   }),

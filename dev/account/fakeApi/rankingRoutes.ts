@@ -13,13 +13,13 @@ export const CHALLENGES: ChallengeDefinition[] = [
   { id: 'month-calories', period: 'month', metric: 'calories', target: 3000 },
 ];
 
-interface Board {
+interface RankingOptions {
   period: string | null;
   metric: Metric;
   isIncluded(user: FakeUser, value: number): boolean;
 }
 
-function rankUsers(request: FakeRequest, { period, metric, isIncluded }: Board): Leaderboard {
+function rankUsers(request: FakeRequest, { period, metric, isIncluded }: RankingOptions): Leaderboard {
   const caller = getCaller(request);
   const range = getCurrentRange(period);
   const scores = request.database

@@ -34,7 +34,7 @@ export function defineRoute<Name extends keyof operations>(
   return { pattern: new RegExp(`^${source}$`), handleRequest };
 }
 
-/** Also admits a suspended account. */
+/** Also accepts a suspended account. */
 export function authenticateUser({ database, token }: FakeRequest): FakeUser {
   const user = database.findUserByToken(token);
   if (!user) throw new ApiError(401, 'unauthorized');

@@ -1,29 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountSession } from '../../hooks/account/useAccountSession';
-import { useSnapshotFile } from '../../hooks/backup/useSnapshotFile';
 import { useAccountProfile } from '../../hooks/queries/profileQueries';
-import { CloudBackupPanel } from '../backup/CloudBackupPanel';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow, type ListRowProps } from '../common/ListRow';
+import { ListRow } from '../common/ListRow';
 import { Avatar } from '../social/Avatar';
 import { EraseRow } from './EraseRow';
 import { RenameSheet } from './RenameSheet';
 import { SignedIn } from './SignedIn';
+import { SignInRow } from './SignInRow';
 import { SignOutSheet } from './SignOutSheet';
-
-function SignInRow(rowProps: Omit<ListRowProps, 'onPress'>): ReactElement {
-  const navigation = useNavigation();
-  return <ListRow {...rowProps} onPress={() => navigation.navigate('SignIn')} />;
-}
 
 function SignedOutRows(): ReactElement {
   const { t } = useTranslation();
@@ -64,42 +55,13 @@ function SignedInRows(): ReactElement {
   );
 }
 
-/** The Backup and Account groups of Settings. */
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
-  const { exportFile, importFile } = useSnapshotFile();
   return (
-    <>
-      <ListGroup title={t('backup:title')}>
-        <SignedIn
-          fallback={
-            <SignInRow
-              title={t('backup:cloud.title')}
-              subtitle={t('backup:cloud.requiresAccount')}
-              icon={CloudUpload}
-            />
-          }
-        >
-          <CloudBackupPanel />
-        </SignedIn>
-        <ListRow
-          title={t('backup:file.export')}
-          subtitle={t('backup:file.exportHint')}
-          icon={FileUp}
-          onPress={exportFile}
-        />
-        <ListRow
-          title={t('backup:file.import')}
-          subtitle={t('backup:file.importHint')}
-          icon={FileDown}
-          onPress={importFile}
-        />
-      </ListGroup>
-      <ListGroup title={t('account:settings.title')}>
-        <SignedIn fallback={<SignedOutRows />}>
-          <SignedInRows />
-        </SignedIn>
-      </ListGroup>
-    </>
+    <ListGroup title={t('account:settings.title')}>
+      <SignedIn fallback={<SignedOutRows />}>
+        <SignedInRows />
+      </SignedIn>
+    </ListGroup>
   );
 }

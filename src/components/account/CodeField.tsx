@@ -6,6 +6,7 @@ import { CODE_LENGTH } from '../../domain/social/signInFields';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 
 /** On Android, `one-time-code` asks for a code from SMS. */
 const AUTOFILL_HINT = Platform.OS === 'android' ? 'email-otp' : 'one-time-code';
@@ -52,11 +53,7 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
           style={styles.input}
         />
       </View>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="label" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
     </View>
   );
 }
@@ -67,7 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   boxes: { flexDirection: 'row', direction: 'ltr', gap: spacing.sm },
   box: {
     flex: 1,
-    height: 60,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -1,5 +1,4 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +7,8 @@ import type { SignInFlow } from '../../hooks/account/useSignIn';
 import { formatClock } from '../../i18n/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Screen } from '../common/Screen';
 import { CodeField } from './CodeField';
-import { StepHeading } from './StepHeading';
+import { SignInStep } from './SignInStep';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -39,12 +37,12 @@ function ResendButton({ onPress }: { onPress(): void }): ReactElement {
 export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen navigationButton="back" onNavigate={flow.returnToEmail}>
-      <StepHeading
-        icon={MailCheck}
-        title={t('account:code.title')}
-        message={t('account:code.message', { email: flow.email })}
-      />
+    <SignInStep
+      heading={t('account:code.title')}
+      message={t('account:code.message', { email: flow.email })}
+      navigationButton="back"
+      onNavigate={flow.returnToEmail}
+    >
       <CodeField code={flow.code} errorMessage={flow.errorMessage} onChangeText={flow.changeCode} />
       {flow.code.length === CODE_LENGTH ? (
         <Button
@@ -62,6 +60,6 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactElement {
         />
       )}
       <ResendButton key={flow.sentCodeCount} onPress={flow.sendCode} />
-    </Screen>
+    </SignInStep>
   );
 }

@@ -1,21 +1,22 @@
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SignInFlow } from '../../hooks/account/useSignIn';
 import { Button } from '../common/Button';
-import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
-import { StepHeading } from './StepHeading';
+import { SignInStep } from './SignInStep';
 
 export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen
+    <SignInStep
+      heading={t('account:email.title')}
+      message={t('account:email.message')}
       navigationButton="close"
-      footer={<Button label={t('account:email.submit')} isLoading={flow.isRunning} onPress={flow.sendCode} />}
+      actions={
+        <Button label={t('account:email.submit')} isLoading={flow.isRunning} onPress={flow.sendCode} />
+      }
     >
-      <StepHeading icon={Mail} title={t('account:email.title')} message={t('account:email.message')} />
       <TextField
         testID="email-field"
         label={t('account:email.label')}
@@ -30,6 +31,6 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
         inputMode="email"
         enterKeyHint="send"
       />
-    </Screen>
+    </SignInStep>
   );
 }

@@ -7,21 +7,22 @@ import { StyleSheet, View } from 'react-native';
 import { isCorruptBackupError } from '../../api/BackupClient';
 import { useIsOffline } from '../../hooks/account/useIsOffline';
 import { useCloudBackup } from '../../hooks/backup/useCloudBackup';
-import { useServerBackups } from '../../hooks/queries/profileQueries';
+import { useServerBackups } from '../../hooks/queries/backupQueries';
 import { formatDate } from '../../i18n/format';
 import { formatAccountError } from '../../i18n/formatAccountError';
-import { formatByteCount } from '../../i18n/formatSocial';
+import { formatByteCount } from '../../i18n/formatByteCount';
 import { selectIsHistoryOwner, useAccountStore } from '../../store/accountStore';
 import { useBackupStatusStore } from '../../store/backupStatusStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ErrorText } from '../common/ErrorText';
 import { ListRow } from '../common/ListRow';
 import { Tag } from '../common/Tag';
+import { RowActions, type RowAction } from '../settings/RowActions';
 import { BackupProgress } from './BackupProgress';
 
-function BackupStatusText(): ReactElement | null {
+function LastBackupText(): ReactElement | null {
   const { t } = useTranslation();
   const backups = useServerBackups().data;
   if (!backups) return null;
@@ -45,7 +46,7 @@ export function CloudBackupPanel(): ReactElement {
   const isRunning = useBackupStatusStore((status) => status.isRunning);
   const error = useBackupStatusStore((status) => status.error);
   const isHistoryOwner = useAccountStore(selectIsHistoryOwner);
-  const proStatusKey = useIsOffline() ? 'offline' : 'automatic';
+  const scheduleKey = useIsOffline() ? 'offline' : 'automatic';
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
 
   function confirmReplace(): void {
@@ -53,6 +54,13 @@ export function CloudBackupPanel(): ReactElement {
     replaceCorruptBackup();
   }
 
+  const uploadAction: RowAction = isCorruptBackupError(error)
+    ? {
+        label: t('backup:replace.action'),
+        variant: 'destructive',
+        onPress: () => setIsConfirmingReplace(true),
+      }
+    : { label: t('backup:cloud.backUp'), onPress: createBackup };
   const rowProps = { title: t('backup:cloud.title'), icon: CloudUpload };
   if (!isHistoryOwner)
     return (
@@ -66,46 +74,23 @@ export function CloudBackupPanel(): ReactElement {
     <>
       <ListRow
         {...rowProps}
-        subtitle={t(`backup:cloud.${isPro ? proStatusKey : 'requiresPro'}`)}
+        subtitle={t(`backup:cloud.${isPro ? scheduleKey : 'requiresPro'}`)}
         trailing={!isPro && <Tag label={t('common:labels.pro')} color="proAccent" />}
       />
       <View style={styles.details}>
-        <BackupStatusText />
-        {error !== null && (
-          <AppText role="alert" variant="label" color="error">
-            {formatAccountError(error)}
-          </AppText>
-        )}
-        {isRunning ? (
-          <BackupProgress />
-        ) : (
-          <View style={styles.actions}>
-            {isCorruptBackupError(error) ? (
-              <Button
-                label={t('backup:replace.action')}
-                variant="destructive"
-                isCompact
-                style={styles.action}
-                onPress={() => setIsConfirmingReplace(true)}
-              />
-            ) : (
-              <Button
-                label={t('backup:cloud.backUp')}
-                isCompact
-                style={styles.action}
-                onPress={createBackup}
-              />
-            )}
-            <Button
-              label={t('backup:cloud.restore')}
-              variant="secondary"
-              isCompact
-              style={styles.action}
-              onPress={restoreBackup}
-            />
-          </View>
-        )}
+        <LastBackupText />
+        {error !== null && <ErrorText message={formatAccountError(error)} />}
       </View>
+      {isRunning ? (
+        <BackupProgress />
+      ) : (
+        <RowActions
+          actions={[
+            uploadAction,
+            { label: t('backup:cloud.restore'), variant: 'secondary', onPress: restoreBackup },
+          ]}
+        />
+      )}
       <ConfirmSheet
         isOpen={isConfirmingReplace}
         title={t('backup:replace.title')}
@@ -120,7 +105,5 @@ export function CloudBackupPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

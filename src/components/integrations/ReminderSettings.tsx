@@ -7,13 +7,13 @@ import { useServices } from '../../services/ServicesContext';
 import { useReminderStore } from '../../store/integrations/reminders';
 import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
-import { RowNotice } from '../settings/RowNotice';
+import { PermissionNotice } from '../settings/PermissionNotice';
 import { ReminderDaysRow } from './ReminderDaysRow';
 import { ReminderTimeRows } from './ReminderTimeRows';
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
-  const { push, systemSettings } = useServices();
+  const { push } = useServices();
   const isEnabled = useReminderStore((state) => state.isEnabled);
   const isBlocked = useAreRemindersBlocked();
 
@@ -31,15 +31,7 @@ export function ReminderSettings(): ReactElement {
         isOn={isEnabled}
         onChange={(isOn) => void setEnabled(isOn)}
       />
-      {isBlocked && (
-        <RowNotice
-          message={t('integrations:reminders.denied')}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => void systemSettings.openAppSettings(),
-          }}
-        />
-      )}
+      {isBlocked && <PermissionNotice message={t('integrations:reminders.denied')} />}
       {isEnabled && (
         <>
           <ReminderDaysRow />

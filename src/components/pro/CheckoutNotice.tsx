@@ -27,6 +27,7 @@ export function CheckoutNotice({ status, onRetry }: CheckoutNoticeProps): ReactE
   return (
     <Notice
       {...NOTICE_STYLES[status]}
+      isAnnounced
       message={t(`pro:checkout.${status}`)}
       action={status === 'unreachable' ? { label: t('common:actions.retry'), onPress: onRetry } : undefined}
     />

@@ -1,19 +1,20 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { PlanId } from '../../domain/pro/plans';
 import { useCheckout } from '../../hooks/pro/useCheckout';
 import { usePlans } from '../../hooks/pro/usePlans';
+import { ArtworkScreen } from '../artwork/ArtworkScreen';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FadeInView } from '../common/FadeInView';
 import { Notice } from '../common/Notice';
-import { Screen } from '../common/Screen';
+import { LegalTerms } from '../settings/LegalTerms';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallBenefits } from './PaywallBenefits';
 import { PaywallHero } from './PaywallHero';
-import { PaywallTerms } from './PaywallTerms';
 import { PlanList } from './PlanList';
 
 export function Paywall(): ReactElement {
@@ -28,7 +29,7 @@ export function Paywall(): ReactElement {
     if (selectedPlan) purchasePlan(selectedPlan.id);
   }
 
-  const footer = (
+  const actions = (
     <>
       {request && (
         <CheckoutNotice
@@ -51,35 +52,44 @@ export function Paywall(): ReactElement {
     </>
   );
 
+  const footnote = (
+    <View>
+      <Button
+        variant="text"
+        isCompact
+        label={t('pro:paywall.restore')}
+        disabled={runningRequestType !== null}
+        isLoading={runningRequestType === 'restore'}
+        onPress={restorePurchases}
+      />
+      <LegalTerms message={t('pro:paywall.renewalTerms')} />
+    </View>
+  );
+
   return (
-    <Screen title={t('pro:name')} navigationButton="close" footer={footer}>
+    <ArtworkScreen
+      title={t('pro:name')}
+      navigationButton="close"
+      artwork={<PaywallHero />}
+      actions={actions}
+      footnote={footnote}
+    >
       <FadeInView>
-        <PaywallHero />
-      </FadeInView>
-      <FadeInView index={1}>
         <PaywallBenefits />
       </FadeInView>
-      <FadeInView index={2}>
+      <FadeInView index={1}>
         {plans?.length === 0 ? (
           <Notice
             icon={WifiOff}
             color="warning"
+            isAnnounced
             message={t('pro:paywall.plansUnavailable')}
             action={{ label: t('common:actions.retry'), onPress: reloadPlans }}
           />
         ) : (
           <PlanList plans={plans} selectedPlanId={selectedPlan?.id} onSelect={setSelectedPlanId} />
         )}
-        <Button
-          variant="text"
-          isCompact
-          label={t('pro:paywall.restore')}
-          disabled={runningRequestType !== null}
-          isLoading={runningRequestType === 'restore'}
-          onPress={restorePurchases}
-        />
-        <PaywallTerms />
       </FadeInView>
-    </Screen>
+    </ArtworkScreen>
   );
 }

@@ -36,11 +36,15 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }: PlanCardP
           }),
         })
       : t(`pro:plans.${plan.id}.description`);
+  const savingText =
+    savingPercent > 0
+      ? t('pro:paywall.bestValue', { saving: formatNumber(savingPercent / 100, { style: 'percent' }) })
+      : undefined;
   return (
     <PressableCard
       role="radio"
       testID={`plan-${plan.id}`}
-      accessibilityLabel={`${name}, ${plan.formattedPrice}`}
+      accessibilityLabel={[name, plan.formattedPrice, savingText].filter(Boolean).join(', ')}
       accessibilityHint={description}
       aria-checked={isSelected}
       onPress={onPress}
@@ -59,10 +63,10 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }: PlanCardP
       <AppText variant="subheading" weight="bold" isNumeric style={styles.price}>
         {plan.formattedPrice}
       </AppText>
-      {savingPercent > 0 && (
+      {savingText !== undefined && (
         <View style={styles.badge}>
           <AppText variant="caption" weight="bold" color="textOnProFill" maxFontSizeMultiplier={1.3}>
-            {t('pro:paywall.bestValue', { saving: formatNumber(savingPercent / 100, { style: 'percent' }) })}
+            {savingText}
           </AppText>
         </View>
       )}

@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderWithServices, setUpServices } from '../../../test/renderWithServices';
-import { useProEffects } from '../../hooks/pro/useProEffects';
+import { pressLabel } from '../../../test/userActions';
+import { useEntitlementRefresh } from '../../hooks/pro/useEntitlementRefresh';
 import { getIsPro, useProStatusStore } from '../../store/entitlementStore';
 import { eraseStores } from '../../store/persistence/hydration';
 import { ProGate } from './ProGate';
 
 function GatedScreen() {
-  useProEffects();
+  useEntitlementRefresh();
   return (
     <ProGate>
       <Text>Pro content</Text>
@@ -24,10 +25,6 @@ async function renderGate(outcome = 'granted') {
   return services.billing;
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByLabelText(name)));
-}
-
 test('shows the paywall in place of the content for a free user', async () => {
   await renderGate();
 
@@ -39,7 +36,7 @@ test.each(['monthly', 'yearly', 'lifetime'])('buying the %s plan shows the conte
   await renderGate();
 
   fireEvent.press(screen.getByTestId(`plan-${planId}`));
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   expect(screen.getByText('Pro content')).toBeOnTheScreen();
   expect(useProStatusStore.getState().entitlement.planId).toBe(planId);
@@ -65,7 +62,7 @@ test.each([
   const billing = await renderGate();
   billing.setOutcome(outcome);
 
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(getIsPro()).toBe(false);
@@ -74,7 +71,7 @@ test.each([
 test('a cancelled purchase shows no message and unlocks nothing', async () => {
   await renderGate('cancelled');
 
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(getIsPro()).toBe(false);
@@ -82,7 +79,7 @@ test('a cancelled purchase shows no message and unlocks nothing', async () => {
 
 test('a pending purchase unlocks when it completes outside the app', async () => {
   const billing = await renderGate('pending');
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   await act(async () => billing.grantPlan('yearly'));
 
@@ -92,10 +89,10 @@ test('a pending purchase unlocks when it completes outside the app', async () =>
 test('Retry repeats a purchase that could not reach the store', async () => {
   const billing = await renderGate();
   billing.setOutcome('unreachable');
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
   billing.setOutcome('granted');
 
-  await pressButton('Retry');
+  await pressLabel('Retry');
 
   expect(screen.getByText('Pro content')).toBeOnTheScreen();
 });
@@ -104,7 +101,7 @@ test('Retry reloads plans that could not be loaded', async () => {
   const billing = await renderGate('unreachable');
   billing.setOutcome('granted');
 
-  await pressButton('Retry');
+  await pressLabel('Retry');
 
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
@@ -112,14 +109,14 @@ test('Retry reloads plans that could not be loaded', async () => {
 test('Restore says so when the store account has no plan', async () => {
   await renderGate();
 
-  await pressButton('Restore purchases');
+  await pressLabel('Restore purchases');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/no active Formcue Pro plan/);
 });
 
 test('a refund ends Pro but leaves the open screen in place', async () => {
   const billing = await renderGate();
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   await act(async () => billing.revokePlan());
 
@@ -129,7 +126,7 @@ test('a refund ends Pro but leaves the open screen in place', async () => {
 
 test('a paid plan is reloaded from the store after local data is erased', async () => {
   await renderGate();
-  await pressButton('Unlock Pro');
+  await pressLabel('Unlock Pro');
 
   await act(eraseStores);
 

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Crown from 'lucide-react-native/icons/crown';
 import Gift from 'lucide-react-native/icons/gift';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import type { ProStatus } from '../../domain/pro/proStatus';
 import { formatDate } from '../../i18n/format';
 import { useServices } from '../../services/ServicesContext';
+import { useAccountStore } from '../../store/accountStore';
 import { useProStatusStore } from '../../store/entitlementStore';
 import { showToast } from '../../store/toastStore';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { TintedCard } from '../artwork/TintedCard';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { Tag } from '../common/Tag';
-import { ProCard } from './ProCard';
 
 function formatStatusMessage({ isPro, entitlement, inviteEndMs }: ProStatus, t: TFunction): string {
   if (!isPro) return t('pro:status.freeMessage');
@@ -32,6 +34,7 @@ export function ProStatusCard(): ReactElement {
   const { colors } = useTheme();
   const { billing } = useServices();
   const navigation = useNavigation();
+  const isSignedIn = useAccountStore((account) => account.userId !== null);
   const status = useProStatusStore();
   const { isPro, entitlement, inviteDayCount } = status;
   const source = entitlement?.planId ?? (isPro ? 'invite' : 'free');
@@ -41,7 +44,7 @@ export function ProStatusCard(): ReactElement {
   }
 
   return (
-    <ProCard testID="pro-status">
+    <TintedCard color="proAccent" testID="pro-status">
       <View style={styles.row}>
         <IconTile icon={Crown} color="proAccent" size={48} />
         <View style={styles.text}>
@@ -67,6 +70,15 @@ export function ProStatusCard(): ReactElement {
           </AppText>
         </View>
       )}
+      {isPro && !isSignedIn && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={CloudUpload}
+          label={t('pro:status.signInForBackup')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
       {!entitlement && (
         <Button
           variant="pro"
@@ -83,7 +95,7 @@ export function ProStatusCard(): ReactElement {
           onPress={openSubscriptionSettings}
         />
       )}
-    </ProCard>
+    </TintedCard>
   );
 }
 

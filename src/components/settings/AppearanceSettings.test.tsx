@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithServices, setUpServices } from '../../../test/renderWithServices';
-import { useProEffects } from '../../hooks/pro/useProEffects';
+import { pressLabel } from '../../../test/userActions';
+import { useEntitlementRefresh } from '../../hooks/pro/useEntitlementRefresh';
+import { useAppearanceEffects } from '../../hooks/settings/useAppearanceEffects';
 import { eraseStores } from '../../store/persistence/hydration';
 import { useSettingsStore } from '../../store/settingsStore';
 import { useToastStore } from '../../store/toastStore';
@@ -10,12 +12,13 @@ import { AppearanceSettings } from './AppearanceSettings';
 let services;
 
 function SettingsWithEffects() {
-  useProEffects();
+  useEntitlementRefresh();
+  useAppearanceEffects();
   return <AppearanceSettings />;
 }
 
-function pressElement(element) {
-  return act(async () => fireEvent.press(element));
+function selectOption(testId) {
+  return act(async () => fireEvent.press(screen.getByTestId(testId)));
 }
 
 beforeEach(async () => {
@@ -30,22 +33,22 @@ test.each([
   ['cobalt', 'dark'],
   ['system', 'unspecified'],
 ])('the %s theme sets the color scheme of system views to %s', async (theme, expectedColorScheme) => {
-  await pressElement(screen.getByTestId(`theme-${theme}`));
+  await selectOption(`theme-${theme}`);
 
   expect(services.systemAppearance.colorScheme).toBe(expectedColorScheme);
 });
 
 describe('background photo', () => {
   test('a new photo deletes the file of the previous one', async () => {
-    await pressElement(screen.getByLabelText('Your photo'));
+    await pressLabel('Your photo');
 
-    await pressElement(screen.getByLabelText('Change photo'));
+    await pressLabel('Change photo');
 
     expect([...services.backgroundPhotos.fileNames]).toEqual(['photo-2.jpg']);
   });
 
   test('erasing local data deletes the file', async () => {
-    await pressElement(screen.getByLabelText('Your photo'));
+    await pressLabel('Your photo');
 
     await act(eraseStores);
 
@@ -53,10 +56,10 @@ describe('background photo', () => {
   });
 
   test('cancelling the picker keeps the current background', async () => {
-    await pressElement(screen.getByLabelText('Dunes'));
+    await pressLabel('Dunes');
     services.backgroundPhotos.importPhoto = async () => null;
 
-    await pressElement(screen.getByLabelText('Your photo'));
+    await pressLabel('Your photo');
 
     expect(useSettingsStore.getState().background).toBe('dunes');
   });
@@ -64,7 +67,7 @@ describe('background photo', () => {
   test('a failed import is reported', async () => {
     services.backgroundPhotos.importPhoto = () => Promise.reject(new Error('Storage is full'));
 
-    await pressElement(screen.getByLabelText('Your photo'));
+    await pressLabel('Your photo');
 
     expect(useToastStore.getState().toast.message).toMatch(/couldn't use that photo/);
   });
@@ -72,25 +75,32 @@ describe('background photo', () => {
 
 describe('app icon', () => {
   test('changes at once for a Pro user', async () => {
-    await pressElement(screen.getByTestId('app-icon-gold'));
+    await selectOption('app-icon-gold');
 
     expect(services.appIcons.getIconId()).toBe('gold');
   });
 
-  test('waits for confirmation when the change closes the app', async () => {
-    services.appIcons.closesAppOnChange = true;
+  describe('when the change closes the app', () => {
+    beforeEach(() => {
+      services.appIcons.closesAppOnChange = true;
+      return selectOption('app-icon-gold');
+    });
 
-    await pressElement(screen.getByTestId('app-icon-gold'));
-    expect(services.appIcons.getIconId()).toBe('midnight');
+    test('is unchanged before confirmation', () => {
+      expect(services.appIcons.getIconId()).toBe('midnight');
+    });
 
-    await pressElement(screen.getByLabelText('Change icon'));
-    expect(services.appIcons.getIconId()).toBe('gold');
+    test('changes after confirmation', async () => {
+      await pressLabel('Change icon');
+
+      expect(services.appIcons.getIconId()).toBe('gold');
+    });
   });
 
   test('keeps the selection when the change fails', async () => {
     services.appIcons.setIcon = () => Promise.reject(new Error('Icon is not registered'));
 
-    await pressElement(screen.getByTestId('app-icon-gold'));
+    await selectOption('app-icon-gold');
 
     expect(screen.getByTestId('app-icon-midnight')).toBeChecked();
   });

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { useSettingsStore } from '../../store/settingsStore';
 import { SwitchRow } from '../common/SwitchRow';
-import { RowNotice } from './RowNotice';
+import { PermissionNotice } from './PermissionNotice';
 
 /** Asks for photo access here, so that the system's prompt never interrupts a hands-free workout. */
 export function AutoSaveRow(): ReactElement {
   const { t } = useTranslation();
-  const { photoLibrary, systemSettings } = useServices();
+  const { photoLibrary } = useServices();
   const isEnabled = useSettingsStore((settings) => settings.autoSaveVideo);
   const [isDenied, setIsDenied] = useState(false);
 
@@ -31,15 +31,7 @@ export function AutoSaveRow(): ReactElement {
           void (isOn ? enableAutoSave() : useSettingsStore.saveState({ autoSaveVideo: false }))
         }
       />
-      {isDenied && (
-        <RowNotice
-          message={t('settings:camera.autoSaveVideo.denied')}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => void systemSettings.openAppSettings(),
-          }}
-        />
-      )}
+      {isDenied && <PermissionNotice message={t('settings:camera.autoSaveVideo.denied')} />}
     </>
   );
 }

@@ -9,12 +9,11 @@ import { useBackgroundPhoto } from '../../hooks/settings/useBackgroundPhoto';
 import { useSettingsStore } from '../../store/settingsStore';
 import { getBackgroundImage } from '../../theme/backgroundImages';
 import { BUILT_IN_BACKGROUND_IDS } from '../../theme/backgrounds';
-import { spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
-import { Button } from '../common/Button';
 import { CoverImage } from '../common/CoverImage';
 import { PickerOption, PREVIEW_HEIGHT, PREVIEW_WIDTH } from './PickerOption';
 import { PickerRow } from './PickerRow';
+import { RowActions } from './RowActions';
 
 const BACKGROUND_OPTIONS = ['none', 'photo', ...BUILT_IN_BACKGROUND_IDS] as const;
 type BackgroundOption = (typeof BACKGROUND_OPTIONS)[number];
@@ -61,22 +60,12 @@ export function BackgroundPicker(): ReactElement {
         ))}
       </PickerRow>
       {selectedBackground === 'photo' && (
-        <View style={styles.photoActions}>
-          <Button
-            variant="secondary"
-            isCompact
-            label={t('settings:appearance.changePhoto')}
-            onPress={importPhoto}
-            style={styles.photoAction}
-          />
-          <Button
-            variant="destructive"
-            isCompact
-            label={t('settings:appearance.removePhoto')}
-            onPress={removePhoto}
-            style={styles.photoAction}
-          />
-        </View>
+        <RowActions
+          actions={[
+            { label: t('settings:appearance.changePhoto'), variant: 'secondary', onPress: importPhoto },
+            { label: t('settings:appearance.removePhoto'), variant: 'destructive', onPress: removePhoto },
+          ]}
+        />
       )}
     </>
   );
@@ -90,12 +79,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
-  photoActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    paddingTop: 0,
-  },
-  photoAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderWithServices, setUpServices } from '../../../test/renderWithServices';
 import { useSettingsStore } from '../../store/settingsStore';
@@ -18,11 +19,24 @@ test('auto-save switches on when photo access is granted', async () => {
   expect(useSettingsStore.getState().autoSaveVideo).toBe(true);
 });
 
-test('auto-save stays off and links to Settings when photo access is denied', async () => {
+test('auto-save stays off when photo access is denied', async () => {
+  await switchOnAutoSave('denied');
+
+  expect(useSettingsStore.getState().autoSaveVideo).toBe(false);
+});
+
+test('denied photo access links to Settings', async () => {
   const { systemSettings } = await switchOnAutoSave('denied');
 
   fireEvent.press(screen.getByLabelText('Open Settings'));
 
-  expect(useSettingsStore.getState().autoSaveVideo).toBe(false);
   expect(systemSettings.openCount).toBe(1);
+});
+
+test('denied photo access is announced to screen readers', async () => {
+  await switchOnAutoSave('denied');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/needs permission/),
+  );
 });

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { applyOpacity, TINT_OPACITY, type ColorName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -24,6 +25,7 @@ export function RowNotice({
   action,
 }: RowNoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: applyOpacity(colors[color], TINT_OPACITY) }]}>
       <View style={styles.row}>

@@ -8,7 +8,7 @@ import type { Challenge } from '../../api/types';
 import { useChallenges } from '../../hooks/queries/rankingQueries';
 import { useDirectionalIcons } from '../../hooks/useDirectionalIcons';
 import { useToday } from '../../hooks/useToday';
-import { formatAmount, formatChallengeTitle } from '../../i18n/formatSocial';
+import { formatAmount, formatChallengeStatus, formatChallengeTitle } from '../../i18n/formatSocial';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -30,6 +30,7 @@ function ChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { ForwardIcon } = useDirectionalIcons();
+  const today = useToday();
   const { metric, target, isJoined, progress } = challenge;
   const { icon: Icon, color } = METRIC_STYLES[metric];
   const title = formatChallengeTitle(challenge);
@@ -41,7 +42,7 @@ function ChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
   return (
     <PressableCard
       testID="challenge-card"
-      accessibilityLabel={`${title}, ${goalText}`}
+      accessibilityLabel={[title, goalText, formatChallengeStatus(challenge, today)].join(', ')}
       onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}
       style={styles.card}
     >

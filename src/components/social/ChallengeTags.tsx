@@ -6,30 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '../../api/types';
-import { createDateRange } from '../../domain/progress/calendar';
+import { isChallengeCompleted } from '../../domain/social/challenges';
 import { useToday } from '../../hooks/useToday';
+import { formatChallengeStatus } from '../../i18n/formatSocial';
 import { spacing } from '../../theme/tokens';
 import { Tag } from '../common/Tag';
 
 export function ChallengeTags({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation();
-  const remainingDayCount = createDateRange(useToday(), challenge.endDate).length;
-  const isCompleted = challenge.isJoined && (challenge.progress ?? 0) >= challenge.target;
+  const today = useToday();
+  const isCompleted = isChallengeCompleted(challenge);
   return (
     <View style={styles.tags}>
-      {isCompleted ? (
-        <Tag icon={Check} color="success" label={t('social:challenges.completed')} />
-      ) : (
-        <Tag
-          icon={CalendarDays}
-          color="textSecondary"
-          label={
-            remainingDayCount > 0
-              ? t('social:challenges.daysLeft', { count: remainingDayCount })
-              : t('social:challenges.ended')
-          }
-        />
-      )}
+      <Tag
+        icon={isCompleted ? Check : CalendarDays}
+        color={isCompleted ? 'success' : 'textSecondary'}
+        label={formatChallengeStatus(challenge, today)}
+      />
       <Tag
         icon={UsersRound}
         color="textSecondary"

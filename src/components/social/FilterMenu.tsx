@@ -1,40 +1,23 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
-import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
+import { OptionSheet } from '../common/OptionSheet';
 import { PressableScale } from '../common/PressableScale';
-import { Sheet } from '../common/Sheet';
 
-interface FilterMenuProps<Value> {
-  title: string;
-  values: readonly Value[];
-  selectedValue: Value;
-  formatValue(value: Value): string;
-  onSelect(value: Value): void;
-}
+type FilterMenuProps<Value extends string> = Omit<
+  ComponentProps<typeof OptionSheet<Value>>,
+  'isOpen' | 'onClose'
+>;
 
 /** A button that shows the selected value and opens a sheet with the others. */
-export function FilterMenu<Value extends string>({
-  title,
-  values,
-  selectedValue,
-  formatValue,
-  onSelect,
-}: FilterMenuProps<Value>): ReactElement {
+export function FilterMenu<Value extends string>(optionProps: FilterMenuProps<Value>): ReactElement {
+  const { title, selectedValue, formatValue } = optionProps;
   const { colors } = useTheme();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectValue(value: Value): void {
-    setIsOpen(false);
-    onSelect(value);
-  }
-
   return (
     <>
       <PressableScale
@@ -48,24 +31,7 @@ export function FilterMenu<Value extends string>({
         </AppText>
         <ChevronDown size={16} color={colors.accent} />
       </PressableScale>
-      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <ListGroup>
-          {values.map((value) => (
-            <PressableScale
-              key={value}
-              role="radio"
-              accessibilityLabel={formatValue(value)}
-              aria-checked={value === selectedValue}
-              onPress={() => selectValue(value)}
-            >
-              <ListRow
-                title={formatValue(value)}
-                trailing={value === selectedValue && <Check size={20} color={colors.accent} />}
-              />
-            </PressableScale>
-          ))}
-        </ListGroup>
-      </Sheet>
+      <OptionSheet {...optionProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -37,10 +37,12 @@ export function FriendRow({ friend, maxRepCount }: { friend: Friend; maxRepCount
             {displayName}
           </AppText>
           {weekTotals && (
-            <BarMeter
-              fraction={weekTotals.reps / maxRepCount}
-              accessibilityLabel={t('social:metrics.reps')}
-            />
+            <View aria-hidden>
+              <BarMeter
+                fraction={weekTotals.reps / maxRepCount}
+                accessibilityLabel={t('social:metrics.reps')}
+              />
+            </View>
           )}
           <AppText variant="caption" color="textSecondary">
             {totalsText}

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import Copy from 'lucide-react-native/icons/copy';
 import Gift from 'lucide-react-native/icons/gift';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -7,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useInviteSharing } from '../../hooks/social/useInviteSharing';
-import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { TintedCard } from '../artwork/TintedCard';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { PasteInviteButton } from './PasteInviteButton';
@@ -20,15 +17,10 @@ import { SentInvites } from './SentInvites';
 
 export function InvitePanel(): ReactElement {
   const { t } = useTranslation();
-  const { proAccent } = useTheme().colors;
   const { isRunning, shareLink, copyLink } = useInviteSharing();
   return (
     <>
-      <Card style={[styles.card, { borderColor: applyOpacity(proAccent, 0.35) }]}>
-        <LinearGradient
-          colors={[applyOpacity(proAccent, TINT_OPACITY), applyOpacity(proAccent, 0)]}
-          style={StyleSheet.absoluteFill}
-        />
+      <TintedCard color="proAccent">
         <View style={styles.row}>
           <IconTile icon={Gift} color="proAccent" size={48} />
           <View style={styles.fill}>
@@ -51,7 +43,7 @@ export function InvitePanel(): ReactElement {
           />
           <IconButton icon={Copy} accessibilityLabel={t('social:invite.copy')} onPress={copyLink} />
         </View>
-      </Card>
+      </TintedCard>
       <SentInvites />
       <PasteInviteButton />
     </>
@@ -59,7 +51,6 @@ export function InvitePanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

@@ -12,5 +12,5 @@ export function OfflineNotice(): ReactElement | null {
   const count = useUnsentChangeCount();
   if (!isOffline) return null;
   const message = count > 0 ? t('social:offline.queued', { count }) : t('social:offline.title');
-  return <Notice icon={CloudOff} color="warning" message={message} />;
+  return <Notice icon={CloudOff} color="warning" isAnnounced message={message} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Person } from '../../api/types';
 import { useEnqueueWrite } from '../../hooks/queries/queuedWrites';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { PersonMenu, type PersonAction } from './PersonMenu';
@@ -24,6 +25,8 @@ export function PersonSheet({ person, isOpen, onClose }: PersonSheetProps): Reac
   const [action, setAction] = useState<PersonAction | null>(null);
   const [reportDraft, setReportDraft] = useState(EMPTY_DRAFT);
   const name = person.displayName;
+  const actionTitle = action ? t(`social:${action}.title`, { name }) : undefined;
+  useAnnouncement(actionTitle);
 
   function closeSheet(): void {
     setAction(null);
@@ -44,7 +47,7 @@ export function PersonSheet({ person, isOpen, onClose }: PersonSheetProps): Reac
   return (
     <Sheet
       isOpen={isOpen}
-      title={action ? t(`social:${action}.title`, { name }) : name}
+      title={actionTitle ?? name}
       message={action ? t(`social:${action}.message`) : undefined}
       onClose={closeSheet}
     >

@@ -16,7 +16,7 @@ const RANK_STYLES: { height: number; color: ColorName }[] = [
   { height: 56, color: 'textSecondary' },
   { height: 44, color: 'warning' },
 ];
-/** The winner stands in the middle. */
+/** Entry indexes from start to end, with the best entry in the middle. */
 const DISPLAY_ORDER = [1, 0, 2];
 
 interface PodiumProps {

@@ -1,51 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { NetworkError } from '../../api/errors';
-import { formatAccountError } from '../../i18n/formatAccountError';
-import { Button } from '../common/Button';
-import { LoadingBlock } from '../common/LoadingBlock';
-import { StatusMessage } from '../common/StatusMessage';
-
-const LOADING_BLOCK_HEIGHTS = [120, 64, 64];
+import { QueryStatus, type QueryState } from './QueryStatus';
 
 interface QueryContentProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): unknown };
+  query: QueryState & { data: Data | undefined };
   children(data: Data): ReactNode;
 }
 
-/** Renders the query's data, even if it is stale. Without data, renders the loading, offline or error state. */
+/** Renders the query's data, even if it is stale, or else its status. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
-  const { t } = useTranslation();
-  if (query.data !== undefined) return children(query.data);
-
-  const retryButton = !query.isPaused && (
-    <Button label={t('common:actions.retry')} variant="secondary" onPress={() => query.refetch()} />
-  );
-  if (query.isPaused || query.error instanceof NetworkError)
-    return (
-      <StatusMessage
-        icon={CloudOff}
-        color="warning"
-        title={t('social:offline.title')}
-        message={t('social:offline.message')}
-      >
-        {retryButton}
-      </StatusMessage>
-    );
-  if (query.error)
-    return (
-      <StatusMessage
-        icon={TriangleAlert}
-        color="error"
-        title={t('social:loadFailed')}
-        message={formatAccountError(query.error)}
-      >
-        {retryButton}
-      </StatusMessage>
-    );
-  return LOADING_BLOCK_HEIGHTS.map((height, index) => <LoadingBlock key={index} height={height} />);
+  return query.data === undefined ? <QueryStatus query={query} /> : children(query.data);
 }

@@ -16,7 +16,7 @@ import { RankingEntry } from './RankingEntry';
 export function RankingList({ query, metric }: { query: RankingQuery; metric: Metric }): ReactElement {
   const { t } = useTranslation();
 
-  function renderRanking({ entries, distantOwnEntry }: Ranking): ReactElement {
+  function renderRanking({ entries, unlistedOwnEntry }: Ranking): ReactElement {
     if (entries.length === 0)
       return (
         <StatusMessage
@@ -48,7 +48,7 @@ export function RankingList({ query, metric }: { query: RankingQuery; metric: Me
             onPress={() => query.fetchNextPage()}
           />
         )}
-        {distantOwnEntry && <RankingEntry entry={distantOwnEntry} metric={metric} layout="row" />}
+        {unlistedOwnEntry && <RankingEntry entry={unlistedOwnEntry} metric={metric} layout="row" />}
       </View>
     );
   }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useVisibility } from '../../hooks/queries/profileQueries';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
@@ -28,6 +29,8 @@ export function VisibilitySwitch(): ReactElement {
   const confirmedStatus = isVisible ? 'on' : 'off';
   const pendingStatus = isVisible ? 'pendingOn' : 'pendingOff';
   const status = isPending && isDelayed ? pendingStatus : confirmedStatus;
+  const statusText = t(`social:visibility.${status}`);
+  useAnnouncement(status === pendingStatus ? statusText : undefined);
   return (
     <ListGroup>
       <SwitchRow
@@ -37,7 +40,7 @@ export function VisibilitySwitch(): ReactElement {
         onChange={setIsVisible}
       />
       <AppText variant="label" color="textSecondary" style={styles.status}>
-        {t(`social:visibility.${status}`)}
+        {statusText}
       </AppText>
     </ListGroup>
   );

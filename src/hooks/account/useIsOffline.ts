@@ -7,7 +7,7 @@ export function useIsDeviceOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
-/** Returns true when the device has no connection or the server does not answer. */
+/** Returns true when the device has no connection or the server does not respond. */
 export function useIsOffline(): boolean {
   const isServerReachable = useAccountSessionStore((state) => state.isServerReachable);
   return !useIsDeviceOnline() || !isServerReachable;

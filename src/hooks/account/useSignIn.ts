@@ -11,10 +11,10 @@ import { showToast } from '../../store/toastStore';
 import { useAccountAction } from './useAccountAction';
 import { validateDisplayName } from './validateDisplayName';
 
-type SignInStep = 'email' | 'code' | 'displayName';
+type SignInStepName = 'email' | 'code' | 'displayName';
 
 export interface SignInFlow {
-  step: SignInStep;
+  step: SignInStepName;
   email: string;
   code: string;
   displayName: string;
@@ -37,7 +37,7 @@ export function useSignIn(onComplete: () => void): SignInFlow {
   const services = useServices();
   const { isRunning, errorMessage, setErrorMessage, runAction } = useAccountAction();
   const [api] = useState(() => createApiClient({ transport: services.apiTransport }));
-  const [step, setStep] = useState<SignInStep>('email');
+  const [step, setStep] = useState<SignInStepName>('email');
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
   const [displayName, setDisplayName] = useState('');

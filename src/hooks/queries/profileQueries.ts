@@ -1,9 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useAccountSessionStore } from '../../api/accountSession';
-import { BACKUP_STATUS_QUERY_KEY } from '../../api/BackupClient';
 import { readBody } from '../../api/client';
-import type { AccountProfile, Schemas } from '../../api/types';
+import type { AccountProfile } from '../../api/types';
 import { findPendingVisibility, PROFILE_QUERY_KEY } from '../../api/writes';
 import { useAccountSession } from '../account/useAccountSession';
 import { useEnqueueWrite, usePendingWrites } from './queuedWrites';
@@ -38,12 +37,4 @@ export function useVisibility(): Visibility {
     isPending: isVisible !== isVisibleOnServer,
     setIsVisible: (nextIsVisible) => enqueueWrite({ type: 'setVisibility', isVisible: nextIsVisible }),
   };
-}
-
-export function useServerBackups(): UseQueryResult<Schemas['BackupStatusRead']> {
-  const { api } = useAccountSession();
-  return useQuery({
-    queryKey: BACKUP_STATUS_QUERY_KEY,
-    queryFn: () => readBody(api.GET('/api/v1/backup/status')),
-  });
 }

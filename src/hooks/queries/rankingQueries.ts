@@ -21,8 +21,8 @@ export interface LeaderboardFilter {
 
 export interface Ranking {
   entries: LeaderboardEntry[];
-  /** The user's entry, when it lies beyond the loaded pages. */
-  distantOwnEntry: LeaderboardEntry | null;
+  /** The user's entry, if no loaded page contains it. */
+  unlistedOwnEntry: LeaderboardEntry | null;
 }
 
 export type RankingQuery = UseInfiniteQueryResult<Ranking>;
@@ -33,7 +33,7 @@ function combinePages(pages: Leaderboard[], blockedIds: Set<string>): Ranking {
   const [{ me }] = pages;
   return {
     entries: [...entriesByUserId.values()].filter(({ user }) => !blockedIds.has(user.id)),
-    distantOwnEntry: me && !entriesByUserId.has(me.user.id) ? me : null,
+    unlistedOwnEntry: me && !entriesByUserId.has(me.user.id) ? me : null,
   };
 }
 

@@ -10,6 +10,8 @@ import { isUnusableInviteError } from './useInvitePreview';
 
 interface InviteAcceptance {
   result: Schemas['InviteAcceptanceRead'] | null;
+  /** The refusal of an invite that the preview could not detect, such as the user's own. */
+  unusableError: unknown;
   isSignedIn: boolean;
   isRunning: boolean;
   errorMessage: string | undefined;
@@ -22,6 +24,7 @@ export function useInviteAcceptance(token: string): InviteAcceptance {
   const session = useAccountSessionStore((state) => state.session);
   const { isRunning, errorMessage, runAction } = useAccountAction();
   const [result, setResult] = useState<InviteAcceptance['result']>(null);
+  const [unusableError, setUnusableError] = useState<unknown>(null);
   const isAwaitingSignIn = useRef(false);
 
   async function sendAcceptance({ api, queryClient }: AccountSession): Promise<void> {
@@ -32,8 +35,9 @@ export function useInviteAcceptance(token: string): InviteAcceptance {
       removeReceivedInvite(token);
       void queryClient.invalidateQueries();
     } catch (error) {
-      if (isUnusableInviteError(error)) removeReceivedInvite(token);
-      throw error;
+      if (!isUnusableInviteError(error)) throw error;
+      removeReceivedInvite(token);
+      setUnusableError(error);
     }
   }
 
@@ -50,5 +54,5 @@ export function useInviteAcceptance(token: string): InviteAcceptance {
     if (session) continueAfterSignIn();
   }, [session]);
 
-  return { result, isSignedIn: session !== null, isRunning, errorMessage, acceptInvite };
+  return { result, unusableError, isSignedIn: session !== null, isRunning, errorMessage, acceptInvite };
 }

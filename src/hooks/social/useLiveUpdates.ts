@@ -52,7 +52,7 @@ export function useLiveUpdates(): void {
         const message = formatEvent(event);
         if (message) showToast({ message });
       },
-      // The answer to this request tells a revoked token, a suspension and an outage apart.
+      // The response distinguishes a revoked token from a suspension or an outage.
       onDisconnect: () => void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }),
     });
     socket.open();

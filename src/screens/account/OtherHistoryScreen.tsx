@@ -5,15 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
+import { restoreAfterSignIn } from '../../hooks/backup/restoreAfterSignIn';
 import type { RootScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
 import { assignHistoryToAccount } from '../../store/accountStore';
 
 /** Asks before history that was used with one account is sent to another. */
 export function OtherHistoryScreen({ navigation }: RootScreenProps<'OtherHistory'>): ReactElement {
   const { t } = useTranslation();
+  const services = useServices();
 
   function mergeHistory(): void {
     assignHistoryToAccount();
+    void restoreAfterSignIn(services);
     navigation.goBack();
   }
 

@@ -6,13 +6,17 @@ import {
   advanceTime,
   createAccountFixture,
   getAccountSession,
+  listSessionIds,
   runAction,
   signInAs,
 } from '../../../test/account/accountApp';
 import { enterText, launchScreen, pressButton } from '../../../test/account/accountScreens';
 import { FAULTS } from '../../../test/account/FaultyTransport';
+import { storeBackup } from '../../../test/account/serverBackups';
+import { createSession } from '../../../test/createSession';
 import { signOut } from '../../api/authentication';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
+import { useBackupStatusStore } from '../../store/backupStatusStore';
 import { SocialScreen } from '../social/SocialScreen';
 
 let server, services, sam, alex;
@@ -29,6 +33,11 @@ function readCode(email = 'sam@example.com') {
 async function submitEmail(email = 'sam@example.com') {
   await enterText('Email address', email);
   await pressButton('Send code');
+}
+
+async function signInAsSam() {
+  await submitEmail();
+  await enterText('6-digit code', readCode());
 }
 
 async function createAccount(displayName = 'Kim') {
@@ -71,6 +80,20 @@ describe('sign-in', () => {
     await pressButton('Paste code');
 
     expect(getAccountSession().userId).toBe(sam.profile.id);
+  });
+
+  test("restores the account's backup", async () => {
+    storeBackup(sam, [createSession({ id: 'remote' })]);
+
+    await signInAsSam();
+
+    expect(listSessionIds()).toEqual(['remote']);
+  });
+
+  test('reports no backup failure for an account without a backup', async () => {
+    await signInAsSam();
+
+    expect(useBackupStatusStore.getState().error).toBeNull();
   });
 
   test('explains a malformed address without a request', async () => {
@@ -123,7 +146,7 @@ describe('sign-in', () => {
     expect(screen.getByDisplayValue('www.example.com')).toBeOnTheScreen();
   });
 
-  test('signs in with a new code when the answer to Create account is lost', async () => {
+  test('signs in with a new code when the response to Create account is lost', async () => {
     services.apiTransport.injectFault(/accounts$/, FAULTS['loses its response']);
     await createAccount();
     await advanceTime(REQUEST_TIMEOUT_MS);
@@ -136,15 +159,30 @@ describe('sign-in', () => {
   });
 });
 
-test("asks before adding the phone's history to a different account", async () => {
-  await signInAs(services, alex);
-  await runAction(() => signOut(services));
-  await pressButton('Sign in');
-  await submitEmail();
+describe("sign-in on a phone with another account's history", () => {
+  beforeEach(async () => {
+    storeBackup(sam, [createSession({ id: 'remote' })]);
+    await signInAs(services, alex);
+    await runAction(() => signOut(services));
+    await pressButton('Sign in');
+    await signInAsSam();
+  });
 
-  await enterText('6-digit code', readCode());
+  test('asks before adding that history to the account', () => {
+    expect(screen.getByText('Add these workouts to this account?')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Add these workouts to this account?')).toBeOnTheScreen();
+  test('restores nothing while the histories are kept separate', async () => {
+    await pressButton('Keep them separate');
+
+    expect(listSessionIds()).toEqual([]);
+  });
+
+  test('restores the backup once the user agrees to merge', async () => {
+    await pressButton('Add to this account');
+
+    expect(listSessionIds()).toEqual(['remote']);
+  });
 });
 
 describe('an invite', () => {
@@ -158,6 +196,7 @@ describe('an invite', () => {
     services.clipboard.text = `Train with me: https://formcue.example/invite/${invite.token}`;
     await pressButton('I have an invite link');
     await pressButton('Paste link');
+    await advanceTime();
   }
 
   test('can be pasted, and is accepted after sign-up', async () => {
@@ -190,6 +229,16 @@ describe('an invite', () => {
     await pressButton('Pending invite');
 
     expect(screen.getByText('Sam invited you to train together')).toBeOnTheScreen();
+  });
+
+  test("that is the user's own cannot be accepted again", async () => {
+    await signInAs(services, sam);
+    await pasteInviteLink();
+
+    await pressButton('Accept invite');
+
+    expect(screen.getByText(/^This is your own invite link/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Accept invite')).toBeNull();
   });
 
   test('that has expired says so', async () => {

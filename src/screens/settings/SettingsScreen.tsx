@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSettings } from '../../components/account/AccountSettings';
+import { BackupSettings } from '../../components/backup/BackupSettings';
 import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
 import { ReminderSettings } from '../../components/integrations/ReminderSettings';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactElement {
         end={
           <>
             <SyncSettings />
+            <BackupSettings />
             <AccountSettings />
             <AboutSettings />
           </>

@@ -33,7 +33,7 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
   const joinButton = isRunning && !isJoined && (
     <Button
       label={t('social:challenges.join')}
-      onPress={() => enqueueWrite({ type: 'joinChallenge', challengeId })}
+      onPress={() => enqueueWrite({ type: 'joinChallenge', challengeId }, t('social:challenges.joined'))}
     />
   );
   const leaveButton = isRunning && isJoined && (

@@ -8,8 +8,8 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
-import { InviteHero } from '../../components/social/InviteHero';
-import { QueryContent } from '../../components/social/QueryContent';
+import { InviteLayout } from '../../components/social/InviteLayout';
+import { QueryStatus } from '../../components/social/QueryStatus';
 import { useInviteAcceptance } from '../../hooks/social/useInviteAcceptance';
 import { isUnusableInviteError, useInvitePreview } from '../../hooks/social/useInvitePreview';
 import { formatAccountError } from '../../i18n/formatAccountError';
@@ -24,17 +24,14 @@ interface AcceptedInviteProps {
 function AcceptedInvite({ acceptance: { friend, grant }, onOpenFriends }: AcceptedInviteProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen
-      navigationButton="close"
-      footer={<Button label={t('social:accept.openFriends')} onPress={onOpenFriends} />}
-    >
-      <InviteHero
-        inviterName={friend.displayName}
-        title={t('social:accept.friendAdded', { name: friend.displayName })}
-        message={t(grant ? 'social:accept.message' : 'social:accept.notRewarded')}
-        rewardMessage={grant ? t('social:accept.rewarded', { count: grant.days }) : undefined}
-      />
-    </Screen>
+    <InviteLayout
+      inviterName={friend.displayName}
+      isAccepted
+      title={t('social:accept.friendAdded', { name: friend.displayName })}
+      message={t(grant ? 'social:accept.message' : 'social:accept.notRewarded')}
+      rewardMessage={grant ? t('social:accept.rewarded', { count: grant.days }) : undefined}
+      actions={<Button label={t('social:accept.openFriends')} onPress={onOpenFriends} />}
+    />
   );
 }
 
@@ -42,7 +39,8 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
   const { t } = useTranslation();
   const { token } = route.params;
   const preview = useInvitePreview(token);
-  const { result, isSignedIn, isRunning, errorMessage, acceptInvite } = useInviteAcceptance(token);
+  const { result, unusableError, isSignedIn, isRunning, errorMessage, acceptInvite } =
+    useInviteAcceptance(token);
 
   function declineInvite(): void {
     removeReceivedInvite(token);
@@ -56,7 +54,8 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
         onOpenFriends={() => navigation.popTo('Tabs', { screen: 'Social' })}
       />
     );
-  if (isUnusableInviteError(preview.error))
+  const inviteError = unusableError ?? preview.error;
+  if (isUnusableInviteError(inviteError))
     return (
       <Screen
         navigationButton="close"
@@ -66,11 +65,18 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
           icon={Link2Off}
           color="warning"
           title={t('social:accept.unavailable')}
-          message={formatAccountError(preview.error)}
+          message={formatAccountError(inviteError)}
         />
       </Screen>
     );
+  if (!preview.data)
+    return (
+      <Screen navigationButton="close">
+        <QueryStatus query={preview} />
+      </Screen>
+    );
 
+  const { inviterName, rewardDays } = preview.data;
   const actions = (
     <>
       {errorMessage !== undefined && <Notice icon={TriangleAlert} color="error" message={errorMessage} />}
@@ -83,18 +89,14 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
     </>
   );
   return (
-    <Screen navigationButton="close" footer={preview.data && actions}>
-      <QueryContent query={preview}>
-        {({ inviterName, rewardDays }) => (
-          <InviteHero
-            inviterName={inviterName}
-            title={t('social:accept.title', { name: inviterName })}
-            message={t('social:accept.message')}
-            rewardMessage={t('social:accept.reward', { count: rewardDays })}
-          />
-        )}
-      </QueryContent>
-    </Screen>
+    <InviteLayout
+      inviterName={inviterName}
+      isAccepted={false}
+      title={t('social:accept.title', { name: inviterName })}
+      message={t('social:accept.message')}
+      rewardMessage={t('social:accept.reward', { count: rewardDays })}
+      actions={actions}
+    />
   );
 }
 

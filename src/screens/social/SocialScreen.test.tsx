@@ -33,15 +33,22 @@ test('shows cached friends after an offline restart', async () => {
   expect(screen.getByText("You're offline.")).toBeOnTheScreen();
 });
 
-test('shows an offline visibility change as pending until it is sent', async () => {
-  await setOnline(services, false);
+describe('a visibility change made offline', () => {
+  beforeEach(async () => {
+    await setOnline(services, false);
+    await runAction(() => fireEvent(screen.getByLabelText('Visible to others'), 'valueChange', false));
+    await advanceTime(1000);
+  });
 
-  await runAction(() => fireEvent(screen.getByLabelText('Visible to others'), 'valueChange', false));
-  await advanceTime(1000);
-  expect(screen.getByText(/^Pending\. Others can see your totals/)).toBeOnTheScreen();
+  test('is shown as pending', () => {
+    expect(screen.getByText(/^Pending\. Others can see your totals/)).toBeOnTheScreen();
+  });
 
-  await setOnline(services, true);
-  expect(screen.queryByText(/^Pending/)).toBeNull();
+  test('is no longer pending after reconnecting', async () => {
+    await setOnline(services, true);
+
+    expect(screen.queryByText(/^Pending/)).toBeNull();
+  });
 });
 
 test('hides a friend who is blocked while offline', async () => {
@@ -60,7 +67,7 @@ test('shows a new friend without a refresh', async () => {
   expect(screen.getByText('Kim')).toBeOnTheScreen();
 });
 
-test('catches up on missed changes when the socket reconnects', async () => {
+test('refetches missed changes when the socket reconnects', async () => {
   await runAction(() => server.setReachable(false));
   server.database.addFriendship(sam, kim);
   server.setReachable(true);
@@ -83,15 +90,23 @@ test.each(['is dropped', 'times out', 'gets status 500'])(
   },
 );
 
-test('ranks strangers only when comparing with everyone', async () => {
-  saveTotals(kim, [{ deviceId: 'phone', date: '2027-01-08', reps: 30, minutes: 5, calories: 20 }]);
-  await pressButton('Leaderboard');
-  expect(screen.queryByText('Kim')).toBeNull();
+describe('the leaderboard', () => {
+  beforeEach(() => {
+    saveTotals(kim, [{ deviceId: 'phone', date: '2027-01-08', reps: 30, minutes: 5, calories: 20 }]);
+    return pressButton('Leaderboard');
+  });
 
-  await pressButton('Compare with');
-  await pressButton('Everyone');
+  test('omits non-friends by default', () => {
+    expect(screen.queryByText('Kim')).toBeNull();
+  });
 
-  expect(screen.getByLabelText('Rank 1, Kim, 30 reps')).toBeOnTheScreen();
+  test('ranks non-friends when comparing with everyone', async () => {
+    await pressButton('Compare with');
+
+    await pressButton('Everyone');
+
+    expect(screen.getByLabelText('Rank 1, Kim, 30 reps')).toBeOnTheScreen();
+  });
 });
 
 test('shares an invite link', async () => {

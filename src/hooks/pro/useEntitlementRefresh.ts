@@ -2,14 +2,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { refreshEntitlement, updateProStatus, useProStatusStore } from '../../store/entitlementStore';
-import { usePhotoCleanup } from '../settings/usePhotoCleanup';
-import { useSystemAppearance } from '../settings/useSystemAppearance';
 import { useIsForeground } from '../useIsForeground';
 
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 /** Keeps the Pro status current with the store and the clock. */
-function useEntitlementRefresh(): void {
+export function useEntitlementRefresh(): void {
   const { billing } = useServices();
   const isForeground = useIsForeground();
   const hasEntitlement = useProStatusStore((status) => status.entitlement !== null);
@@ -27,10 +25,4 @@ function useEntitlementRefresh(): void {
     const timer = setInterval(updateProStatus, EXPIRY_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isForeground]);
-}
-
-export function useProEffects(): void {
-  useEntitlementRefresh();
-  usePhotoCleanup();
-  useSystemAppearance();
 }

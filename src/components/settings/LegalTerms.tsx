@@ -6,9 +6,10 @@ import { useOpenServerPage } from '../../hooks/settings/useOpenServerPage';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
-const LEGAL_PAGES = ['privacy', 'terms'] as const;
+const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
-export function PaywallTerms(): ReactElement {
+/** Links to the terms and the privacy policy, above the `message` that the user agrees to. */
+export function LegalTerms({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   const openServerPage = useOpenServerPage();
   return (
@@ -26,7 +27,7 @@ export function PaywallTerms(): ReactElement {
         ))}
       </View>
       <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
-        {t('pro:paywall.renewalTerms')}
+        {message}
       </AppText>
     </View>
   );

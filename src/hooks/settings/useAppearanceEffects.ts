@@ -1,0 +1,7 @@
+import { usePhotoCleanup } from './usePhotoCleanup';
+import { useSystemAppearance } from './useSystemAppearance';
+
+export function useAppearanceEffects(): void {
+  usePhotoCleanup();
+  useSystemAppearance();
+}
