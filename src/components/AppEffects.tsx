@@ -5,6 +5,7 @@ import { useIntegrationEffects } from '../hooks/integrations/useIntegrationEffec
 import { useLanguageEffects } from '../hooks/language/useLanguageEffects';
 import { useEntitlementRefresh } from '../hooks/pro/useEntitlementRefresh';
 import { useAppearanceEffects } from '../hooks/settings/useAppearanceEffects';
+import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { useWorkoutEffects } from '../hooks/workout/useWorkoutEffects';
 import { SetVideoExporter } from './setVideo/SetVideoExporter';
 
@@ -16,5 +17,6 @@ export function AppEffects(): ReactElement {
   useAppearanceEffects();
   useWorkoutEffects();
   useDeviceEffects();
+  useTimeZoneReload();
   return <SetVideoExporter />;
 }

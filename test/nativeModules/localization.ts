@@ -1,4 +1,4 @@
-const mockDevice = {};
+const mockDevice = { calendars: [{}] };
 
 /** `firstWeekday` is 1 for Sunday, as expo-localization reports it. */
 export function setDeviceLocales(languageTags, firstWeekday = 1) {
