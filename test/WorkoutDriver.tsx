@@ -13,10 +13,20 @@ import { navigationRef } from '../src/navigation/navigationRef';
 import { WorkoutScreen } from '../src/screens/workout/WorkoutScreen';
 import { ServicesContext } from '../src/services/ServicesContext';
 import { hydrateStores } from '../src/store/persistence/hydration';
+import { useSettingsStore } from '../src/store/settingsStore';
 import { useVideoActivityStore } from '../src/store/setVideoStore';
 import { setUpServices } from './renderWithServices';
 
 const Stack = createNativeStackNavigator();
+
+const framesBySteps = new Map();
+
+/** Each frame solves a 3D pose, and most tests of a file perform the same steps. */
+function getSquatFrames(steps) {
+  const key = JSON.stringify(steps);
+  if (!framesBySteps.has(key)) framesBySteps.set(key, createAthleteFrames({ exerciseId: 'squat', steps }));
+  return framesBySteps.get(key);
+}
 
 function WorkoutApp() {
   useWorkoutEffects();
@@ -106,7 +116,7 @@ export class WorkoutDriver {
 
   performSteps(...steps) {
     return act(async () => {
-      for (const frame of createAthleteFrames({ exerciseId: 'squat', steps }))
+      for (const frame of getSquatFrames(steps))
         this.services.camera.deliverFrame({
           ...frame,
           timestampMs: (this.cameraTimeMs += FRAME_INTERVAL_MS),
@@ -120,7 +130,9 @@ export class WorkoutDriver {
     await this.performSteps({ type: 'reps', repCount, faultId });
   }
 
-  async finishCameraSet(repCount = 2, faultId) {
+  /** Reaches Set Summary with the overlay off, because drawing it is most of the cost of a frame. */
+  async finishCameraSet(repCount = 1, faultId) {
+    await act(() => useSettingsStore.saveState({ overlay: false }));
     await this.navigateTo('CameraSet', { exerciseId: 'squat' });
     await this.performSquats(repCount, faultId);
     await this.pressButton('Done');

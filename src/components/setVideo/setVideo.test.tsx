@@ -26,7 +26,7 @@ test.each(['start', 'completion'])(
     await app.finishCameraSet(2);
 
     expect(screen.getByTestId('summary-count')).toHaveTextContent('2');
-    expect(screen.getByText(/There is no video of this set/)).toBeOnTheScreen();
+    expect(screen.getByText(/There's no video of this set/)).toBeOnTheScreen();
   },
 );
 
