@@ -7,12 +7,13 @@ import { getCurrentSet } from '../../src/domain/workout/workout';
 import { useLiveSetStore } from '../../src/store/liveSetStore';
 import { useWorkoutStore } from '../../src/store/workoutStore';
 import { FRAME_INTERVAL_MS, type AthleteStep } from '../athlete/SyntheticAthlete';
+import type { BrowserCameraProps } from './browserCameraProps';
 import { useCameraSourceStore } from './cameraSourceStore';
 import { createDefaultSteps } from './createDefaultSteps';
 import { drawAthlete } from './drawAthlete';
 import { drawRoom } from './drawRoom';
 import { getPreviewStyle } from './getPreviewStyle';
-import { recordStream, type BrowserCameraProps } from './recordStream';
+import { recordStream } from './recordStream';
 import { SCENE_LAYOUTS, SyntheticScene } from './SyntheticScene';
 
 const CANVAS_SCALE = 2;

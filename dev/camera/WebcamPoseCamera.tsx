@@ -1,8 +1,9 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 
+import type { BrowserCameraProps } from './browserCameraProps';
 import { getPreviewStyle } from './getPreviewStyle';
 import { readVideoPoses } from './readVideoPoses';
-import { recordStream, type BrowserCameraProps } from './recordStream';
+import { recordStream } from './recordStream';
 
 /** Runs the app's pose pipeline on the file at `videoUrl`, or on the webcam when it is null. */
 export function WebcamPoseCamera({

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { AthleteStep } from '../athlete/SyntheticAthlete';
 
-export interface CameraSource {
+interface CameraSource {
   source: 'synthetic' | 'webcam' | 'video';
   videoUrl: string | null;
   /** What the synthetic athlete does once counting starts. Null is the set's target, with a few faults. */

@@ -1,9 +1,5 @@
-import type { PoseCameraProps, Recording } from '../../src/services/camera';
+import type { Recording } from '../../src/services/camera';
 import type { FakeVideoFiles } from './fakeVideoServices';
-
-export interface BrowserCameraProps extends PoseCameraProps {
-  videoFiles: FakeVideoFiles;
-}
 
 /** Records `stream` in memory, and adds its object URL to `videoFiles` when it stops. */
 export function recordStream(stream: MediaStream, fileName: string, videoFiles: FakeVideoFiles): Recording {

@@ -2,7 +2,7 @@ import type { Point3 } from '../../../src/domain/demonstration/skeleton';
 import { createCapsule, type Field } from './fields';
 import { getJoint, type JointName } from './joints';
 
-export interface Finger {
+interface Finger {
   /** From the knuckle to the tip. */
   bones: JointName[];
   field: Field;

@@ -6,7 +6,7 @@ import { calculateCentroid, calculateNormals, findNeighbors } from './mesh';
 import type { Patch } from './patches';
 import type { PatchMesh, PatchVertex } from './splitAlongPatches';
 
-export interface Relief {
+interface Relief {
   positions: Vector3[];
   normals: Vector3[];
   /** 0 on a muscle's outline, rising to 1 at `FULL_RELIEF_DISTANCE` inside it. */

@@ -5,7 +5,7 @@ import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { FaultId } from '../../domain/exercises/faults';
 import { createPresetViewpoints, createViewpoint, type PresetViewpoints, type Viewpoint } from './viewpoint';
 
-export interface PlayerState {
+interface PlayerState {
   isPlaying: boolean;
   speed: number;
   /** 0 to 1 through the loop. It changes on every frame, so components subscribe and do not select it. */

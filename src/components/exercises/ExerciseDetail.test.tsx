@@ -114,22 +114,36 @@ describe('controls', () => {
 });
 
 describe('mistakes', () => {
-  test('a selected mistake is performed from the angle that shows it', async () => {
+  test('a selected mistake is performed', async () => {
     await renderDetail();
 
     await pressButton(VALGUS_LABEL);
 
     expect(queryCanvas().props.faultId).toBe('knee-valgus');
+  });
+
+  test('a selected mistake turns the camera to the angle that shows it', async () => {
+    await renderDetail();
+
+    await pressButton(VALGUS_LABEL);
+
     expect(getPlayerState().viewpoint).toMatchObject(new Demonstration('squat', 'knee-valgus').camera);
   });
 
-  test('Correct form replaces the mistake at the same viewpoint', async () => {
+  test('Correct form replaces the mistake', async () => {
+    await renderDetail({ initialFaultId: 'knee-valgus' });
+
+    await pressButton('Correct form');
+
+    expect(queryCanvas().props.faultId).toBeUndefined();
+  });
+
+  test('Correct form keeps the viewpoint', async () => {
     await renderDetail({ initialFaultId: 'knee-valgus' });
     const { viewpoint } = getPlayerState();
 
     await pressButton('Correct form');
 
-    expect(queryCanvas().props.faultId).toBeUndefined();
     expect(getPlayerState().viewpoint).toBe(viewpoint);
   });
 
@@ -170,7 +184,7 @@ describe('the still image', () => {
     expectStillImage();
   });
 
-  test('gives way to the canvas when Play is pressed under Reduce Motion', async () => {
+  test('is replaced by the canvas when Play is pressed under Reduce Motion', async () => {
     useReducedMotion.mockReturnValue(true);
     await renderDetail();
 

@@ -20,14 +20,14 @@ export function ExerciseFilters({ filter, onChange }: ExerciseFiltersProps): Rea
       <View style={styles.search}>
         <SearchField query={filter.query} onChangeQuery={(query) => onChange({ query })} />
       </View>
-      <ChipRow
+      <FilterChips
         values={EXERCISE_CATEGORIES}
         selectedValue={filter.category}
         unfilteredLabel={t('library:filters.allCategories')}
         getLabel={(category) => t(`catalogue:categories.${category}`)}
         onSelect={(category) => onChange({ category })}
       />
-      <ChipRow
+      <FilterChips
         values={EQUIPMENT_IDS}
         selectedValue={filter.equipment}
         unfilteredLabel={t('library:filters.anyEquipment')}
@@ -38,7 +38,7 @@ export function ExerciseFilters({ filter, onChange }: ExerciseFiltersProps): Rea
   );
 }
 
-interface ChipRowProps<Value> {
+interface FilterChipsProps<Value> {
   values: readonly Value[];
   selectedValue: Value | null;
   unfilteredLabel: string;
@@ -46,13 +46,13 @@ interface ChipRowProps<Value> {
   onSelect(value: Value | null): void;
 }
 
-function ChipRow<Value extends string>({
+function FilterChips<Value extends string>({
   values,
   selectedValue,
   unfilteredLabel,
   getLabel,
   onSelect,
-}: ChipRowProps<Value>): ReactElement {
+}: FilterChipsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal

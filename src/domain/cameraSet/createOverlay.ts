@@ -33,7 +33,7 @@ export interface OverlayMarks {
 }
 
 /** The landmarks of the frame that was `ageMs` before the current one. */
-export interface PreviousPose {
+interface PreviousPose {
   landmarks: ImageLandmark[];
   ageMs: number;
 }

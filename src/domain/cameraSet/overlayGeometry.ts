@@ -17,7 +17,7 @@ export function measureDirection(origin: Vector2, target: Vector2): number {
   return Math.atan2(target.y - origin.y, target.x - origin.x);
 }
 
-export function getPointOnCircle({ x, y, radius }: Circle, radians: number): Vector2 {
+function getPointOnCircle({ x, y, radius }: Circle, radians: number): Vector2 {
   return { x: x + radius * Math.cos(radians), y: y + radius * Math.sin(radians) };
 }
 

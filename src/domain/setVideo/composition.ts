@@ -7,7 +7,7 @@ export interface Rectangle {
   height: number;
 }
 
-export type LayerContent = { kind: 'title' } | { kind: 'score' | 'count'; value: number };
+type LayerContent = { kind: 'title' } | { kind: 'score' | 'count'; value: number };
 
 /** One picture over the video, shown from `startMs` of the video up to `endMs`. */
 export interface VideoLayer {

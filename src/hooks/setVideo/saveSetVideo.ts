@@ -17,7 +17,7 @@ import { showToast } from '../../store/toastStore';
 const CAPTURE_PROGRESS_SHARE = 0.2;
 
 /** Mounts `layer` and resolves with its view once it is laid out. */
-export type LayerRenderer = (layer: VideoLayer) => Promise<View>;
+type LayerRenderer = (layer: VideoLayer) => Promise<View>;
 
 function reportProgress(exportProgress: number): void {
   useVideoActivityStore.setState({ exportProgress });

@@ -18,7 +18,7 @@ import {
   type Sphere,
 } from './threeModule';
 
-export interface FigureSceneOptions {
+interface FigureSceneOptions {
   bodyGeometry: BufferGeometry;
   exerciseId: ExerciseId;
   faultId?: FaultId;
