@@ -2,7 +2,13 @@ import type { CameraSetServices } from '../../src/services/cameraSetServices';
 import type { Speech } from '../../src/services/feedback';
 import { SpeechQueue } from '../../src/services/SpeechQueue';
 import { FakeCamera } from './FakeCamera';
-import { FakeAudioFocus, FakeHaptics, FakeScreenWakeLock, FakeSpeech } from './fakeFeedback';
+import {
+  FakeAudioFocus,
+  FakeHaptics,
+  FakeScreenReader,
+  FakeScreenWakeLock,
+  FakeSpeech,
+} from './fakeFeedback';
 import { FakePush } from './FakePush';
 import { FakePhotoLibrary, FakeVideoExporter, FakeVideoFiles } from './fakeVideoServices';
 
@@ -10,6 +16,7 @@ export interface CameraSetFakes extends CameraSetServices {
   camera: FakeCamera;
   speech: FakeSpeech;
   audioFocus: FakeAudioFocus;
+  screenReader: FakeScreenReader;
   haptics: FakeHaptics;
   screenWakeLock: FakeScreenWakeLock;
   push: FakePush;
@@ -27,6 +34,7 @@ export function createCameraSetFakes(speechOutput?: Speech): CameraSetFakes {
     speech,
     audioFocus,
     speechQueue: new SpeechQueue(speech, audioFocus),
+    screenReader: new FakeScreenReader(),
     haptics: new FakeHaptics(),
     screenWakeLock: new FakeScreenWakeLock(),
     push: new FakePush(),

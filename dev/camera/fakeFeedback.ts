@@ -1,4 +1,4 @@
-import type { AudioFocus, Haptics, ScreenWakeLock, Speech } from '../../src/services/feedback';
+import type { AudioFocus, Haptics, ScreenReader, ScreenWakeLock, Speech } from '../../src/services/feedback';
 
 /** Records what is spoken. Without `output`, each utterance ends at once. */
 export class FakeSpeech implements Speech {
@@ -25,6 +25,19 @@ export class FakeAudioFocus implements AudioFocus {
 
   async restoreOtherAudio(): Promise<void> {
     this.changes.push('restore');
+  }
+}
+
+export class FakeScreenReader implements ScreenReader {
+  readonly announcedTexts: string[] = [];
+  isRunning = false;
+
+  async isEnabled(): Promise<boolean> {
+    return this.isRunning;
+  }
+
+  announceText(text: string): void {
+    this.announcedTexts.push(text);
   }
 }
 

@@ -93,7 +93,9 @@ test('camera hold', async ({ app, page }) => {
   await app.pressButton('common:actions.done');
   await app.saveScreenshot('hold-summary');
   await app.pressButton('common:actions.continue');
-  await page.getByText(await app.translateKey('setVideo:unsaved.warning')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(await app.translateKey('setVideo:listTitle'), { exact: true })
+    .scrollIntoViewIfNeeded();
   await app.saveScreenshot('unsaved-videos');
 });
 
@@ -107,6 +109,16 @@ test('camera failure and empty set', async ({ app, page }) => {
   await app.saveScreenshot('set-summary-empty');
 });
 
+test('instructions and a manual set', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await startWorkout(app, [LUNGE], { playbackRate: 1, isPhoneMoving: true });
+  await app.pressButton('library:detail.steps');
+  await app.saveScreenshot('workout-instructions');
+  await app.pressButton('demonstration:close');
+  await app.pressButton('common:actions.logManually');
+  await app.saveScreenshot('manual-set');
+});
+
 test('free workout without the camera', async ({ app, page }) => {
   await app.openApp();
   await denyCamera(app);
@@ -115,7 +127,6 @@ test('free workout without the camera', async ({ app, page }) => {
   await app.pressButton('common:actions.logManually');
   await page.getByRole('textbox').first().fill('12');
   await page.getByRole('textbox').last().fill('10');
-  await app.saveScreenshot('manual-set');
   await app.pressButton('workout:manual.save');
   await expect(page.getByTestId('rest-time')).toBeVisible();
   await app.saveScreenshot('rest-free-workout');

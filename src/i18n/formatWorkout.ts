@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import type { ExerciseId } from '../domain/exercises/catalogue';
+import { getExercise, type ExerciseId } from '../domain/exercises/catalogue';
 import type { PlannedSet } from '../domain/training/plan';
 import { createPlannedSet, getTarget } from '../domain/training/plannedSets';
 import { getSetPosition, isFreeWorkout, listRecords, type Workout } from '../domain/workout/workout';
@@ -17,6 +17,10 @@ export function formatSetPosition(workout: Workout): string {
     isFreeWorkout(workout) ? 'workout:setNumber' : 'workout:setPosition',
     getSetPosition(workout),
   );
+}
+
+export function formatCountLabel(exerciseId: ExerciseId): string {
+  return i18next.t(getExercise(exerciseId).mode === 'hold' ? 'common:labels.seconds' : 'common:labels.reps');
 }
 
 /** `count` is reps, or seconds for a hold. */

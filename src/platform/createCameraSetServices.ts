@@ -10,6 +10,7 @@ import { photoLibrary } from './setVideo/photoLibrary';
 import { videoExporter } from './setVideo/videoExporter';
 import { videoFiles } from './setVideo/videoFiles';
 import { createAudioFocus } from './speech/createAudioFocus';
+import { systemScreenReader } from './speech/systemScreenReader';
 import { systemSpeech } from './speech/systemSpeech';
 
 const KEEP_AWAKE_TAG = 'workout';
@@ -18,6 +19,7 @@ export function createCameraSetServices(): CameraSetServices {
   return {
     camera: createVisionCameraService(),
     speechQueue: new SpeechQueue(systemSpeech, createAudioFocus()),
+    screenReader: systemScreenReader,
     haptics: { playRepTick: () => void impactAsync(ImpactFeedbackStyle.Medium) },
     screenWakeLock: {
       acquireLock: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),

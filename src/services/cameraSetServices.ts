@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { CameraService } from './camera';
-import type { Haptics, ScreenWakeLock } from './feedback';
+import type { Haptics, ScreenReader, ScreenWakeLock } from './feedback';
 import type { Push } from './push';
 import type { PhotoLibrary, VideoExporter, VideoFiles, VideoPlayerProps } from './setVideo';
 import type { SpeechQueue } from './SpeechQueue';
@@ -9,6 +9,7 @@ import type { SpeechQueue } from './SpeechQueue';
 export interface CameraSetServices {
   camera: CameraService;
   speechQueue: SpeechQueue;
+  screenReader: ScreenReader;
   haptics: Haptics;
   screenWakeLock: ScreenWakeLock;
   push: Push;

@@ -10,6 +10,12 @@ export interface AudioFocus {
   restoreOtherAudio(): Promise<void>;
 }
 
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+  /** Does nothing while no screen reader runs. With `isQueued`, it does not interrupt VoiceOver. */
+  announceText(text: string, options?: { isQueued: boolean }): void;
+}
+
 export interface Haptics {
   playRepTick(): void;
 }

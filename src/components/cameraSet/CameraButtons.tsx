@@ -8,8 +8,6 @@ import { CameraText } from './CameraText';
 import { CAMERA_COLORS } from './cameraTheme';
 
 const LARGE_BUTTON_SIZE = 60;
-/** Fits beside a two-digit count on a screen of 320 pt. */
-export const MIN_BUTTON_WIDTH = 104;
 
 interface CameraIconButtonProps extends PressableScaleProps {
   icon: LucideIcon;
@@ -29,10 +27,30 @@ export function CameraIconButton({
   );
 }
 
-export function CameraButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+interface CameraButtonProps {
+  label: string;
+  onPress(): void;
+}
+
+export function CameraButton({ label, onPress }: CameraButtonProps): ReactElement {
   return (
     <PressableScale accessibilityLabel={label} onPress={onPress} style={styles.button}>
       <CameraText variant="heading" weight="bold" color="textOnAccent" isCentered>
+        {label}
+      </CameraText>
+    </PressableScale>
+  );
+}
+
+export function CameraChip({
+  icon: Icon,
+  label,
+  onPress,
+}: CameraButtonProps & { icon: LucideIcon }): ReactElement {
+  return (
+    <PressableScale accessibilityLabel={label} onPress={onPress} style={styles.chip}>
+      <Icon size={20} color={CAMERA_COLORS.accent} />
+      <CameraText variant="label" weight="semibold">
         {label}
       </CameraText>
     </PressableScale>
@@ -46,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: CAMERA_COLORS.plate,
+    backgroundColor: CAMERA_COLORS.panel,
   },
   largeIconButton: {
     width: LARGE_BUTTON_SIZE,
@@ -56,10 +74,19 @@ const styles = StyleSheet.create({
     borderColor: CAMERA_COLORS.border,
     backgroundColor: CAMERA_COLORS.surfaceElevated,
   },
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.full,
+    backgroundColor: CAMERA_COLORS.panel,
+  },
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: MIN_BUTTON_WIDTH,
+    minWidth: 104,
     minHeight: LARGE_BUTTON_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     marginEnd: 'auto',
     paddingHorizontal: spacing.lg,
     borderRadius: radius.full,
-    backgroundColor: CAMERA_COLORS.plate,
+    backgroundColor: CAMERA_COLORS.panel,
   },
 });

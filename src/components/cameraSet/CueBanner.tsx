@@ -15,11 +15,12 @@ function getBannerColor(banner: Banner): string {
   return isPositive ? CAMERA_COLORS.success : CAMERA_COLORS.textPrimary;
 }
 
+/** `useCoachVoice` speaks each banner, so it is not a live region. */
 export function CueBanner({ banner }: { banner: Banner }): ReactElement {
   const variant = useIsTablet() ? 'display' : 'largeTitle';
   return (
     <View style={[styles.banner, { backgroundColor: getBannerColor(banner) }]}>
-      <CameraText testID="cue-banner" role="alert" variant={variant} color="textOnAccent" isCentered>
+      <CameraText testID="cue-banner" variant={variant} color="textOnAccent" isCentered>
         {formatBanner(banner)}
       </CameraText>
     </View>

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CameraSetView } from '../../domain/cameraSet/cameraSetView';
 import { useScript } from '../../hooks/language/useScript';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatClock, formatNumber } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
-import { MIN_BUTTON_WIDTH } from './CameraButtons';
 import { CameraText } from './CameraText';
 import { LiveIndicators } from './LiveIndicators';
 import { RepDots } from './RepDots';
@@ -18,17 +17,36 @@ interface LiveCountProps {
   target: number;
   isHold: boolean;
   isRecording: boolean;
-  /** Buttons that share the count's rows, so that the panel hides less of the body. */
+  /** Buttons that share the last row, so that the panel hides less of the body. */
   actions?: ReactNode;
+}
+
+/** The width of m:ss as a multiple of its font size. */
+const CLOCK_WIDTH_RATIO = 2.2;
+/** The margins and padding on both sides of the count. */
+const PANEL_INSETS = 72;
+
+/** A clock at full size would overflow the panel of a small phone. */
+function useCountFontSize(isHold: boolean): number {
+  const { width, height } = useWindowDimensions();
+  const fullSize = useIsTablet() ? 200 : 140;
+  const panelWidth = width > height ? width / 2 : width;
+  return isHold ? Math.min(fullSize, (panelWidth - PANEL_INSETS) / CLOCK_WIDTH_RATIO) : fullSize;
 }
 
 export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCountProps): ReactElement {
   const { t } = useTranslation();
-  const fontSize = useIsTablet() ? 200 : 140;
+  const isTablet = useIsTablet();
+  const fontSize = useCountFontSize(isHold);
   const hasLatinFont = useScript() === 'latin';
   const formatCount = isHold ? formatClock : formatNumber;
   const targetLabel = target > 0 && (
-    <CameraText variant={isHold ? 'title' : 'largeTitle'} color="textSecondary" isNumeric>
+    <CameraText
+      variant={isTablet ? 'display' : 'largeTitle'}
+      color="textSecondary"
+      isNumeric
+      maxFontSizeMultiplier={1}
+    >
       {t('cameraSet:target', { target: formatCount(target) })}
     </CameraText>
   );
@@ -47,49 +65,54 @@ export function LiveCount({ view, target, isHold, isRecording, actions }: LiveCo
           style={[
             styles.count,
             hasLatinFont && styles.tightDigits,
-            { fontSize, lineHeight: fontSize * 1.2, marginVertical: -fontSize * 0.13 },
+            { fontSize, lineHeight: fontSize * 1.2, marginVertical: -fontSize * 0.17 },
           ]}
         >
           {formatCount(view.count)}
         </CameraText>
         {!isHold && (
-          <View style={[styles.sideColumn, Boolean(actions) && styles.wrappingColumn]}>
-            <LiveIndicators isRecording={isRecording} />
-            <View style={styles.targetRow}>
-              {targetLabel}
-              {actions && <View style={styles.actions}>{actions}</View>}
-            </View>
+          <View style={styles.sideColumn}>
+            <LiveIndicators isRecording={isRecording} isStacked />
+            {targetLabel}
           </View>
         )}
       </View>
       <View style={styles.detailRow}>
         {isHold ? (
-          <>
+          // A clock is too wide to have anything beside it.
+          <View style={styles.holdDetails}>
             {targetLabel}
             <LiveIndicators isRecording={isRecording} />
-            {actions}
-          </>
+          </View>
         ) : (
           <RepDots reps={view.reps} pendingCount={Math.max(0, target - view.count)} />
         )}
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  countRow: { flexDirection: 'row', gap: spacing.sm },
-  count: { flexShrink: 1, paddingEnd: spacing.sm },
+  countRow: { flexDirection: 'row' },
+  count: { flexShrink: 1, paddingEnd: spacing.lg },
   tightDigits: { letterSpacing: -8 },
-  sideColumn: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.xs },
-  wrappingColumn: { flexBasis: MIN_BUTTON_WIDTH, paddingTop: 0 },
-  targetRow: {
+  sideColumn: { flexGrow: 1, justifyContent: 'space-between' },
+  detailRow: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+  },
+  holdDetails: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
   },
-  actions: { flexDirection: 'row', marginStart: 'auto', marginBottom: spacing.sm },
-  detailRow: { minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  actions: { minWidth: '38%', flexDirection: 'row' },
 });

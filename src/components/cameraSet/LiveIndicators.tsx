@@ -10,12 +10,17 @@ import { spacing } from '../../theme/tokens';
 import { CameraText } from './CameraText';
 import { CAMERA_COLORS } from './cameraTheme';
 
+interface LiveIndicatorsProps {
+  isRecording: boolean;
+  isStacked?: boolean;
+}
+
 /** The watch's heart rate and the recording indicator. */
-export function LiveIndicators({ isRecording }: { isRecording: boolean }): ReactElement {
+export function LiveIndicators({ isRecording, isStacked }: LiveIndicatorsProps): ReactElement {
   const { t } = useTranslation();
   const bpm = useHeartRateStore((heartRate) => heartRate.bpm);
   return (
-    <View style={styles.indicators}>
+    <View style={isStacked ? styles.column : styles.row}>
       {bpm !== null && (
         <View
           accessible
@@ -41,6 +46,7 @@ export function LiveIndicators({ isRecording }: { isRecording: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginStart: 'auto' },
+  column: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -3,11 +3,12 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasSetStarted } from '../../domain/cameraSet/cameraSetView';
 import { getExercise } from '../../domain/exercises/catalogue';
 import { getTarget } from '../../domain/training/plannedSets';
 import { useCameraSet } from '../../hooks/cameraSet/useCameraSet';
-import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
-import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
+import { useSpeakOnMount } from '../../hooks/workout/useCoachVoice';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { formatSetInstructions, formatSetPosition } from '../../i18n/formatWorkout';
 import { useServices } from '../../services/ServicesContext';
 import { useSettingsStore } from '../../store/settingsStore';
@@ -34,6 +35,7 @@ export function LiveSet({
   isActive,
   onClose,
   onOpenOptions,
+  onOpenInstructions,
   onError,
 }: LiveSetProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +48,7 @@ export function LiveSet({
   const isHold = exercise.mode === 'hold';
   const cameraSet = useCameraSet({ workoutId: workout.id, exercise, target, isActive });
   const { view, finishSetIfCounted } = cameraSet;
-  useAnnouncement(formatSetInstructions(set));
+  useSpeakOnMount(formatSetInstructions(set));
 
   const handleError = useCallback(
     (error: Error) => {
@@ -62,7 +64,9 @@ export function LiveSet({
   }
 
   const actions = <SetActions view={view} onStart={cameraSet.startCountdown} onDone={cameraSet.finishSet} />;
-  const hasActionsInPanel = view.stage === 'running' && !isLandscape;
+  const isRunning = view.stage === 'running';
+  const isFloorExercise = exercise.placement.orientation === 'landscape';
+  const hasActionsInPanel = isRunning && !isLandscape && !isFloorExercise;
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
@@ -88,14 +92,17 @@ export function LiveSet({
         }
         banner={view.banner && <CueBanner banner={view.banner} />}
         stage={
-          view.stage === 'running' ? (
+          isRunning ? (
             !isHold && <RangeMeter progress={cameraSet.rangeProgress} />
           ) : (
-            <FramingOutline countdownSeconds={view.stage === 'countdown' ? view.countdownSeconds : null} />
+            <FramingOutline
+              countdownSeconds={view.stage === 'countdown' ? view.countdownSeconds : null}
+              onOpenInstructions={onOpenInstructions}
+            />
           )
         }
         panel={
-          view.stage === 'running' || view.count > 0 ? (
+          hasSetStarted(view) ? (
             <LiveCount
               view={view}
               target={target}
@@ -104,10 +111,11 @@ export function LiveSet({
               actions={hasActionsInPanel && actions}
             />
           ) : (
-            <PlacementGuide exerciseId={exercise.id} colors={CAMERA_COLORS} />
+            <PlacementGuide exerciseId={exercise.id} isOverCamera />
           )
         }
         actions={!hasActionsInPanel && actions}
+        isPanelAtTop={isFloorExercise && hasSetStarted(view)}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { applyOpacity } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { CAMERA_COLORS } from './cameraTheme';
@@ -16,6 +16,8 @@ interface LiveSetLayoutProps {
   /** The count, or the placement guide. */
   panel: ReactNode;
   actions: ReactNode;
+  /** In portrait, moves the panel off a user who is on the floor. */
+  isPanelAtTop: boolean;
 }
 
 const STATUS_BAR_SCRIM = [
@@ -23,10 +25,18 @@ const STATUS_BAR_SCRIM = [
   applyOpacity(CAMERA_COLORS.background, 0),
 ] as const;
 
-/** Arranges the controls around the user, who is in the middle in portrait and near the floor in landscape. */
-export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSetLayoutProps): ReactElement {
+/** Arranges the controls so that they leave the user in view. */
+export function LiveSetLayout({
+  header,
+  banner,
+  stage,
+  panel,
+  actions,
+  isPanelAtTop,
+}: LiveSetLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
+  const statusBarScrim = <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top }} />;
 
   if (isLandscape)
     return (
@@ -36,7 +46,7 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
             {header}
             {banner}
           </View>
-          <View style={[styles.plate, styles.cornerPanel]}>{panel}</View>
+          <View style={[styles.panel, styles.floatingPanel, styles.cornerPanel]}>{panel}</View>
         </View>
         <View style={styles.fill}>
           {stage}
@@ -44,19 +54,33 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
         </View>
       </SafeAreaView>
     );
+
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const actionRow = actions && <View style={styles.actions}>{actions}</View>;
+  if (isPanelAtTop)
+    return (
+      <>
+        {statusBarScrim}
+        <View style={[styles.column, { paddingBottom }]}>
+          {header}
+          <View style={[styles.panel, styles.floatingPanel, styles.centered]}>{panel}</View>
+          {banner}
+          <View style={styles.fill}>{stage}</View>
+          <View style={styles.centered}>{actionRow}</View>
+        </View>
+      </>
+    );
   return (
     <>
-      <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top }} />
+      {statusBarScrim}
       <View style={styles.column}>
         {header}
         {banner}
         {stage}
       </View>
-      <View
-        style={[styles.plate, styles.bottomPanel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
-      >
+      <View style={[styles.panel, styles.bottomPanel, styles.centered, { paddingBottom }]}>
         {panel}
-        {actions && <View style={styles.actions}>{actions}</View>}
+        {actionRow}
       </View>
     </>
   );
@@ -65,10 +89,12 @@ export function LiveSetLayout({ header, banner, stage, panel, actions }: LiveSet
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, gap: spacing.md, padding: spacing.md },
+  centered: { width: '100%', maxWidth: 560, alignSelf: 'center' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   headerColumn: { flex: 1, gap: spacing.md },
-  plate: { gap: spacing.md, padding: spacing.lg, backgroundColor: CAMERA_COLORS.plate },
-  cornerPanel: { minWidth: 200, maxWidth: '50%', borderRadius: radius.sheet },
+  panel: { gap: spacing.md, padding: spacing.lg, backgroundColor: CAMERA_COLORS.panel },
+  floatingPanel: { borderRadius: radius.sheet },
+  cornerPanel: { minWidth: 200, maxWidth: '50%' },
   bottomPanel: { borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
   actions: { flexDirection: 'row', gap: spacing.sm },
   cornerActions: { position: 'absolute', start: spacing.lg, bottom: spacing.lg },

@@ -19,7 +19,7 @@ export function RangeMeter({ progress }: { progress: SharedValue<number> }): Rea
     transform: [{ scaleY: clampValue(progress.get() * TARGET_FRACTION, 0.03, 1) }],
   }));
   return (
-    <View aria-hidden style={styles.plate}>
+    <View aria-hidden style={styles.panel}>
       <View style={styles.track}>
         <Animated.View style={[styles.fill, fillStyle]} />
         <View style={styles.targetZone}>
@@ -31,7 +31,7 @@ export function RangeMeter({ progress }: { progress: SharedValue<number> }): Rea
 }
 
 const styles = StyleSheet.create({
-  plate: {
+  panel: {
     flex: 1,
     width: 36,
     maxHeight: 320,
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     padding: 4,
     borderRadius: radius.full,
-    backgroundColor: CAMERA_COLORS.plate,
+    backgroundColor: CAMERA_COLORS.panel,
   },
   track: { flex: 1, borderRadius: radius.full, overflow: 'hidden' },
   fill: { position: 'absolute', inset: 0, transformOrigin: 'bottom' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { RepRecord } from '../../domain/tracking/types';
 import { getScoreColorName } from '../../theme/scoreColor';
@@ -9,19 +9,19 @@ import { CAMERA_COLORS } from './cameraTheme';
 
 const MAX_DOT_COUNT = 24;
 
-/** A dot per recent rep, coloured by its score. A partial rep is a ring, and a rep still to do is grey. */
+function getDotStyle({ isPartial, score }: RepRecord): StyleProp<ViewStyle> {
+  if (isPartial) return styles.partial;
+  const colorName = getScoreColorName(score);
+  return [{ backgroundColor: CAMERA_COLORS[colorName] }, colorName !== 'success' && styles.diamond];
+}
+
+/** A dot per recent rep in its score's colour. A low score is a diamond, a partial rep a ring, and a pending rep grey. */
 export function RepDots({ reps, pendingCount }: { reps: RepRecord[]; pendingCount: number }): ReactElement {
   const recentReps = reps.slice(-MAX_DOT_COUNT);
   return (
     <View aria-hidden style={styles.dots}>
-      {recentReps.map(({ endMs, isPartial, score }) => (
-        <View
-          key={endMs}
-          style={[
-            styles.dot,
-            isPartial ? styles.partial : { backgroundColor: CAMERA_COLORS[getScoreColorName(score)] },
-          ]}
-        />
+      {recentReps.map((rep) => (
+        <View key={rep.endMs} style={[styles.dot, getDotStyle(rep)]} />
       ))}
       {Array.from({ length: Math.min(pendingCount, MAX_DOT_COUNT - recentReps.length) }, (_, index) => (
         <View key={index} style={[styles.dot, styles.pending]} />
@@ -33,6 +33,7 @@ export function RepDots({ reps, pendingCount }: { reps: RepRecord[]; pendingCoun
 const styles = StyleSheet.create({
   dots: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   dot: { width: 16, height: 16, borderRadius: radius.full },
+  diamond: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.85 }] },
   partial: { borderWidth: 3, borderColor: CAMERA_COLORS.warning },
   pending: { backgroundColor: applyOpacity(CAMERA_COLORS.textPrimary, 0.2) },
 });

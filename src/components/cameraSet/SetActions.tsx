@@ -4,7 +4,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CameraSetView } from '../../domain/cameraSet/cameraSetView';
+import { hasSetStarted, type CameraSetView } from '../../domain/cameraSet/cameraSetView';
 import { useSettingsStore } from '../../store/settingsStore';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { CameraButton, CameraIconButton } from './CameraButtons';
@@ -22,7 +22,7 @@ function switchCamera(): void {
 
 export function SetActions({ view, onStart, onDone }: SetActionsProps): ReactElement {
   const { t } = useTranslation();
-  if (view.stage === 'running' || view.count > 0)
+  if (hasSetStarted(view))
     return (
       <>
         {view.stage === 'framing' && (

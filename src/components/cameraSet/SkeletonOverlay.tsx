@@ -4,8 +4,10 @@ import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from '
 import Svg, { Path } from 'react-native-svg';
 
 import type { OverlayFrame } from '../../hooks/cameraSet/useOverlayFrame';
+import { useScript } from '../../hooks/language/useScript';
 import { applyOpacity } from '../../theme/themes';
-import { fontFamilies, radius } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
+import { getFontStyle } from '../../theme/typography';
 import { CAMERA_COLORS } from './cameraTheme';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -46,6 +48,7 @@ function OverlayPath({ overlayFrame, shape, color, width }: SkeletonOverlayProps
 }
 
 export function SkeletonOverlay({ overlayFrame }: SkeletonOverlayProps): ReactElement {
+  const script = useScript();
   const labelProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
     text: overlayFrame.get().label?.text ?? '',
   }));
@@ -68,7 +71,7 @@ export function SkeletonOverlay({ overlayFrame }: SkeletonOverlayProps): ReactEl
           readOnly
           allowFontScaling={false}
           animatedProps={labelProps}
-          style={styles.label}
+          style={[styles.label, getFontStyle(script, 'bold')]}
         />
       </Animated.View>
     </View>
@@ -90,7 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: CAMERA_COLORS.accent,
     color: CAMERA_COLORS.textOnAccent,
-    fontFamily: fontFamilies.bold,
     fontSize: 22,
     textAlign: 'center',
   },

@@ -8,7 +8,7 @@ import type { FaultId } from '../../domain/exercises/faults';
 import type { FormRule } from '../../domain/exercises/types';
 import { joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
-import { PlacementDiagram } from '../cameraSet/PlacementDiagram';
+import { PlacementGuide } from '../cameraSet/PlacementGuide';
 import { Card } from '../common/Card';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
@@ -90,7 +90,7 @@ export function ExerciseDetail({
         </Section>
         <Section title={t('library:detail.placement')}>
           <Card>
-            <PlacementDiagram exerciseId={exercise.id} />
+            <PlacementGuide exerciseId={exercise.id} />
           </Card>
         </Section>
         <Section title={t('library:best.title')}>

@@ -11,6 +11,7 @@ import {
   type ExerciseFilter,
 } from '../../hooks/exercises/useExerciseFilter';
 import { useProGate } from '../../hooks/pro/useProGate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -32,6 +33,10 @@ export function ExerciseList({ selectedExercise, onSelect }: ExerciseListProps):
   const listRef = useRef<FlashListRef<Exercise>>(null);
   // Search results are ordered by relevance, so their categories interleave.
   const isGrouped = filter.query === '' && filter.category === null;
+
+  useAnnouncement(
+    filter === EMPTY_FILTER ? undefined : t('programs:amounts.exercises', { count: exercises.length }),
+  );
 
   function applyFilter(changes: Partial<ExerciseFilter>): void {
     updateFilter(changes);

@@ -1,37 +1,27 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import type { RepRecord } from '../../domain/tracking/types';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatNumber } from '../../i18n/format';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { applyOpacity } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
-
-const MAX_BAR_HEIGHT = 64;
-
-export interface RepSelectionProps {
-  reps: RepRecord[];
-  selectedIndex: number;
-  onSelect(index: number): void;
-}
-
-/** Returns the position, from 1, of `reps[index]` among the counted reps. */
-export function getRepNumber(reps: RepRecord[], index: number): number {
-  return reps.slice(0, index + 1).filter((rep) => !rep.isPartial).length;
-}
+import { getRepNumber, type RepSelectionProps } from './repSelection';
 
 /**
- * A bar per rep. Its height is the range, its colour the score, and a partial rep is hollow. Screen readers
- * use the buttons of `RepDetails` instead.
+ * A bar per rep. Its height is the range and its colour the score. A low score has a warning sign, and a
+ * partial rep is hollow. Screen readers use the buttons of `RepDetails` instead.
  */
 export function RepChart({ reps, selectedIndex, onSelect }: RepSelectionProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxBarHeight = useIsTablet() ? 128 : 64;
   const maxRangeDegrees = Math.max(...reps.map((rep) => rep.rangeDegrees));
   return (
-    <ScrollView horizontal aria-hidden contentContainerStyle={styles.chart}>
+    <ScrollView horizontal aria-hidden style={styles.scrollView} contentContainerStyle={styles.chart}>
       {reps.map(({ endMs, score, rangeDegrees, isPartial }, index) => (
         <Pressable
           key={endMs}
@@ -43,10 +33,14 @@ export function RepChart({ reps, selectedIndex, onSelect }: RepSelectionProps): 
           <View
             style={[
               styles.bar,
-              { height: (MAX_BAR_HEIGHT * rangeDegrees) / maxRangeDegrees },
+              { height: (maxBarHeight * rangeDegrees) / maxRangeDegrees },
               isPartial ? styles.partial : { backgroundColor: colors[getScoreColorName(score)] },
             ]}
-          />
+          >
+            {!isPartial && getScoreColorName(score) !== 'success' && (
+              <TriangleAlert size={14} strokeWidth={2.5} color={colors.background} />
+            )}
+          </View>
           <AppText variant="caption" color="textSecondary" isNumeric isCentered maxFontSizeMultiplier={1}>
             {isPartial ? '–' : formatNumber(getRepNumber(reps, index))}
           </AppText>
@@ -57,6 +51,7 @@ export function RepChart({ reps, selectedIndex, onSelect }: RepSelectionProps): 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  scrollView: { flexGrow: 0 },
   chart: { flexGrow: 1 },
   column: {
     flex: 1,
@@ -68,6 +63,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.small,
   },
   selected: { backgroundColor: applyOpacity(colors.textPrimary, 0.1) },
-  bar: { marginHorizontal: spacing.xs, borderRadius: 5 },
+  bar: { alignItems: 'center', justifyContent: 'center', marginHorizontal: spacing.xs, borderRadius: 5 },
   partial: { borderWidth: 2, borderColor: colors.warning },
 }));

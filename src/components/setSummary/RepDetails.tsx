@@ -2,22 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findFormRule, type ExerciseId } from '../../domain/exercises/catalogue';
+import type { ExerciseId } from '../../domain/exercises/catalogue';
 import { useDirectionalIcons } from '../../hooks/useDirectionalIcons';
 import { formatNumber } from '../../i18n/format';
+import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { getRepNumber, type RepSelectionProps } from './RepChart';
+import { formatRepForm, formatRepTitle, type RepSelectionProps } from './repSelection';
 
 type RepDetailsProps = RepSelectionProps & { exerciseId: ExerciseId };
 
 export function RepDetails({ exerciseId, reps, selectedIndex, onSelect }: RepDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const { BackIcon, ForwardIcon } = useDirectionalIcons();
-  const { isPartial, rangeDegrees, tempoSeconds, score, faultIds } = reps[selectedIndex];
-  const repNumber = getRepNumber(reps, selectedIndex);
-  const rule = faultIds.length > 0 ? findFormRule(exerciseId, faultIds[0]) : undefined;
+  const { rangeDegrees, tempoSeconds, score, faultIds } = reps[selectedIndex];
   const measurements = [
     [t('cameraSet:summary.range'), t('cameraSet:degrees', { value: rangeDegrees })],
     [
@@ -26,14 +26,18 @@ export function RepDetails({ exerciseId, reps, selectedIndex, onSelect }: RepDet
     ],
     [t('common:labels.formScore'), formatNumber(score)],
   ];
+
+  function selectRep(index: number): void {
+    onSelect(index);
+    screenReader.announceText(`${formatRepTitle(reps, index)}\n${formatRepForm(exerciseId, reps[index])}`);
+  }
+
   return (
     <View style={styles.details}>
-      <View accessible aria-live="polite">
-        <AppText weight="semibold">
-          {isPartial ? t('cameraSet:summary.partialRep') : t('cameraSet:summary.rep', { number: repNumber })}
-        </AppText>
-        <AppText variant="label" weight="medium" color={rule ? 'warning' : 'success'}>
-          {rule ? t(`coaching:messages.${rule.messageId}.mistake`) : t('cameraSet:summary.goodForm')}
+      <View accessible>
+        <AppText weight="semibold">{formatRepTitle(reps, selectedIndex)}</AppText>
+        <AppText variant="label" weight="medium" color={faultIds.length > 0 ? 'warning' : 'success'}>
+          {formatRepForm(exerciseId, reps[selectedIndex])}
         </AppText>
       </View>
       {measurements.map(([label, value]) => (
@@ -51,13 +55,13 @@ export function RepDetails({ exerciseId, reps, selectedIndex, onSelect }: RepDet
           icon={BackIcon}
           accessibilityLabel={t('cameraSet:summary.previousRep')}
           disabled={selectedIndex === 0}
-          onPress={() => onSelect(selectedIndex - 1)}
+          onPress={() => selectRep(selectedIndex - 1)}
         />
         <IconButton
           icon={ForwardIcon}
           accessibilityLabel={t('cameraSet:summary.nextRep')}
           disabled={selectedIndex === reps.length - 1}
-          onPress={() => onSelect(selectedIndex + 1)}
+          onPress={() => selectRep(selectedIndex + 1)}
         />
       </View>
     </View>
@@ -65,7 +69,7 @@ export function RepDetails({ exerciseId, reps, selectedIndex, onSelect }: RepDet
 }
 
 const styles = StyleSheet.create({
-  details: { flex: 1, gap: spacing.md },
+  details: { flexGrow: 1, gap: spacing.md },
   measurement: {
     flexDirection: 'row',
     flexWrap: 'wrap',

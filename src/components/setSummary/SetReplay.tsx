@@ -1,11 +1,12 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CANVAS_SIZE } from '../../domain/setVideo/composition';
 import type { RepRecord } from '../../domain/tracking/types';
 import type { SetRecord } from '../../domain/training/session';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSetVideoStore, useVideoActivityStore } from '../../store/setVideoStore';
 import { spacing } from '../../theme/tokens';
@@ -17,6 +18,9 @@ import { SaveVideoButton } from '../setVideo/SaveVideoButton';
 import { SetVideoPreview, type Playback } from '../setVideo/SetVideoPreview';
 import { RepChart } from './RepChart';
 import { RepDetails } from './RepDetails';
+
+/** At the default text size. With less room, the details move below the video. */
+const MIN_DETAILS_WIDTH = 112;
 
 function findLowestScoreIndex(reps: RepRecord[]): number {
   const scores = reps.map((rep) => rep.score);
@@ -30,7 +34,10 @@ export function SetReplay({ record, reps }: { record: SetRecord; reps: RepRecord
   const isFinalizing = useVideoActivityStore(({ finalizingId }) => finalizingId === record.id) && !video;
   const [selectedIndex, setSelectedIndex] = useState(() => findLowestScoreIndex(reps));
   const [playback, setPlayback] = useState<Playback>({ isPlaying: false });
-  const scale = useIsTablet() ? 0.52 : 0.34;
+  const { fontScale } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const tabletScale = useIsLandscape() ? 0.65 : 0.8;
+  const scale = isTablet ? tabletScale : 0.34;
   const hasReps = reps.length > 0;
 
   function selectRep(index: number): void {
@@ -40,12 +47,15 @@ export function SetReplay({ record, reps }: { record: SetRecord; reps: RepRecord
     if (video && timeMs < video.durationMs) setPlayback({ isPlaying: true, seekRequest: { timeMs } });
   }
 
+  const repSelection = { reps, selectedIndex, onSelect: selectRep };
+  const chart = hasReps && <RepChart {...repSelection} />;
+  const saveButton = video && <SaveVideoButton video={video} label={t('setVideo:save')} />;
   return (
     <Card>
       <AppText role="heading" variant="subheading">
         {hasReps ? t('cameraSet:summary.repByRep') : t('setVideo:title')}
       </AppText>
-      {hasReps && <RepChart reps={reps} selectedIndex={selectedIndex} onSelect={selectRep} />}
+      {!isTablet && chart}
       <View style={styles.replay}>
         {video && (
           <SetVideoPreview video={video} scale={scale} playback={playback} onChangePlayback={setPlayback} />
@@ -55,21 +65,18 @@ export function SetReplay({ record, reps }: { record: SetRecord; reps: RepRecord
             <LoadingBlock height={CANVAS_SIZE.height * scale} />
           </View>
         )}
-        {hasReps && (
-          <RepDetails
-            exerciseId={record.exerciseId}
-            reps={reps}
-            selectedIndex={selectedIndex}
-            onSelect={selectRep}
-          />
-        )}
-        {!hasReps && video && (
-          <AppText variant="label" color="textSecondary" style={styles.note}>
-            {t('setVideo:temporary')}
-          </AppText>
-        )}
+        <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+          {isTablet && chart}
+          {hasReps && <RepDetails exerciseId={record.exerciseId} {...repSelection} />}
+          {!hasReps && video && (
+            <AppText variant="label" color="textSecondary">
+              {t('setVideo:temporary')}
+            </AppText>
+          )}
+          {isTablet && saveButton}
+        </View>
       </View>
-      {video && <SaveVideoButton video={video} label={t('setVideo:save')} />}
+      {!isTablet && saveButton}
       {!video && !isFinalizing && (
         <Notice icon={VideoOff} color="textSecondary" message={t('setVideo:unavailable')} />
       )}
@@ -78,6 +85,6 @@ export function SetReplay({ record, reps }: { record: SetRecord; reps: RepRecord
 }
 
 const styles = StyleSheet.create({
-  replay: { flexDirection: 'row', gap: spacing.lg },
-  note: { flex: 1, alignSelf: 'center' },
+  replay: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.lg },
+  details: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: spacing.lg },
 });

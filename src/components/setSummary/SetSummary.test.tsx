@@ -32,6 +32,12 @@ test('stores a corrected count', async () => {
   expect(await finishWorkout()).toMatchObject([{ reps: 3 }]);
 });
 
+test('announces a corrected count', async () => {
+  await app.pressButton('Count one more');
+
+  expect(app.services.screenReader.announcedTexts).toEqual(['3 reps']);
+});
+
 test('carries a typed weight forward to the next set', async () => {
   await typeWeight('62,5');
 
@@ -47,7 +53,7 @@ test('names the cause of an invalid weight', async () => {
 });
 
 test('opens the correction for a top fix', async () => {
-  await app.pressButton('Show me');
+  await app.pressButton('Push your knees out');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'FormCorrection',

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +8,12 @@ import type { RepRecord } from '../../domain/tracking/types';
 import type { SetRecord } from '../../domain/training/session';
 import { getRecordCount, isFreeWorkout } from '../../domain/workout/workout';
 import { useAutoAdvance } from '../../hooks/setSummary/useAutoAdvance';
-import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
+import { useSpeakOnMount } from '../../hooks/workout/useCoachVoice';
 import { formatSpokenResult } from '../../i18n/formatCameraSet';
 import { editSetRecord } from '../../store/workoutStore';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { Notice } from '../common/Notice';
 import { PhotosDeniedSheet } from '../setVideo/PhotosDeniedSheet';
 import { StepColumns } from '../workout/StepColumns';
 import type { StepProps } from '../workout/stepProps';
@@ -33,7 +35,7 @@ export function SetSummary({ record, reps, ...stepProps }: SetSummaryProps): Rea
   const hasCount = getRecordCount(record) > 0;
   const [isWeightValid, setIsWeightValid] = useState(true);
   const { remainingSeconds, cancelAutoAdvance } = useAutoAdvance(stepProps.isActive && hasCount);
-  useAnnouncement(formatSpokenResult(record));
+  useSpeakOnMount(formatSpokenResult(record));
 
   /** Any touch means that the user is at the phone. The touch still reaches its target. */
   function observeTouch(): boolean {
@@ -73,6 +75,9 @@ export function SetSummary({ record, reps, ...stepProps }: SetSummaryProps): Rea
         <StepColumns
           first={
             <>
+              {!hasCount && (
+                <Notice icon={Info} color="warning" message={t('cameraSet:summary.nothingCounted')} />
+              )}
               <Card>
                 <SetScore record={record} partialRepCount={reps.filter((rep) => rep.isPartial).length} />
                 <WeightField initialWeightKg={record.weightKg} onChange={changeWeight} />

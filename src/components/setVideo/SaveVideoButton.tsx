@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SetVideo } from '../../domain/setVideo/setVideo';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatNumber } from '../../i18n/format';
 import { enqueueExport, useVideoActivityStore } from '../../store/setVideoStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
@@ -20,10 +21,18 @@ export function SaveVideoButton({ video, label }: { video: SetVideo; label: stri
     if (!exportQueue.includes(video.id)) return null;
     return exportQueue[0] === video.id ? exportProgress : 0;
   });
+  // An automatic save is not announced, because it ends while the coach speaks the result.
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed && video.isSaved ? t('setVideo:saved') : undefined);
+
+  function saveVideo(): void {
+    setWasPressed(true);
+    enqueueExport(video.id);
+  }
 
   if (video.isSaved)
     return (
-      <View role="alert" style={[styles.status, styles.saved]}>
+      <View style={[styles.status, styles.saved]}>
         <Tag icon={Check} color="success" label={t('setVideo:saved')} />
       </View>
     );
@@ -31,10 +40,11 @@ export function SaveVideoButton({ video, label }: { video: SetVideo; label: stri
     return (
       <Button
         label={label}
+        accessibilityHint={t(`catalogue:exercises.${video.exerciseId}.name`)}
         icon={Download}
         variant="secondary"
         isCompact
-        onPress={() => enqueueExport(video.id)}
+        onPress={saveVideo}
       />
     );
 

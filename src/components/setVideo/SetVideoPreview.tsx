@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { CANVAS_SIZE, createVideoLayers } from '../../domain/setVideo/composition';
+import { CANVAS_SIZE, createVideoLayers, type Rectangle } from '../../domain/setVideo/composition';
 import type { SetVideo } from '../../domain/setVideo/setVideo';
 import { useServices } from '../../services/ServicesContext';
 import type { VideoPlayerProps } from '../../services/setVideo';
@@ -22,6 +22,11 @@ interface SetVideoPreviewProps {
   onChangePlayback(playback: Playback): void;
 }
 
+/** Offsets a layer from the canvas's centre. `start` and `left` would mirror in Arabic, unlike the saved file. */
+function getLayerStyle({ x, y, width }: Rectangle): ViewStyle {
+  return { position: 'absolute', top: y, transform: [{ translateX: x + (width - CANVAS_SIZE.width) / 2 }] };
+}
+
 /** Plays the recording under the layers that the saved file will have. */
 export function SetVideoPreview({
   video,
@@ -34,6 +39,8 @@ export function SetVideoPreview({
   const [timeMs, setTimeMs] = useState(0);
   const uri = useMemo(() => videoFiles.getFileUri(video.fileName), [video.fileName, videoFiles]);
   const layers = useMemo(() => createVideoLayers(video), [video]);
+  // Until it is played, the preview shows the final count.
+  const layerTimeMs = timeMs === 0 && !playback.isPlaying ? video.durationMs : timeMs;
   return (
     <PressableScale
       accessibilityLabel={playback.isPlaying ? t('setVideo:pause') : t('setVideo:play')}
@@ -45,12 +52,9 @@ export function SetVideoPreview({
       </View>
       <View style={[styles.canvas, { transform: [{ scale }] }]}>
         {layers
-          .filter(({ startMs, endMs }) => timeMs >= startMs && timeMs < endMs)
+          .filter(({ startMs, endMs }) => layerTimeMs >= startMs && layerTimeMs < endMs)
           .map((layer) => (
-            <View
-              key={layer.content.kind}
-              style={{ position: 'absolute', start: layer.bounds.x, top: layer.bounds.y }}
-            >
+            <View key={layer.content.kind} style={getLayerStyle(layer.bounds)}>
               <VideoLayerView layer={layer} exerciseId={video.exerciseId} />
             </View>
           ))}
@@ -73,6 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: 'black',
   },
   video: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  canvas: { ...CANVAS_SIZE, position: 'absolute', pointerEvents: 'none' },
-  playIcon: { padding: spacing.md, borderRadius: radius.full, backgroundColor: CAMERA_COLORS.plate },
+  canvas: { ...CANVAS_SIZE, position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+  playIcon: { padding: spacing.md, borderRadius: radius.full, backgroundColor: CAMERA_COLORS.panel },
 });

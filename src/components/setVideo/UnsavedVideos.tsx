@@ -8,13 +8,36 @@ import { formatSetCount } from '../../i18n/formatWorkout';
 import { useSetVideoStore, useVideoActivityStore } from '../../store/setVideoStore';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
+import { ActionCard } from '../workout/ActionCard';
 import { PhotosDeniedSheet } from './PhotosDeniedSheet';
 import { SaveVideoButton } from './SaveVideoButton';
 import { SetVideoPreview, type Playback } from './SetVideoPreview';
+
+function VideoCard({ video, onPlay }: { video: SetVideo; onPlay(): void }): ReactElement {
+  const { t } = useTranslation();
+  const exerciseName = t(`catalogue:exercises.${video.exerciseId}.name`);
+  return (
+    <ActionCard
+      leading={
+        <IconButton
+          icon={Play}
+          color="accent"
+          accessibilityLabel={t('setVideo:play')}
+          accessibilityHint={exerciseName}
+          onPress={onPlay}
+        />
+      }
+      action={<SaveVideoButton video={video} label={t('common:actions.save')} />}
+    >
+      <AppText weight="medium">{exerciseName}</AppText>
+      <AppText variant="label" color="textSecondary">
+        {formatSetCount(video.exerciseId, video.finalCount)}
+      </AppText>
+    </ActionCard>
+  );
+}
 
 function PreviewSheet({ video, onClose }: { video: SetVideo; onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -42,28 +65,10 @@ export function UnsavedVideos({ sessionId }: { sessionId: string }): ReactElemen
 
   if (videos.length === 0) return null;
   return (
-    <Section title={t('setVideo:unsaved.title')}>
-      <AppText variant="label" color="textSecondary">
-        {t('setVideo:unsaved.warning')}
-      </AppText>
-      <ListGroup>
-        {videos.map((video) => (
-          <ListRow
-            key={video.id}
-            title={t(`catalogue:exercises.${video.exerciseId}.name`)}
-            subtitle={formatSetCount(video.exerciseId, video.finalCount)}
-            leading={
-              <IconButton
-                icon={Play}
-                color="accent"
-                accessibilityLabel={t('setVideo:play')}
-                onPress={() => setPreviewedVideo(video)}
-              />
-            }
-            trailing={<SaveVideoButton video={video} label={t('common:actions.save')} />}
-          />
-        ))}
-      </ListGroup>
+    <Section title={t('setVideo:listTitle')}>
+      {videos.map((video) => (
+        <VideoCard key={video.id} video={video} onPlay={() => setPreviewedVideo(video)} />
+      ))}
       {previewedVideo && <PreviewSheet video={previewedVideo} onClose={() => setPreviewedVideo(null)} />}
       <PhotosDeniedSheet />
     </Section>

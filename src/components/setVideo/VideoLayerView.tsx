@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getExercise, type ExerciseId } from '../../domain/exercises/catalogue';
+import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { VideoLayer } from '../../domain/setVideo/composition';
 import { formatNumber } from '../../i18n/format';
+import { formatCountLabel } from '../../i18n/formatWorkout';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { radius, spacing } from '../../theme/tokens';
 import { CameraText } from '../cameraSet/CameraText';
@@ -24,11 +25,11 @@ export function VideoLayerView({
 }): ReactElement {
   const { t } = useTranslation();
   const { content, bounds } = layer;
-  const plateStyle = [styles.plate, { width: bounds.width, height: bounds.height }];
+  const panelStyle = [styles.panel, { width: bounds.width, height: bounds.height }];
 
   if (content.kind === 'title')
     return (
-      <View style={[plateStyle, styles.titlePlate]}>
+      <View style={[panelStyle, styles.titlePanel]}>
         <CameraText {...FIXED_TEXT} variant="title" style={styles.title}>
           {t(`catalogue:exercises.${exerciseId}.name`)}
         </CameraText>
@@ -40,9 +41,8 @@ export function VideoLayerView({
     );
 
   const isScore = content.kind === 'score';
-  const countLabel = getExercise(exerciseId).mode === 'hold' ? 'seconds' : 'reps';
   return (
-    <View style={plateStyle}>
+    <View style={panelStyle}>
       <CameraText
         {...FIXED_TEXT}
         variant="display"
@@ -53,22 +53,22 @@ export function VideoLayerView({
         {formatNumber(content.value)}
       </CameraText>
       <CameraText {...FIXED_TEXT} weight="semibold" color="textSecondary">
-        {t(`common:labels.${isScore ? 'formScore' : countLabel}`)}
+        {isScore ? t('common:labels.formScore') : formatCountLabel(exerciseId)}
       </CameraText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plate: {
+  panel: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: CAMERA_COLORS.border,
-    backgroundColor: CAMERA_COLORS.plate,
+    backgroundColor: CAMERA_COLORS.panel,
   },
-  titlePlate: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.lg },
+  titlePanel: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.lg },
   title: { flex: 1 },
   value: { marginVertical: -spacing.xs },
 });

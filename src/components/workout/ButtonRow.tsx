@@ -3,11 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 
-const MIN_BUTTON_WIDTH = 132;
+interface ButtonRowProps {
+  /** At the default text size. */
+  minButtonWidth?: number;
+  children: ReactNode;
+}
 
 /** Buttons of equal width, which stack when text is large. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+export function ButtonRow({ minButtonWidth = 132, children }: ButtonRowProps): ReactElement {
+  const flexBasis = minButtonWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => button && <View style={{ flexGrow: 1, flexBasis }}>{button}</View>)}

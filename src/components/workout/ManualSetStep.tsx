@@ -1,23 +1,21 @@
-import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getExercise } from '../../domain/exercises/catalogue';
 import { parseNumber, type NumberError } from '../../domain/input/parseNumber';
 import { getAmountLimits, getTarget } from '../../domain/training/plannedSets';
 import { getRecordCount } from '../../domain/workout/workout';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { createSetRecord, findPreviousSet } from '../../hooks/workout/createSetRecord';
 import { formatNumberInput } from '../../i18n/format';
 import { formatNumberError } from '../../i18n/formatNumberError';
-import { formatTarget } from '../../i18n/formatTarget';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Tag } from '../common/Tag';
-import { ExerciseArtwork } from '../exercises/ExerciseArtwork';
-import { NumberRow } from './NumberRow';
+import { ButtonRow } from './ButtonRow';
+import { CountField } from './CountField';
+import { SetArtworkCard } from './SetArtworkCard';
 import type { SetStepProps } from './stepProps';
 import { StepScreen } from './StepScreen';
 import { WeightField } from './WeightField';
@@ -26,8 +24,7 @@ import { WeightField } from './WeightField';
 export function ManualSetStep({ set, ...stepProps }: SetStepProps): ReactElement {
   const { t } = useTranslation();
   const { exerciseId } = set;
-  const { width, height } = useWindowDimensions();
-  const artworkSize = Math.min(width * 0.85, height * 0.36);
+  const isLandscape = useIsLandscape();
   const limits = getAmountLimits(exerciseId);
   const [previousSet] = useState(() => findPreviousSet(exerciseId));
   const initialCount = getTarget(set) || (previousSet && getRecordCount(previousSet));
@@ -43,37 +40,49 @@ export function ManualSetStep({ set, ...stepProps }: SetStepProps): ReactElement
     dispatchWorkoutAction({ type: 'log-manual-set', record });
   }
 
+  function changeCountText(text: string): void {
+    setCountText(text);
+    setCountError(undefined);
+  }
+
   return (
-    <StepScreen {...stepProps} footer={<Button label={t('workout:manual.save')} onPress={saveSet} />}>
-      <Card>
-        <NumberRow
-          label={
-            getExercise(exerciseId).mode === 'hold' ? t('common:labels.seconds') : t('common:labels.reps')
-          }
-          inputMode="numeric"
-          value={countText}
-          errorMessage={formatNumberError(countError, limits)}
-          onChangeText={setCountText}
-        />
-        <WeightField
-          initialWeightKg={weight.weightKg}
-          onChange={(weightKg, isValid) => setWeight({ weightKg, isValid })}
-        />
-      </Card>
-      <View style={styles.artwork}>
-        <ExerciseArtwork exerciseId={exerciseId} width={artworkSize} height={artworkSize} />
-        {getTarget(set) > 0 && <Tag label={t('workout:manual.target', { target: formatTarget(set) })} />}
+    <StepScreen
+      {...stepProps}
+      isWide
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('workout:useCamera')}
+            variant="secondary"
+            onPress={() => dispatchWorkoutAction({ type: 'select-input', isManual: false })}
+          />
+          <Button label={t('workout:manual.save')} onPress={saveSet} />
+        </ButtonRow>
+      }
+    >
+      <View style={[styles.cards, isLandscape && styles.row]}>
+        <Card style={isLandscape && styles.half}>
+          <CountField
+            exerciseId={exerciseId}
+            text={countText}
+            errorMessage={formatNumberError(countError, limits)}
+            onChangeText={changeCountText}
+          />
+          <WeightField
+            initialWeightKg={weight.weightKg}
+            onChange={(weightKg, isValid) => setWeight({ weightKg, isValid })}
+          />
+        </Card>
+        <View style={isLandscape ? styles.half : styles.cards}>
+          <SetArtworkCard set={set} onOpenInstructions={stepProps.onOpenInstructions} />
+        </View>
       </View>
-      <Button
-        label={t('workout:useCamera')}
-        icon={Camera}
-        variant="text"
-        onPress={() => dispatchWorkoutAction({ type: 'select-input', isManual: false })}
-      />
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  cards: { flexGrow: 1, gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  half: { flex: 1, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isFreeWorkout, listRecords, type RestPhase } from '../../domain/workout/workout';
-import { useAnnouncement } from '../../hooks/workout/useCoachVoice';
+import { useSpeakOnMount } from '../../hooks/workout/useCoachVoice';
 import { formatSetInstructions } from '../../i18n/formatWorkout';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { BarMeter } from '../common/BarMeter';
@@ -19,11 +19,11 @@ import { StepScreen } from './StepScreen';
 
 export function RestStep({ set, rest, ...stepProps }: SetStepProps & { rest: RestPhase }): ReactElement {
   const { t } = useTranslation();
-  const { workout, onChooseExercise } = stepProps;
+  const { workout } = stepProps;
   const records = listRecords(workout);
   const lastRecord = records.at(-1);
   const isFree = isFreeWorkout(workout);
-  useAnnouncement(
+  useSpeakOnMount(
     t('workout:rest.spoken', {
       duration: t('cameraSet:spokenSeconds', { count: rest.durationMs / 1000 }),
       instructions: formatSetInstructions(set),
@@ -59,7 +59,7 @@ export function RestStep({ set, rest, ...stepProps }: SetStepProps & { rest: Res
         first={<RestTimer rest={rest} pausedAtMs={workout.pausedAtMs} />}
         second={
           <>
-            <NextSetCard workout={workout} set={set} onChooseExercise={onChooseExercise} />
+            <NextSetCard {...stepProps} set={set} />
             {lastRecord && <LastSetCard record={lastRecord} />}
             <NotificationPrompt />
           </>

@@ -14,18 +14,24 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { RingMeter } from '../common/RingMeter';
 import { Tag } from '../common/Tag';
+import { ButtonRow } from './ButtonRow';
 
 const ADJUSTMENT_SECONDS = 15;
 /** The two adjust buttons with their gaps. */
 const BUTTONS_WIDTH = 136;
 /** The screen's header, progress bar and footer. */
 const CHROME_HEIGHT = 210;
+/** From this text size, the adjust buttons no longer fit beside the ring. */
+const STACKED_FONT_SCALE = 1.15;
 
-function AdjustButton({ seconds }: { seconds: number }): ReactElement {
+function AdjustButton({ action }: { action: 'shorten' | 'extend' }): ReactElement {
   const { t } = useTranslation();
+  const seconds = action === 'extend' ? ADJUSTMENT_SECONDS : -ADJUSTMENT_SECONDS;
+  const duration = t('cameraSet:spokenSeconds', { count: ADJUSTMENT_SECONDS });
   return (
     <Button
-      label={t(seconds < 0 ? 'workout:rest.shorten' : 'workout:rest.extend', { value: Math.abs(seconds) })}
+      label={t(`workout:rest.${action}`, { value: ADJUSTMENT_SECONDS })}
+      accessibilityLabel={t(`workout:rest.${action}Label`, { duration })}
       variant="secondary"
       isCompact
       style={styles.adjustButton}
@@ -34,45 +40,57 @@ function AdjustButton({ seconds }: { seconds: number }): ReactElement {
   );
 }
 
-export function RestTimer({
-  rest,
-  pausedAtMs,
-}: {
+interface RestTimerProps {
   rest: RestPhase;
   pausedAtMs: number | null;
-}): ReactElement {
+}
+
+export function RestTimer({ rest, pausedAtMs }: RestTimerProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [columnWidth, setColumnWidth] = useState(0);
   const bpm = useHeartRateStore((heartRate) => heartRate.bpm);
   const remainingSeconds = useRestTimer(rest, pausedAtMs);
   const ringSize = clampValue(Math.min(columnWidth - BUTTONS_WIDTH, height - CHROME_HEIGHT), 140, 360);
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
   return (
     <View style={styles.timer} onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)}>
-      <AdjustButton seconds={-ADJUSTMENT_SECONDS} />
-      <RingMeter
-        size={ringSize}
-        strokeWidth={ringSize / 18}
-        fraction={(remainingSeconds * 1000) / rest.durationMs}
-      >
-        <AppText
-          testID="rest-time"
-          role="timer"
-          variant="hero"
-          isNumeric
-          maxFontSizeMultiplier={1}
-          style={{ fontSize: ringSize * 0.29, lineHeight: ringSize * 0.38 }}
+      <View style={styles.ringRow}>
+        {!isStacked && <AdjustButton action="shorten" />}
+        <RingMeter
+          size={ringSize}
+          strokeWidth={ringSize / 18}
+          fraction={(remainingSeconds * 1000) / rest.durationMs}
         >
-          {formatClock(remainingSeconds)}
-        </AppText>
-        {bpm !== null && <Tag icon={Heart} color="error" label={t('cameraSet:heartRate', { value: bpm })} />}
-      </RingMeter>
-      <AdjustButton seconds={ADJUSTMENT_SECONDS} />
+          <AppText
+            testID="rest-time"
+            role="timer"
+            accessibilityLabel={t('cameraSet:spokenSeconds', { count: remainingSeconds })}
+            variant="hero"
+            isNumeric
+            maxFontSizeMultiplier={1}
+            style={{ fontSize: ringSize * 0.29, lineHeight: ringSize * 0.38 }}
+          >
+            {formatClock(remainingSeconds)}
+          </AppText>
+          {bpm !== null && (
+            <Tag icon={Heart} color="error" label={t('cameraSet:heartRate', { value: bpm })} />
+          )}
+        </RingMeter>
+        {!isStacked && <AdjustButton action="extend" />}
+      </View>
+      {isStacked && (
+        <ButtonRow minButtonWidth={56}>
+          <AdjustButton action="shorten" />
+          <AdjustButton action="extend" />
+        </ButtonRow>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.sm },
-  adjustButton: { width: 56, minHeight: 56, paddingHorizontal: 0, borderRadius: radius.full },
+  timer: { gap: spacing.md },
+  ringRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.sm },
+  adjustButton: { minWidth: 56, minHeight: 56, paddingHorizontal: spacing.xs, borderRadius: radius.full },
 });

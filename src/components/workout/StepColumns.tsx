@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 

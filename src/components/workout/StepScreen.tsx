@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCurrentSet } from '../../domain/workout/workout';
-import { useIsLandscape } from '../../hooks/workout/useIsLandscape';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { formatSetPosition, formatWorkoutTitle } from '../../i18n/formatWorkout';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';

@@ -38,6 +38,11 @@ export function WorkoutPlayer({ workout }: { workout: Workout }): ReactElement {
     dispatchWorkoutAction({ type: 'select-exercise', exerciseId });
   }
 
+  function closePicker(): void {
+    setIsPickerOpen(false);
+    if (workout.sets.length === 0) navigation.goBack();
+  }
+
   function closePlayer(): void {
     // Closing a live set finishes it first, so the `workout` prop can be one action behind.
     const latestWorkout = useWorkoutStore.getState().workout ?? workout;
@@ -52,14 +57,11 @@ export function WorkoutPlayer({ workout }: { workout: Workout }): ReactElement {
         isActive={isPlaying && sheetPage === null && !isPickerOpen}
         onClose={closePlayer}
         onOpenOptions={() => setSheetPage('options')}
+        onOpenInstructions={() => setSheetPage('instructions')}
         onChooseExercise={() => setIsPickerOpen(true)}
       />
       <WorkoutSheet workout={workout} page={sheetPage} onChangePage={setSheetPage} />
-      <ExercisePicker
-        isOpen={isPickerOpen}
-        onSelect={selectExercise}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      <ExercisePicker isOpen={isPickerOpen} onSelect={selectExercise} onClose={closePicker} />
     </>
   );
 }

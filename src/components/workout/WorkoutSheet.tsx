@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkoutAction } from '../../domain/workout/reduceWorkout';
-import type { Workout } from '../../domain/workout/workout';
+import { getCurrentSet, type Workout } from '../../domain/workout/workout';
 import { discardWorkout, dispatchWorkoutAction } from '../../store/workoutStore';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
+import { ExerciseInstructions } from './ExerciseInstructions';
 import { WorkoutOptions } from './WorkoutOptions';
 
-export type SheetPage = 'options' | 'exit' | 'discard';
+export type SheetPage = 'options' | 'instructions' | 'exit' | 'discard';
 
 interface WorkoutSheetProps {
   workout: Workout;
@@ -36,6 +37,15 @@ export function WorkoutSheet({ workout, page, onChangePage }: WorkoutSheetProps)
   }
 
   const returnToWorkout = (): void => applyAction({ type: 'resume' });
+  if (content === 'instructions') {
+    const set = getCurrentSet(workout);
+    if (!set) return null;
+    return (
+      <Sheet isOpen title={t(`catalogue:exercises.${set.exerciseId}.name`)} onClose={returnToWorkout}>
+        <ExerciseInstructions exerciseId={set.exerciseId} onClose={returnToWorkout} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       isOpen

@@ -7,6 +7,7 @@ export interface StepProps {
   isActive: boolean;
   onClose(): void;
   onOpenOptions(): void;
+  onOpenInstructions(): void;
   onChooseExercise(): void;
 }
 

@@ -8,7 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { calculateSetTotals, convertToMinutes } from '../../domain/progress/totals';
 import { DEFAULT_BODY_WEIGHT_KG } from '../../domain/training/calories';
@@ -21,6 +21,8 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { StatTile } from '../common/StatTile';
 
+const MIN_TILE_WIDTH = 100;
+
 interface Total {
   icon: LucideIcon;
   label: string;
@@ -31,6 +33,7 @@ interface Total {
 
 export function SummaryTotals({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { units, weightKg } = useProfileStore();
   const { reps, holdSeconds, volumeKg } = calculateSetTotals(session.sets);
   const volumeLabel = t('progress:totals.volume', { unit: t(`common:units.${units}`) });
@@ -44,7 +47,11 @@ export function SummaryTotals({ session }: { session: Session }): ReactElement {
     { icon: Heart, label: t('progress:totals.heartRate'), amount: session.avgHeartRate ?? 0, color: 'error' },
   ];
   const shownTotals = totals.filter((total) => total.amount > 0);
-  const cellStyle = [styles.cell, shownTotals.length === 4 && styles.halfWidthCell];
+  const cellStyle = [
+    styles.cell,
+    shownTotals.length === 4 && styles.halfWidthCell,
+    { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 1.6) },
+  ];
   return (
     <View style={styles.container}>
       <View style={styles.grid}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetVideoStore, useVideoActivityStore } from '../../store/setVideoStore';
 import { AppText } from '../common/AppText';
 
-/** Stays above Done, because the list of videos can be scrolled out of view. */
+/** Shown above Done, because the list of videos can be scrolled out of view. */
 export function UnsavedVideoWarning({ sessionId }: { sessionId: string }): ReactElement | null {
   const { t } = useTranslation();
   const videos = useSetVideoStore((state) => state.videos);

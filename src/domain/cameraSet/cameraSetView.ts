@@ -17,7 +17,7 @@ export interface CameraSetView {
   banner: Banner | null;
 }
 
-export type ViewAction = CameraSetEvent | { type: 'hide-banner' };
+type ViewAction = CameraSetEvent | { type: 'hide-banner' };
 
 export const INITIAL_VIEW: CameraSetView = {
   stage: 'framing',
@@ -26,6 +26,11 @@ export const INITIAL_VIEW: CameraSetView = {
   reps: [],
   banner: null,
 };
+
+/** Stays true while a set with a count is framed again after a pause. */
+export function hasSetStarted({ stage, count }: CameraSetView): boolean {
+  return stage === 'running' || count > 0;
+}
 
 /** Other banners stay until the state that they describe ends. */
 export function isTransientBanner({ kind }: Banner): boolean {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '../../services/ServicesContext';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 
 const AUTO_ADVANCE_SECONDS = 10;
@@ -12,7 +13,15 @@ interface AutoAdvance {
 
 /** Accepts the set in review after a countdown, so that the user need not walk to the phone. */
 export function useAutoAdvance(isEnabled: boolean): AutoAdvance {
+  const { screenReader } = useServices();
   const [remainingSeconds, setRemainingSeconds] = useState<number | null>(AUTO_ADVANCE_SECONDS);
+
+  // A screen reader's gestures are not touches, so nothing else would cancel the countdown.
+  useEffect(() => {
+    void screenReader.isEnabled().then((hasScreenReader) => {
+      if (hasScreenReader) setRemainingSeconds(null);
+    });
+  }, [screenReader]);
 
   useEffect(() => {
     if (!isEnabled || remainingSeconds === null) return;

@@ -5,26 +5,26 @@ import type { Utterance } from '../../services/SpeechQueue';
 import { useSettingsStore } from '../../store/settingsStore';
 import { requestVoiceLanguage } from '../../store/voiceStore';
 
-/** Returns a function that speaks in the app's language, unless the voice is muted or missing. */
+/** Returns a function that speaks in the app's language, or through a screen reader if the voice is muted or missing. */
 export function useCoachVoice(): (utterance: Utterance) => void {
-  const { speechQueue } = useServices();
+  const { screenReader, speechQueue } = useServices();
   return useCallback(
     (utterance) => {
-      if (!useSettingsStore.getState().voice) return;
-      const voiceLanguage = requestVoiceLanguage();
+      const voiceLanguage = useSettingsStore.getState().voice ? requestVoiceLanguage() : null;
       if (voiceLanguage !== null) speechQueue.enqueueUtterance(utterance, voiceLanguage);
+      else screenReader.announceText(utterance.text, { isQueued: utterance.kind !== 'count' });
     },
-    [speechQueue],
+    [screenReader, speechQueue],
   );
 }
 
-/** Speaks `text` in place of any other speech, once, on mount. */
-export function useAnnouncement(text: string): void {
+/** Speaks `text` once, replacing any other speech. */
+export function useSpeakOnMount(text: string): void {
   const { speechQueue } = useServices();
   const speakUtterance = useCoachVoice();
-  const announceText = useEffectEvent(() => {
+  const speakText = useEffectEvent(() => {
     speechQueue.clearQueue();
     speakUtterance({ kind: 'announcement', text });
   });
-  useEffect(() => announceText(), []);
+  useEffect(() => speakText(), []);
 }

@@ -18,7 +18,7 @@ export function FormCorrectionScreen({ route, navigation }: RootScreenProps<'For
       title={t('demonstration:correctionTitle')}
       subtitle={t(`catalogue:exercises.${exerciseId}.name`)}
       navigationButton="back"
-      footer={<Button label={t('demonstration:closeCorrection')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('demonstration:close')} onPress={() => navigation.goBack()} />}
     >
       <DemonstrationPlayer exerciseId={exerciseId} faultId={faultId} variant={variant} />
       {rule && <MistakeComparison rule={rule} variant={variant} onSelectVariant={setVariant} />}

@@ -22,6 +22,20 @@ test('leaves no workout open when closed before the first set', async () => {
   expect(screen.queryByText('Workout in progress')).toBeNull();
 });
 
+test('saves a count that was adjusted with a button', async () => {
+  await app.pressButton('Count one less');
+
+  await app.pressButton('Save set');
+
+  expect(screen.getByText('Last set: Squat, 9 reps')).toBeOnTheScreen();
+});
+
+test('demonstrates the current exercise', async () => {
+  await app.pressButton('How to do it');
+
+  expect(screen.getByLabelText('Demonstration of Squat with correct form')).toBeOnTheScreen();
+});
+
 describe('after the first set', () => {
   beforeEach(() => app.pressButton('Save set'));
 
@@ -64,9 +78,11 @@ describe('after the first set', () => {
     },
   );
 
-  test('keeps the screen awake until the workout ends', async () => {
+  test('keeps the screen awake', () => {
     expect(app.services.screenWakeLock.isHeld).toBe(true);
+  });
 
+  test('releases the wake lock when the workout ends', async () => {
     await app.pressButton('Close');
     await app.pressButton('Finish workout');
 
@@ -95,14 +111,20 @@ describe('after the first set', () => {
     ]);
   });
 
-  test('saves the open workout when the user starts another in its place', async () => {
-    await app.goBack();
-    await app.navigateTo('CameraSet', { exerciseId: 'plank' });
+  describe('when the user starts another workout in its place', () => {
+    beforeEach(async () => {
+      await app.goBack();
+      await app.navigateTo('CameraSet', { exerciseId: 'plank' });
+      await app.pressButton('Save it and start this one');
+    });
 
-    await app.pressButton('Save it and start this one');
+    test('saves the open workout', () => {
+      expect(getSessions()).toMatchObject([{ routineName: 'Legs' }]);
+    });
 
-    expect(getSessions()).toMatchObject([{ routineName: 'Legs' }]);
-    expect(screen.getByText('Plank')).toBeOnTheScreen();
+    test('opens the new workout', () => {
+      expect(screen.getByText('Plank')).toBeOnTheScreen();
+    });
   });
 
   test('saves a workout that was left open for a day', async () => {
