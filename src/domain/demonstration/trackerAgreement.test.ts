@@ -42,6 +42,14 @@ describe('correct form', () => {
   });
 });
 
+describe.each(['front', 'oblique', 'side'])('from the %s view', (view) => {
+  test.each(REP_EXERCISES)('$id counts correct reps without a fault', (exercise) => {
+    const result = trackSteps(exercise, [REST, { type: 'reps', repCount: 2 }, REST], { view });
+
+    expect(result).toMatchObject({ repCount: 2, faultIds: [] });
+  });
+});
+
 describe.each(EXERCISES)('mistakes of $id', (exercise) => {
   test.each(exercise.formRules)('$faultId is the top fault', ({ faultId, views }) => {
     const view = views.includes(exercise.placement.view) ? exercise.placement.view : views[0];
