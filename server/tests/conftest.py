@@ -97,7 +97,7 @@ async def redis(settings):
 
 
 @pytest.fixture(scope="session")
-async def transport(settings):
+async def asgi_transport(settings):
     async with run_app(settings) as app_transport:
         yield app_transport
 
@@ -136,18 +136,18 @@ def clock(time_machine):
 
 
 @pytest.fixture
-def client(transport, mail_sink):
+def client(asgi_transport, mail_sink):
     """An anonymous client."""
-    return Browser(transport, mail_sink)
+    return Browser(asgi_transport, mail_sink)
 
 
 @pytest.fixture
-def sign_in_flow(transport, client, mail_sink):
-    return SignInFlow(transport, client, mail_sink)
+def sign_in_flow(asgi_transport, client, mail_sink):
+    return SignInFlow(asgi_transport, client, mail_sink)
 
 
 @pytest.fixture
-def create_account(db_session, settings, transport):
+def create_account(db_session, settings, asgi_transport):
     async def insert_account(display_name, is_visible=True, is_moderator=False):
         email = f"{secrets.token_hex(6)}@example.com"
         user = User(email=email, display_name=display_name, is_visible=is_visible, is_superuser=is_moderator)
@@ -155,7 +155,7 @@ def create_account(db_session, settings, transport):
         await db_session.flush()
         token = await HashedTokenStrategy(db_session, settings, TokenAudience.APP).write_token(user)
         await db_session.commit()
-        return Account(transport, user.id, email, token)
+        return Account(asgi_transport, user.id, email, token)
 
     return insert_account
 
@@ -185,9 +185,9 @@ async def moderator(create_account):
 
 
 @pytest.fixture
-async def console(transport, mail_sink, moderator):
+async def console(asgi_transport, mail_sink, moderator):
     """The moderator's browser, signed in to the console."""
-    browser = Browser(transport, mail_sink)
+    browser = Browser(asgi_transport, mail_sink)
     await browser.confirm_email("/console/sign-in", moderator.email)
     return browser
 

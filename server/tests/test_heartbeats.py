@@ -25,14 +25,14 @@ async def skip_heartbeats(sent_messages):
 
 
 @pytest.fixture
-async def sent_messages(clock, monkeypatch, transport, sam):
+async def sent_messages(clock, monkeypatch, asgi_transport, sam):
     """The ASGI messages that the server sends on Sam's authenticated socket."""
     monkeypatch.setattr(connection, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
     received, sent = asyncio.Queue(), asyncio.Queue()
     received.put_nowait({"type": "websocket.connect"})
     received.put_nowait({"type": "websocket.receive", "text": create_authenticate_message(sam.token)})
     scope = {"type": "websocket", "path": "/api/v1/events", "query_string": b"", "headers": []}
-    route_task = asyncio.create_task(transport.app(scope, received.get, sent.put))
+    route_task = asyncio.create_task(asgi_transport.app(scope, received.get, sent.put))
     assert (await sent.get())["type"] == "websocket.accept"
     assert await receive_message(sent) == "ready"
     yield sent

@@ -38,8 +38,8 @@ async def test_a_request_is_logged_with_its_id_route_and_status(api_process):
     assert (entry["method"], entry["route"], entry["status"]) == ("GET", "get_profile", 401)
 
 
-async def test_no_address_code_or_token_is_logged(api_process, transport, mail_sink, sam):
-    sign_in_flow = SignInFlow(transport, api_process.client, mail_sink)
+async def test_no_address_code_or_token_is_logged(api_process, asgi_transport, mail_sink, sam):
+    sign_in_flow = SignInFlow(asgi_transport, api_process.client, mail_sink)
     signup_token = await sign_in_flow.receive_signup_token(EMAIL)
     session = (await sign_in_flow.submit_signup(signup_token, "Noah")).json()
     invite = await sam.create_invite()

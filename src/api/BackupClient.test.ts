@@ -1,7 +1,7 @@
 import {
   addSessions,
   createAccountFixture,
-  createPhoneServices,
+  createPhoneFakes,
   getAccountSession,
   launchApp,
   listSessionIds,
@@ -125,7 +125,7 @@ test('a session that one phone deletes while another is offline stays deleted', 
   await launchSignedIn(services, [session]);
   await waitForRecovery();
   await runAction(() => services.network.setOnline(false));
-  await launchSignedIn(createPhoneServices(server), [session]);
+  await launchSignedIn(createPhoneFakes(server), [session]);
   await runAction(() => deleteSession(session));
   await waitForRecovery();
 
@@ -231,7 +231,7 @@ test('a kill at any step of a restore loses nothing, and the next restore comple
   expect(diskStates.length).toBeGreaterThan(5);
 
   for (const diskState of [...diskStates]) {
-    const restartedServices = createPhoneServices(server, diskState);
+    const restartedServices = createPhoneFakes(server, diskState);
     await launchApp(restartedServices);
     expect(listSessionIds()).toEqual(expect.arrayContaining(['local', 'moved']));
     await restoreBackup(restartedServices);

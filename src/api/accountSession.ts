@@ -26,7 +26,7 @@ export interface AccountSession {
   /** Aborted when the session is closed. */
   signal: AbortSignal;
   /** Stops requests and persistence. What is stored stays. */
-  close(): void;
+  closeSession(): void;
 }
 
 interface AccountSessionState {
@@ -44,7 +44,7 @@ export const useAccountSessionStore = create<AccountSessionState>(() => ({
 export async function endAccountSession({ tokenStorage }: AccountServices): Promise<void> {
   const { session } = useAccountSessionStore.getState();
   session?.queryClient.getQueryCache().clear();
-  session?.close();
+  session?.closeSession();
   useBackupStatusStore.setState({ error: null });
   void useAccountStore.saveState(SIGNED_OUT_STATE);
   // A token that cannot be deleted is never read again, because its `userId` is gone.
@@ -86,7 +86,7 @@ export async function startAccountSession(
   configureMutationQueue(queryClient, { api, signal, onRejected: reportRejectedWrite });
   const stopPersistence = await startQueryPersistence(queryClient, userId);
 
-  function close(): void {
+  function closeSession(): void {
     stopPersistence();
     controller.abort();
     queryClient.unmount();
@@ -94,11 +94,11 @@ export async function startAccountSession(
     useAccountSessionStore.setState({ session: null, isServerReachable: true });
   }
 
-  useAccountSessionStore.getState().session?.close();
+  useAccountSessionStore.getState().session?.closeSession();
   if (profile) queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
   queryClient.mount();
   useAccountSessionStore.setState({
-    session: { userId, token, api, apiOptions, queryClient, signal, close },
+    session: { userId, token, api, apiOptions, queryClient, signal, closeSession },
   });
   resumeWrites(queryClient);
 }

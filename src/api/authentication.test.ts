@@ -2,7 +2,7 @@ import {
   addSessions,
   advanceTime,
   createAccountFixture,
-  createPhoneServices,
+  createPhoneFakes,
   getAccountSession,
   getToastMessage,
   launchApp,
@@ -48,7 +48,7 @@ test('keeps the token only in secure storage', async () => {
 test('ignores a token that an earlier installation left in the keychain', async () => {
   const { token } = server.database.createSession(sam);
 
-  await launchApp(createPhoneServices(server, { entries: [], token }));
+  await launchApp(createPhoneFakes(server, { entries: [], token }));
 
   expect(getAccountSession()).toBeNull();
 });
@@ -149,7 +149,7 @@ describe('deleteAccount', () => {
 
     const sessionCounts = [];
     for (const diskState of [...diskStates]) {
-      await launchApp(createPhoneServices(server, diskState));
+      await launchApp(createPhoneFakes(server, diskState));
       sessionCounts.push(listSessionIds().length);
     }
 
@@ -162,7 +162,7 @@ describe('deleteAccount', () => {
     await requestDeletion();
 
     for (const diskState of [...diskStates]) {
-      await launchApp(createPhoneServices(server, diskState));
+      await launchApp(createPhoneFakes(server, diskState));
       const isCloudErasePending = useCloudSyncStore.getState().pendingErase !== null;
       expect(isCloudErasePending).toBe(listSessionIds().length === 0);
     }

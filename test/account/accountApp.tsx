@@ -24,11 +24,11 @@ export function createAccountFixture() {
   const sam = server.database.createUser('sam@example.com', 'Sam');
   const alex = server.database.createUser('alex@example.com', 'Alex');
   server.database.addFriendship(sam, alex);
-  return { server, sam, alex, services: createPhoneServices(server) };
+  return { server, sam, alex, services: createPhoneFakes(server) };
 }
 
 /** `diskState` comes from `captureDiskState`. Without it, the app is newly installed. */
-export function createPhoneServices(server, diskState = { entries: [], token: null }) {
+export function createPhoneFakes(server, diskState = { entries: [], token: null }) {
   const services = createFakeServices();
   for (const [key, value] of diskState.entries) services.storage.valuesByKey.set(key, value);
   services.tokenStorage.token = diskState.token;

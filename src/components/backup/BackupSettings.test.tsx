@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   addSessions,
   createAccountFixture,
-  createPhoneServices,
+  createPhoneFakes,
   getToastMessage,
   listSessionIds,
   signInAs,
@@ -35,7 +35,7 @@ function createFile(text) {
 describe('without an account', () => {
   test('a file exported on one phone is imported on another', async () => {
     await pressButton('Export to a file');
-    const otherServices = createPhoneServices(server);
+    const otherServices = createPhoneFakes(server);
     otherServices.filePicker.file = createFile(services.sharing.sharedFiles[0].text);
     await launchScreen(otherServices, BackupSettings);
 

@@ -24,7 +24,7 @@ export function useAccountStartup(): boolean {
     startup
       .catch((error: unknown) => services.crashReporter.reportError(error, 'accountStartup'))
       .finally(() => setIsReady(true));
-    return () => useAccountSessionStore.getState().session?.close();
+    return () => useAccountSessionStore.getState().session?.closeSession();
   }, [services]);
 
   return isReady;

@@ -10,7 +10,7 @@ import { useAccountSession } from '../account/useAccountSession';
 import { useIsOffline } from '../account/useIsOffline';
 import { useIsForeground } from '../useIsForeground';
 
-export const BACKUP_DEBOUNCE_MS = 3000;
+const BACKUP_DEBOUNCE_MS = 3000;
 
 /** Backs up a Pro user's data after each change, and on returning to the app or the network. */
 export function useAutomaticBackup(): void {
