@@ -21,6 +21,7 @@ import { SetRow } from './SetRow';
 const INITIAL_ITEM_COUNT = 20;
 /** The mounted part of the list, in screen heights. */
 const WINDOW_SIZE = 5;
+const SCROLL_RETRY_DELAY_MS = 100;
 
 export function LogExerciseList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function LogExerciseList({ header }: { header: ReactElement }): ReactElem
   const actions = useLogActions();
   const listRef = useRef<FlatList<LogItem>>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [scrollRetryCount, setScrollRetryCount] = useState(0);
 
   const scrollToInvalidRow = useEffectEvent(() => {
     const setId = listInvalidRows(getValues()).at(0)?.setId;
@@ -39,7 +41,13 @@ export function LogExerciseList({ header }: { header: ReactElement }): ReactElem
   });
   useEffect(() => {
     if (submitCount > 0) scrollToInvalidRow();
-  }, [submitCount]);
+  }, [submitCount, scrollRetryCount]);
+
+  /** The list cannot scroll to a row that it has not measured, and each scroll to its end measures more. */
+  function retryScroll(): void {
+    listRef.current?.scrollToEnd({ animated: false });
+    setTimeout(() => setScrollRetryCount((count) => count + 1), SCROLL_RETRY_DELAY_MS);
+  }
 
   function selectExercise(exerciseId: ExerciseId): void {
     setIsPickerOpen(false);
@@ -112,9 +120,7 @@ export function LogExerciseList({ header }: { header: ReactElement }): ReactElem
           </StatusMessage>
         }
         ListFooterComponent={items.length > 0 ? <Button {...addButtonProps} variant="secondary" /> : null}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
+        onScrollToIndexFailed={retryScroll}
       />
       <ExercisePicker
         isOpen={isPickerOpen}
