@@ -63,6 +63,16 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
+test('uploads a session that full storage cannot hold', async () => {
+  await enableCloudSync(phone);
+  phone.storage.rejectsWrites = true;
+  void saveSession(createSession({ id: 'unstored' }));
+
+  await syncWithCloud(phone);
+
+  expect(await readCloudFiles()).toMatchObject([{ sessions: [{ id: 'from-phone' }, { id: 'unstored' }] }]);
+});
+
 test('uploads nothing until sync is switched on', async () => {
   await syncWithCloud(phone);
 
@@ -201,6 +211,20 @@ describe('while sync is on', () => {
       await syncWithCloud(phone);
 
       expect(listSessionIds()).toEqual(['after-erase']);
+    });
+
+    test('is not undone by a sync that was waiting for free storage', async () => {
+      await eraseAndSync(await installSyncedTablet());
+      await installSyncedTablet();
+      await hydrateStores(phone.storage);
+      phone.storage.rejectsWrites = true;
+      const sync = syncWithCloud(phone);
+      await jest.advanceTimersByTimeAsync(100);
+
+      await eraseLocalData(phone);
+      await sync;
+
+      expect(listSessionIds()).toEqual([]);
     });
 
     test('reaches the cloud after a restart if the device was offline', async () => {

@@ -9,7 +9,7 @@ import { serializeSnapshot } from '../../domain/sync/snapshotFile';
 import { CloudError, type CloudFile, type PlatformCloud } from '../../services/platformCloud';
 import type { Services } from '../../services/types';
 import { getDeviceId } from '../deviceStore';
-import { applySnapshot, createSnapshot } from '../snapshot';
+import { applySnapshot, createSnapshot, restoreSnapshot } from '../snapshot';
 import {
   eraseCloudFiles,
   getDeviceFileName,
@@ -47,7 +47,8 @@ async function applyCloudCopies(copies: readonly Snapshot[]): Promise<Snapshot> 
       await applySnapshot(createEraseMarker(erasedAt));
     await useCloudSyncStore.saveState({ erasedAt });
   }
-  await applySnapshot(mergeCloudCopies(copies, erasedAt));
+  // The user can erase all data while the writes above wait for free storage.
+  if (useCloudSyncStore.getState().isEnabled) await restoreSnapshot(mergeCloudCopies(copies, erasedAt));
   return { ...(await createSnapshot()), erasedAt };
 }
 
@@ -84,7 +85,7 @@ async function exchangeSnapshots(cloud: PlatformCloud): Promise<SyncProblem | nu
     fingerprint = createSyncFingerprint(files, ownFileName, merged);
   }
   if (files.some(({ isOverQuota }) => isOverQuota)) return 'full';
-  await useCloudSyncStore.saveState({
+  void useCloudSyncStore.saveState({
     syncedFingerprint: fingerprint,
     lastSyncedAt: new Date().toISOString(),
   });
