@@ -12,8 +12,8 @@ export function launchScreen(services, FirstScreen) {
     services,
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={FirstScreen} />
-      {Object.entries(SOCIAL_ROUTES).map(([name, { component }]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(SOCIAL_ROUTES).map(([name, { getComponent }]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>,
   );
