@@ -18,7 +18,7 @@ export interface FakeRequest<Body = unknown> {
   body: Body;
 }
 
-export interface FakeRoute {
+interface FakeRoute {
   pattern: RegExp;
   handleRequest(request: FakeRequest): unknown;
 }

@@ -48,10 +48,10 @@ export interface Overlay {
 }
 
 const FACE_LANDMARK_COUNT = 11;
-/** The face's radius is at least this fraction of the torso, because its landmarks bunch up in profile. */
+/** The face's radius is at least this fraction of the torso, because its landmarks overlap in profile. */
 const MIN_FACE_TO_TORSO_RATIO = 0.22;
 const FACE_RADIUS_SCALE = 1.3;
-/** The preview is ahead of the landmarks by the inference time, so the face is also predicted this far on. */
+/** The preview is ahead of the landmarks by the inference time, so the face is extrapolated to these times. */
 const FACE_PREDICTION_TIMES_MS = [60, 120];
 /** Half of the widest stroke. */
 const STROKE_CLEARANCE = 8;

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../dates';
 import type { SetVideo } from './setVideo';
 
 export interface Rectangle {
@@ -22,7 +23,7 @@ export const CANVAS_SIZE = { width: 360, height: 640 };
 /** Pixels per point in the exported file. */
 export const EXPORT_SCALE = 2;
 /** Later than the end of any video. The recorded duration is an estimate, so the last layers use this. */
-const OPEN_END_MS = 86_400_000;
+const OPEN_END_MS = MS_PER_DAY;
 
 /** A landscape recording is centred on the canvas, and the layers fill the space above and below it. */
 function getLayerBounds(kind: LayerContent['kind'], isLandscape: boolean): Rectangle {
