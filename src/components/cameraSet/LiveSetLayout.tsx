@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { applyOpacity } from '../../theme/themes';
@@ -38,9 +38,11 @@ export function LiveSetLayout({
   const insets = useSafeAreaInsets();
   const statusBarScrim = <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top }} />;
 
-  if (isLandscape)
+  if (isLandscape) {
+    // Equal margins clear a cutout on either side, in either layout direction.
+    const marginHorizontal = Math.max(insets.left, insets.right);
     return (
-      <SafeAreaView style={styles.column}>
+      <View style={[styles.column, { marginHorizontal, marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.topRow}>
           <View style={styles.headerColumn}>
             {header}
@@ -52,8 +54,9 @@ export function LiveSetLayout({
           {stage}
           <View style={[styles.actions, styles.cornerActions]}>{actions}</View>
         </View>
-      </SafeAreaView>
+      </View>
     );
+  }
 
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
   const actionRow = actions && <View style={styles.actions}>{actions}</View>;

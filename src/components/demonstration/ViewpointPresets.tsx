@@ -28,7 +28,12 @@ export function ViewpointPresets({ store }: { store: PlayerStore }): ReactElemen
         {isDefault ? (
           <>
             <Rotate3d size={16} color={colors.textSecondary} />
-            <AppText variant="caption" color="textSecondary" style={styles.hintText}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+              style={styles.hintText}
+            >
               {t('demonstration:controls.orbitHint')}
             </AppText>
           </>

@@ -30,6 +30,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         value={query}
         onChangeText={onChangeQuery}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.4}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

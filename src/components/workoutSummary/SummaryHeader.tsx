@@ -27,7 +27,13 @@ export function SummaryHeader({ session }: { session: Session }): ReactElement {
       ) : (
         <RingMeter fraction={formScore / 100} size={132} color={getScoreColorName(formScore)}>
           <View accessible style={styles.score}>
-            <AppText testID="average-form" variant="largeTitle" isNumeric isCentered>
+            <AppText
+              testID="average-form"
+              variant="largeTitle"
+              isNumeric
+              isCentered
+              maxFontSizeMultiplier={1}
+            >
               {formatNumber(formScore)}
             </AppText>
             <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>

@@ -46,7 +46,7 @@ export function SummaryTotals({ session }: { session: Session }): ReactElement {
     { icon: Hourglass, label: t('workoutSummary:holdTime'), amount: holdSeconds, formatAmount: formatClock },
     { icon: Heart, label: t('progress:totals.heartRate'), amount: session.avgHeartRate ?? 0, color: 'error' },
   ];
-  const shownTotals = totals.filter((total) => total.amount > 0);
+  const shownTotals = totals.filter((total) => Math.round(total.amount) > 0);
   const cellStyle = [
     styles.cell,
     shownTotals.length === 4 && styles.halfWidthCell,
@@ -61,7 +61,7 @@ export function SummaryTotals({ session }: { session: Session }): ReactElement {
           </View>
         ))}
       </View>
-      {weightKg === null && (
+      {weightKg === null && Math.round(session.calories) > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('workoutSummary:defaultBodyWeight', { weight: formatWeight(DEFAULT_BODY_WEIGHT_KG, units, 0) })}
         </AppText>

@@ -22,6 +22,15 @@ test('leaves no workout open when closed before the first set', async () => {
   expect(screen.queryByText('Workout in progress')).toBeNull();
 });
 
+test('leaves a free workout when its first exercise picker is closed', async () => {
+  await app.pressButton('Close');
+  await app.navigateTo('Workout', { plan: { items: [] } });
+
+  await app.pressButton('Close');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Tabs');
+});
+
 test('saves a count that was adjusted with a button', async () => {
   await app.pressButton('Count one less');
 

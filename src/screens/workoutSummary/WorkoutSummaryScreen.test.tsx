@@ -15,10 +15,11 @@ beforeEach(async () => {
   services = await setUpServices();
 });
 
-async function openSummary(setOverrides) {
+async function openSummary(setOverrides, sessionOverrides) {
   const session = createSession({
     id: SESSION_ID,
     sets: setOverrides.map((overrides) => createSetRecord(overrides)),
+    ...sessionOverrides,
   });
   await saveSession(session);
   const route = { name: 'WorkoutSummary', params: { sessionId: SESSION_ID } };
@@ -41,6 +42,12 @@ test('names the default body weight of the calorie estimate', async () => {
   await openSummary([{}]);
 
   expect(screen.getByText(/Calories are estimated for 70\skg/)).toBeOnTheScreen();
+});
+
+test('omits a total that rounds to 0', async () => {
+  await openSummary([{}], { calories: 0.4 });
+
+  expect(screen.queryByText('0')).toBeNull();
 });
 
 test('shows a new record', async () => {
