@@ -47,8 +47,7 @@ async function applyCloudCopies(copies: readonly Snapshot[]): Promise<Snapshot> 
       await applySnapshot(createEraseMarker(erasedAt));
     await useCloudSyncStore.saveState({ erasedAt });
   }
-  // The user can erase all data while the writes above wait for free storage.
-  if (useCloudSyncStore.getState().isEnabled) await restoreSnapshot(mergeCloudCopies(copies, erasedAt));
+  await restoreSnapshot(mergeCloudCopies(copies, erasedAt));
   return { ...(await createSnapshot()), erasedAt };
 }
 
