@@ -22,6 +22,28 @@ const IMPORT_ZONES = [
   { target: ['./src', './modules', './index.ts'], from: ['./dev', './test', './scripts'] },
 ];
 
+/** Props and properties whose value is shown or spoken. */
+const TEXT_NAME =
+  '/^(label|title|subtitle|overline|description|message|placeholder|aria-label|accessibilityHint)$|(Label|Title|Message)$/';
+const WORD_LITERAL = 'Literal[value=type(string)][value=/\\p{L}{2}/u]';
+const WORD_TEMPLATE = 'TemplateLiteral > TemplateElement[value.raw=/\\p{L}{2}/u]';
+const TEXT_PARENTS = [
+  `JSXAttribute[name.name=${TEXT_NAME}]`,
+  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
+  `JSXAttribute Property[key.name=${TEXT_NAME}]`,
+  `CallExpression[callee.name='showToast'] Property[key.name=${TEXT_NAME}]`,
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  'CallExpression:matches([callee.name=/Announcement$/], [callee.property.name=/^announceFor/])',
+];
+/** The cases that i18next/no-literal-string misses: one lowercase word, other scripts, and text outside JSX. */
+const LITERAL_TEXT_SELECTORS = [
+  'JSXText[value=/\\p{L}/u]',
+  ...TEXT_PARENTS.flatMap((parent) => [parent, `${parent} > ConditionalExpression`]).flatMap((parent) => [
+    `${parent} > ${WORD_LITERAL}`,
+    `${parent} > ${WORD_TEMPLATE}`,
+  ]),
+];
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -73,6 +95,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: "BinaryExpression > Literal[value='web']", message: 'Browser code belongs in dev/.' },
+        { selector: LITERAL_TEXT_SELECTORS.join(), message: 'User-facing text must come from i18next.' },
       ],
       'i18next/no-literal-string': [
         'error',

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { test, type Page } from '@playwright/test';
 
+import { assertControlsAreNamed } from './accessibility';
+
 const ANIMATION_SETTLE_MS = 900;
 /** A file of the export that shares the app's origin and runs none of its code. */
 const STATIC_FILE_URL = '/metadata.json';
@@ -84,10 +86,12 @@ export class AppDriver {
     return this.page.evaluate(() => formcue.history.useHistoryStore.getState().sessions);
   }
 
+  /** Also fails the scene if a visible control has no accessible name. */
   async saveScreenshot(name: string) {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.screenshot({
       path: path.join(process.env.SCREENSHOT_DIRECTORY, test.info().project.name, `${name}.png`),
     });
+    await assertControlsAreNamed(this.page);
   }
 }
