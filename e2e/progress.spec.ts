@@ -46,6 +46,19 @@ test('keeps a session from 00:55 at +05:30 on its date after travel west', async
   await expect(getSessionRows(app)).toHaveAccessibleName(/December 18/);
 });
 
+test('logs a workout for a missed day from the calendar', async ({ app }) => {
+  await addSessions(app, [createLiftSession('2027-01-04', 40)]);
+  await openProgress(app, 'history');
+  await app.getButton('Tuesday, January 5, no workout').click();
+
+  await app.getButton('Log a workout for this day').click();
+  await app.getButton('Squat').click();
+  await app.getButton('Finish').click();
+  await app.getButton('Done').click();
+
+  expect((await app.getSessions()).map(({ localDate }) => localDate)).toEqual(['2027-01-04', '2027-01-05']);
+});
+
 test.describe('with 500 kg logged by mistake', () => {
   test.beforeEach(async ({ app }) => {
     await addSessions(app, [createLiftSession('2027-01-04', 40), createLiftSession('2027-01-06', 500)]);

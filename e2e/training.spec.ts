@@ -73,6 +73,20 @@ test('a swipe deletes a logged set', async ({ app, page }) => {
   await expect(page.getByTestId('log-totals')).toContainText('2 sets');
 });
 
+test.describe('in Arabic', () => {
+  test.use({ locale: 'ar-EG' });
+
+  test('a swipe to the right deletes a logged set', async ({ app, page }) => {
+    await app.openApp();
+    await app.navigateTo('ManualLog', { exerciseId: 'squat' });
+    await app.pressButton('manualLog:addSet');
+
+    await dragElement(page, page.getByRole('checkbox').nth(1), { x: 200, y: 0 });
+
+    await expect(page.getByRole('checkbox')).toHaveCount(1);
+  });
+});
+
 test('acceptance: Pro gate, Routine Builder opens the paywall and then the builder', async ({
   app,
   page,
@@ -109,6 +123,15 @@ test('a link to the builder on a fresh install opens the paywall after onboardin
   await app.getButton('Skip quiz').click();
 
   await expect(app.getButton('Unlock Pro')).toBeVisible();
+});
+
+test('a user with an account goes from the disclaimer to sign-in', async ({ app, page }) => {
+  await app.launchApp();
+  await app.getButton('I already have an account').click();
+
+  await app.getButton('I understand and agree').click();
+
+  await expect(page.getByLabel('Email address')).toBeVisible();
 });
 
 test('a linked Pro program starts only after a purchase', async ({ app }) => {

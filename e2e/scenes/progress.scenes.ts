@@ -56,6 +56,10 @@ test('ten years of progress', async ({ app, page }) => {
   await scrollToElement(page.getByTestId('badge-first-step'), 'start');
   await app.saveScreenshot('progress-badges-ten-years');
   await openProgress(app, 'history');
+  await page.getByTestId('calendar-title').click();
+  await app.pressButton('progress:history.previousYear');
+  await app.saveScreenshot('progress-history-months');
+  await page.getByTestId('calendar-title').click();
   await app.pressButton('progress:history.previousMonth');
   await page.getByTestId('calendar-day-active').first().click();
   await scrollToElement(getSessionRows(app).first());
@@ -68,15 +72,21 @@ test('ten years of progress', async ({ app, page }) => {
   await app.saveScreenshot('year-review');
 });
 
-test('streak freeze', async ({ app }) => {
+test('streak freeze', async ({ app, page }) => {
   const today = getLocalDate(Date.now());
   const dates = createDateRange(addDays(today, -8), addDays(today, -2));
   await addSessions(
     app,
     dates.map((localDate) => createSession({ localDate })),
   );
+  await app.saveScreenshot('home-freeze-used');
   await openProgress(app, 'overview');
   await app.saveScreenshot('progress-freeze-used');
+  await openProgress(app, 'history');
+  if (today.endsWith('-01')) await app.pressButton('progress:history.previousMonth');
+  await page.getByTestId('calendar-day-frozen').click();
+  await scrollToElement(app.getButton(await app.translateKey('progress:history.logDay')));
+  await app.saveScreenshot('progress-missed-day');
 });
 
 test('progress of a new user', async ({ app }) => {
@@ -86,7 +96,7 @@ test('progress of a new user', async ({ app }) => {
   await app.saveScreenshot('progress-empty');
   const session = createSession({ sets: [8, 8, 40].map((reps) => createSetRecord({ reps, weightKg: 20 })) });
   await addSessions(app, [{ ...session, localDate: '2020-01-01' }]);
-  await app.saveScreenshot('progress-chart-no-points');
+  await app.saveScreenshot('progress-chart-old-point');
   await addSessions(app, [{ ...session, localDate: getLocalDate(Date.now()) }]);
   await app.saveScreenshot('progress-chart-one-point');
   await app.navigateTo('WorkoutSummary', { sessionId: session.id });

@@ -50,12 +50,15 @@ test('onboarding', async ({ app, page }) => {
   await app.saveScreenshot('home-first-day');
 });
 
-test('home', async ({ app }) => {
+test('home', async ({ app, page }) => {
   await app.openApp();
   await app.saveScreenshot('home-empty');
   await loadSampleHistory(app, 'three-months');
   await enrollInProgram(app, PROGRAM_ID, { currentDay: 7, startedAt: dayjs().endOf('day').toISOString() });
   await app.saveScreenshot('home');
+  await page.getByTestId('today-calories').evaluate((element) => element.scrollIntoView());
+  await app.saveScreenshot('home-activity');
+  await app.getButton(await app.translateKey('home:settings')).scrollIntoViewIfNeeded();
   await enrollInProgram(app, PROGRAM_ID, { currentDay: 18 });
   await app.saveScreenshot('home-program-finished');
   await denyCamera(app);

@@ -5,19 +5,15 @@ import { estimateDurationMinutes, listExerciseIds } from '../domain/training/pla
 import type { Program } from '../domain/training/programs/catalogue';
 import { joinDetails } from './format';
 
-/** Returns the estimated duration and the exercise count. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Returns the estimated duration and the exercise count. A line can break only between the two. */
 export function formatPlanSize(items: readonly PlannedSet[]): string {
-  return joinDetails([
+  const details = [
     i18next.t('common:amounts.minutes', { value: estimateDurationMinutes(items) }),
     i18next.t('programs:amounts.exercises', { count: listExerciseIds(items).length }),
-  ]);
-}
-
-export function formatProgramSchedule({ weekPhases, daysPerWeek }: Program): string {
-  return joinDetails([
-    i18next.t('programs:amounts.weeks', { count: weekPhases.length }),
-    i18next.t('programs:amounts.daysPerWeek', { count: daysPerWeek }),
-  ]);
+  ];
+  return joinDetails(details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)));
 }
 
 export function formatProgramEquipment({ equipment }: Program): string {

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RestoredRouteName } from '../store/directionReload';
-import { useOnboardingStore } from '../store/onboardingStore';
+import { useOnboardingStore, useSignInRequestStore } from '../store/onboardingStore';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -27,6 +27,12 @@ function createRestoredState(routeName?: RestoredRouteName | null): InitialState
   return routeName && routeName !== 'Tabs' ? { routes: [{ name: 'Tabs' }, { name: routeName }] } : undefined;
 }
 
+function openRequestedSignIn(): void {
+  if (!useSignInRequestStore.getState().isSignInRequested) return;
+  useSignInRequestStore.setState({ isSignInRequested: false });
+  navigationRef.navigate('SignIn');
+}
+
 export function RootNavigator({ restoredRouteName }: RootNavigatorProps): ReactElement {
   const { i18n } = useTranslation();
   const { colors, isDark } = useTheme();
@@ -39,9 +45,10 @@ export function RootNavigator({ restoredRouteName }: RootNavigatorProps): ReactE
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   const statusBar = <StatusBar style={isDark ? 'light' : 'dark'} />;
 
-  function clearLaunchTarget(): void {
+  function finishLaunch(): void {
     clearPendingUrl();
     setRestoredState(undefined);
+    openRequestedSignIn();
   }
 
   // Onboarding has its own container without linking, so that no link can bypass the disclaimer.
@@ -60,7 +67,7 @@ export function RootNavigator({ restoredRouteName }: RootNavigatorProps): ReactE
       direction={i18n.dir()}
       linking={{ ...linking, getInitialURL: () => pendingUrl }}
       initialState={restoredState}
-      onReady={clearLaunchTarget}
+      onReady={finishLaunch}
     >
       {statusBar}
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
+import { create } from 'zustand';
 
 import { quizAnswersSchema } from '../domain/training/quiz';
 import { createPersistedStore } from './persistence/createPersistedStore';
@@ -24,4 +25,13 @@ export async function applyRegionalUnit(): Promise<void> {
 
 export function finishOnboarding(): Promise<void> {
   return useOnboardingStore.saveState({ isFinished: true });
+}
+
+/** True from `finishOnboardingWithSignIn` until the main navigator has opened sign-in. */
+export const useSignInRequestStore = create(() => ({ isSignInRequested: false }));
+
+/** Omits the quiz, whose program would replace the one in the account's backup. */
+export function finishOnboardingWithSignIn(): Promise<void> {
+  useSignInRequestStore.setState({ isSignInRequested: true });
+  return finishOnboarding();
 }

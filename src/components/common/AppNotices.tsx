@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStorageStatusStore } from '../../store/persistence/storageStatusStore';
@@ -10,13 +10,14 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and a screen's footer button. */
+/** Clears the tab bar and a screen's footer button at the default text size. */
 const BOTTOM_OFFSET = 88;
 
 /** Shows storage problems and the current toast above every screen. */
 export function AppNotices(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const toast = useToastStore((state) => state.toast);
   const hasFailedWrite = useStorageStatusStore((status) => status.hasFailedWrite);
   const readProblem = useStorageStatusStore((status) => Object.values(status.readProblemsByKey).at(0));
@@ -35,12 +36,16 @@ export function AppNotices(): ReactElement {
   }
 
   return (
-    <View pointerEvents="box-none" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(1, fontScale) }]}
+    >
       {hasFailedWrite && (
-        <Notice icon={TriangleAlert} color="error" message={t('common:storage.writeFailed')} />
+        <Notice isFloating icon={TriangleAlert} color="error" message={t('common:storage.writeFailed')} />
       )}
       {readProblem && !isReadProblemDismissed && (
         <Notice
+          isFloating
           icon={TriangleAlert}
           color="warning"
           isAnnounced
@@ -50,6 +55,7 @@ export function AppNotices(): ReactElement {
       )}
       {toast && (
         <Notice
+          isFloating
           message={toast.message}
           action={toast.action && { label: toast.action.label, onPress: runToastAction }}
         />

@@ -18,6 +18,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Tells screen readers that a pressable row is the current choice. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -30,6 +32,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive,
+  isSelected,
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
@@ -63,6 +66,7 @@ export function ListRow({
     <PressableScale
       accessibilityLabel={[title, value].filter(Boolean).join(', ')}
       accessibilityHint={subtitle}
+      aria-selected={isSelected}
       onPress={onPress}
       style={styles.row}
     >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { ColorName } from '../../theme/themes';
+import { applyOpacity, type ColorName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
@@ -15,6 +15,8 @@ interface NoticeProps {
   color?: ColorName;
   /** Has the screen reader say `message`. The default is true only for an error. */
   isAnnounced?: boolean;
+  /** Separates the notice from the content that it covers. */
+  isFloating?: boolean;
   action?: { label: string; onPress(): void };
 }
 
@@ -24,13 +26,14 @@ export function Notice({
   icon: Icon,
   color = 'accent',
   isAnnounced = color === 'error',
+  isFloating,
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   useAnnouncement(isAnnounced ? message : undefined);
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, isFloating && styles.floating]}>
       {Icon && <Icon size={20} color={colors[color]} />}
       <AppText role="alert" variant="label" style={styles.message}>
         {message}
@@ -51,6 +54,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceElevated,
   },
+  floating: { borderColor: applyOpacity(colors.textSecondary, 0.5), boxShadow: '0 6px 24px #00000066' },
   message: { flex: 1, paddingVertical: spacing.md },
   action: { maxWidth: '45%', paddingHorizontal: spacing.sm, marginEnd: -spacing.sm },
 }));

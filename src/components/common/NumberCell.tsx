@@ -3,7 +3,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
-import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** One of several number fields in a row. It is too narrow for its error, which `NumberCellErrors` shows. */
@@ -28,14 +28,9 @@ interface NumberCellErrorsProps {
   style?: StyleProp<TextStyle>;
 }
 
-export function NumberCellErrors({ messages, style }: NumberCellErrorsProps): ReactElement | null {
+export function NumberCellErrors({ messages, style }: NumberCellErrorsProps): ReactElement {
   const distinctMessages = [...new Set(messages.filter(Boolean))];
-  if (distinctMessages.length === 0) return null;
-  return (
-    <AppText role="alert" variant="label" color="error" style={style}>
-      {distinctMessages.join('\n')}
-    </AppText>
-  );
+  return <ErrorText message={distinctMessages.join('\n')} style={style} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -46,5 +41,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.small,
     textAlign: 'center',
   },
-  invalid: { borderColor: colors.error },
+  // The width marks the field for users who cannot distinguish the colour.
+  invalid: { borderWidth: 2.5, borderColor: colors.error },
 }));

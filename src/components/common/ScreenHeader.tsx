@@ -9,6 +9,9 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header does not scroll, so larger text would leave too little height for the content. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -40,12 +43,17 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant={navigationButton ? 'heading' : 'largeTitle'} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={navigationButton ? 'heading' : 'largeTitle'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="label" color="textSecondary">
+          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}

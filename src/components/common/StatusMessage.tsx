@@ -8,7 +8,9 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
 interface StatusMessageProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
+  /** A picture, for a message without `icon`. */
+  artwork?: ReactNode;
   color?: ColorName;
   title: string;
   message: string;
@@ -17,10 +19,17 @@ interface StatusMessageProps {
 }
 
 /** An empty, error, offline or denied state. */
-export function StatusMessage({ icon, color, title, message, children }: StatusMessageProps): ReactElement {
+export function StatusMessage({
+  icon,
+  artwork,
+  color,
+  title,
+  message,
+  children,
+}: StatusMessageProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} color={color} size={72} />
+      {icon ? <IconTile icon={icon} color={color} size={72} /> : artwork}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>

@@ -7,6 +7,7 @@ import { radius, spacing, type FontWeight } from '../../theme/tokens';
 import { getFontStyle } from '../../theme/typography';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -65,11 +66,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="label" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
     </View>
   );
 }

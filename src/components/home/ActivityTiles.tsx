@@ -14,6 +14,7 @@ import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { WrappingRow } from '../common/WrappingRow';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 24;
@@ -31,7 +32,7 @@ export function ActivityTiles(): ReactElement {
   const today = useToday();
   const days = useDailyTotals(addDays(today, 1 - DAYS_PER_WEEK), today);
   return (
-    <View style={styles.row}>
+    <WrappingRow minItemWidth={80}>
       {METRICS.map(({ id, icon: Icon, color, getValue }) => {
         const values = days.map(getValue);
         const maxValue = Math.max(1, ...values);
@@ -70,12 +71,11 @@ export function ActivityTiles(): ReactElement {
           </Card>
         );
       })}
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },

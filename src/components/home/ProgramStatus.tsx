@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +6,9 @@ import { useCurrentProgram } from '../../hooks/programs/useCurrentProgram';
 import { useTodayWorkout } from '../../hooks/programs/useTodayWorkout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { InfoCard } from '../common/InfoCard';
 import { HeroCard } from '../programs/HeroCard';
+import { RestAdvice } from './RestAdvice';
 import { TodayWorkoutCard } from './TodayWorkoutCard';
-
-const ADVICE_APPEARANCE = {
-  trainedToday: { icon: CircleCheck, color: 'success' },
-  restDay: { icon: Moon, color: 'accent' },
-} as const;
 
 /** The next program day, the finished program, or the prompt to choose one. */
 export function ProgramStatus(): ReactElement {
@@ -28,13 +21,7 @@ export function ProgramStatus(): ReactElement {
     const { status } = todayWorkout;
     return (
       <>
-        {status !== 'due' && (
-          <InfoCard
-            {...ADVICE_APPEARANCE[status]}
-            title={t(`home:${status}.title`)}
-            message={t(`home:${status}.message`)}
-          />
-        )}
+        {status !== 'due' && <RestAdvice status={status} />}
         <TodayWorkoutCard {...todayWorkout} />
       </>
     );

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
 import { useManualLogDraftStore } from '../../store/manualLogDraftStore';
@@ -11,14 +11,12 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { PressableCard } from '../common/Card';
 import { IconTile } from '../common/IconTile';
-
-const MIN_ACTION_WIDTH = 136;
+import { WrappingRow } from '../common/WrappingRow';
 
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startWorkout = useStartWorkout();
-  const { fontScale } = useWindowDimensions();
   const hasDraft = useManualLogDraftStore((state) => state.draft !== null);
   const actions = [
     { label: t('home:freeWorkout'), icon: Camera, onPress: () => startWorkout({ items: [] }) },
@@ -29,26 +27,20 @@ export function QuickActions(): ReactElement {
     },
   ];
   return (
-    <View style={styles.row}>
+    <WrappingRow minItemWidth={136}>
       {actions.map(({ label, icon, onPress }) => (
-        <PressableCard
-          key={label}
-          accessibilityLabel={label}
-          onPress={onPress}
-          style={[styles.action, { minWidth: MIN_ACTION_WIDTH * fontScale }]}
-        >
+        <PressableCard key={label} accessibilityLabel={label} onPress={onPress} style={styles.action}>
           <IconTile icon={icon} />
           <AppText variant="label" weight="semibold" style={styles.label}>
             {label}
           </AppText>
         </PressableCard>
       ))}
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   label: { flex: 1 },
 });

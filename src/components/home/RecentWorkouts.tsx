@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getMonth } from '../../domain/progress/calendar';
+import { useToday } from '../../hooks/useToday';
 import { useHistoryStore } from '../../store/historyStore';
 import { spacing } from '../../theme/tokens';
 import { Section } from '../common/Section';
@@ -15,6 +17,7 @@ export function RecentWorkouts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sessions = useHistoryStore((history) => history.sessions);
+  const currentMonth = getMonth(useToday());
   if (sessions.length === 0) return <StarterExercises />;
   return (
     <Section title={t('home:recentWorkouts')}>
@@ -26,7 +29,7 @@ export function RecentWorkouts(): ReactElement {
             <SessionRow
               key={session.id}
               session={session}
-              isSelected={false}
+              isMonthShown={getMonth(session.localDate) !== currentMonth}
               onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
             />
           ))}

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { addDays, getMonth } from '../../domain/progress/calendar';
+import { addDays, getMonth, getYear } from '../../domain/progress/calendar';
 import type { CalendarSelection } from '../../hooks/progress/useHistoryList';
 import { useToday } from '../../hooks/useToday';
-import { formatMediumDate } from '../../i18n/formatProgress';
+import { formatDate } from '../../i18n/format';
 import { radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -30,7 +30,9 @@ export function DateField({ localDate, onChange }: DateFieldProps): ReactElement
     [today]: t('manualLog:date.today'),
     [addDays(today, -1)]: t('manualLog:date.yesterday'),
   };
-  const dateText = relativeNames[localDate] ?? formatMediumDate(localDate);
+  const year = getYear(localDate) === getYear(today) ? undefined : 'numeric';
+  const dateText =
+    relativeNames[localDate] ?? formatDate(localDate, { year, month: 'short', day: 'numeric' });
   const label = t('manualLog:date.label');
 
   function openCalendar(): void {

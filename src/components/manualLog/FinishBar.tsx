@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { calculateSetTotals } from '../../domain/progress/totals';
 import { parseSets, type ManualLogValues } from '../../domain/training/manualLog';
-import { formatWeight, joinDetails } from '../../i18n/format';
+import { formatWeight } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DetailList } from '../common/DetailList';
 
 interface FinishBarProps {
   label: string;
@@ -32,9 +33,7 @@ export function FinishBar({ label, onFinish }: FinishBarProps): ReactElement | n
     <View style={styles.bar}>
       <View accessible testID="log-totals" style={styles.totals}>
         <AppText variant="subheading">{t('common:amounts.sets', { count: sets.length })}</AppText>
-        <AppText variant="label" color="textSecondary">
-          {joinDetails(totals.filter((total) => total !== false))}
-        </AppText>
+        <DetailList details={totals.filter((total) => total !== false)} />
       </View>
       <Button label={label} onPress={onFinish} style={styles.button} />
     </View>

@@ -1,4 +1,3 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -12,8 +11,8 @@ import { useLogActions } from '../../hooks/manualLog/useLogActions';
 import { useLogItems, type LogItem } from '../../hooks/manualLog/useLogItems';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { StatusMessage } from '../common/StatusMessage';
 import { ExercisePicker } from '../exercises/ExercisePicker';
+import { FirstExercisePrompt } from '../exercises/FirstExercisePrompt';
 import { LogCardFooter, LogCardHeader, LogCardRow } from './LogExerciseCard';
 import { SetRow } from './SetRow';
 
@@ -111,13 +110,13 @@ export function LogExerciseList({ header }: { header: ReactElement }): ReactElem
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <StatusMessage
-            icon={NotebookPen}
+          <FirstExercisePrompt
             title={t('manualLog:empty.title')}
             message={t('manualLog:empty.message')}
+            onSelect={actions.addExercise}
           >
             <Button {...addButtonProps} />
-          </StatusMessage>
+          </FirstExercisePrompt>
         }
         ListFooterComponent={items.length > 0 ? <Button {...addButtonProps} variant="secondary" /> : null}
         onScrollToIndexFailed={retryScroll}

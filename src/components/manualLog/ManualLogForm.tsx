@@ -10,8 +10,9 @@ import { Screen } from '../common/Screen';
 import { Sheet } from '../common/Sheet';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { FinishBar } from './FinishBar';
-import { LogDetails, LogUnitSelector } from './LogDetails';
+import { LogDetails } from './LogDetails';
 import { LogExerciseList } from './LogExerciseList';
+import { LogUnitSelector } from './LogUnitSelector';
 
 interface ManualLogFormProps extends ManualLogOptions {
   onSaved(sessionId: string): void;

@@ -9,6 +9,7 @@ import { radius, textVariants } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { TextField } from '../common/TextField';
 import { UnitSelector } from '../common/UnitSelector';
+import { CalorieExample } from './CalorieExample';
 import { QuizStep, type QuizStepPosition } from './QuizStep';
 
 export function BodyWeightStep({
@@ -16,7 +17,7 @@ export function BodyWeightStep({
   ...position
 }: QuizStepPosition & { onContinue(): void }): ReactElement {
   const { t } = useTranslation();
-  const { text, unit, errorMessage, changeText, changeUnit, saveProfile } = useBodyWeightField();
+  const { text, unit, weightKg, errorMessage, changeText, changeUnit, saveProfile } = useBodyWeightField();
 
   function submitWeight(): void {
     if (!saveProfile()) return;
@@ -49,6 +50,7 @@ export function BodyWeightStep({
       <AppText variant="label" color="textSecondary">
         {t('onboarding:bodyWeight.hint', { weight: formatWeight(DEFAULT_BODY_WEIGHT_KG, unit, 0) })}
       </AppText>
+      <CalorieExample bodyWeightKg={weightKg} />
     </QuizStep>
   );
 }

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { quizAnswersSchema, type QuizAnswers } from '../../domain/training/quiz';
 import type { QuizStepName } from '../../navigation/params/trainingParams';
 import { useOnboardingStore } from '../../store/onboardingStore';
+import { useProfileStore } from '../../store/profileStore';
 import { BodyWeightStep } from './BodyWeightStep';
 import { QuestionStep } from './QuestionStep';
 import { SuggestionStep } from './SuggestionStep';
 
 const QUESTIONS = quizAnswersSchema.keyof().options;
-const STEP_COUNT = QUESTIONS.length + 1;
 
 const Stack = createNativeStackNavigator<Record<QuizStepName, undefined>>();
 
@@ -18,6 +18,10 @@ export function QuizNavigator({ onFinish }: { onFinish(): void }): ReactElement 
   const [answers, setAnswers] = useState<Partial<QuizAnswers>>(
     useOnboardingStore((state) => state.quizAnswers) ?? {},
   );
+  // Read once, so that the step stays in the quiz after it has stored a weight.
+  const [needsBodyWeight] = useState(() => useProfileStore.getState().weightKg === null);
+  const stepCount = QUESTIONS.length + (needsBodyWeight ? 1 : 0);
+  const stepAfterQuestions = needsBodyWeight ? 'bodyWeight' : 'suggestion';
   const completeAnswers = quizAnswersSchema.safeParse(answers).data;
 
   function finishQuiz(quizAnswers: QuizAnswers): void {
@@ -32,12 +36,12 @@ export function QuizNavigator({ onFinish }: { onFinish(): void }): ReactElement 
           {({ navigation }) => (
             <QuestionStep
               stepIndex={index}
-              stepCount={STEP_COUNT}
+              stepCount={stepCount}
               question={question}
               answers={answers}
               onChange={setAnswers}
               onSkip={onFinish}
-              onContinue={() => navigation.navigate(QUESTIONS.at(index + 1) ?? 'bodyWeight')}
+              onContinue={() => navigation.navigate(QUESTIONS.at(index + 1) ?? stepAfterQuestions)}
             />
           )}
         </Stack.Screen>
@@ -46,7 +50,7 @@ export function QuizNavigator({ onFinish }: { onFinish(): void }): ReactElement 
         {({ navigation }) => (
           <BodyWeightStep
             stepIndex={QUESTIONS.length}
-            stepCount={STEP_COUNT}
+            stepCount={stepCount}
             onContinue={() => navigation.navigate('suggestion')}
           />
         )}

@@ -8,8 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { Screen } from '../common/Screen';
-import { StepHeading } from './StepHeading';
+import { StepScreen } from './StepScreen';
 
 export interface QuizStepPosition {
   stepIndex: number;
@@ -42,37 +41,41 @@ export function QuizStep({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { BackIcon } = useDirectionalIcons();
-  return (
-    <Screen
-      footer={<Button label={t('common:actions.continue')} disabled={!canContinue} onPress={onContinue} />}
-    >
-      <View style={styles.header}>
-        <IconButton
-          icon={BackIcon}
-          accessibilityLabel={t('common:actions.back')}
-          onPress={() => navigation.goBack()}
-        />
-        <View
-          accessible
-          role="progressbar"
-          accessibilityLabel={t('onboarding:quiz.progress', { step: stepIndex + 1, total: stepCount })}
-          style={styles.progress}
-        >
-          {Array.from({ length: stepCount }, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.segment,
-                { backgroundColor: colors.accent, opacity: index <= stepIndex ? 1 : 0.18 },
-              ]}
-            />
-          ))}
-        </View>
-        <Button label={skipLabel} variant="text" isCompact onPress={onSkip} style={styles.skipButton} />
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon={BackIcon}
+        accessibilityLabel={t('common:actions.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View
+        accessible
+        role="progressbar"
+        accessibilityLabel={t('onboarding:quiz.progress', { step: stepIndex + 1, total: stepCount })}
+        style={styles.progress}
+      >
+        {Array.from({ length: stepCount }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.segment,
+              { backgroundColor: colors.accent, opacity: index <= stepIndex ? 1 : 0.18 },
+            ]}
+          />
+        ))}
       </View>
-      <StepHeading title={title} message={message} />
+      <Button label={skipLabel} variant="text" isCompact onPress={onSkip} style={styles.skipButton} />
+    </View>
+  );
+  return (
+    <StepScreen
+      header={header}
+      title={title}
+      message={message}
+      action={<Button label={t('common:actions.continue')} disabled={!canContinue} onPress={onContinue} />}
+    >
       {children}
-    </Screen>
+    </StepScreen>
   );
 }
 

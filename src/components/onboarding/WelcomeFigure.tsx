@@ -83,7 +83,7 @@ export function WelcomeFigure(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, width: '100%', maxWidth: 520, minHeight: 240, alignSelf: 'center' },
+  container: { flex: 1, width: '100%', maxWidth: 520, minHeight: 200, alignSelf: 'center' },
   fill: { flex: 1 },
   // The figure is not mirrored in a right-to-left layout, so the counter is not either.
   counterPosition: { position: 'absolute', top: '6%', width: '100%', direction: 'ltr' },

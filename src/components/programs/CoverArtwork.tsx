@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
@@ -13,9 +14,10 @@ interface CoverArtworkProps {
 }
 
 export function CoverArtwork({ exerciseId, size, color }: CoverArtworkProps): ReactElement {
+  const { i18n } = useTranslation();
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>
-      <FigureBackdrop color={color} />
+      <FigureBackdrop color={color} isMirrored={i18n.dir() === 'rtl'} />
       <ExerciseArtwork exerciseId={exerciseId} width="90%" height="90%" />
     </View>
   );

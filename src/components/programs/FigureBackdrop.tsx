@@ -5,12 +5,21 @@ import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg'
 import type { ColorName } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 
+interface FigureBackdropProps {
+  color?: ColorName;
+  /** Puts the arc on the left. */
+  isMirrored?: boolean;
+}
+
 /** A glow and the joint-angle arc. It fills its parent, behind the figure. */
-export function FigureBackdrop({ color = 'accent' }: { color?: ColorName }): ReactElement {
+export function FigureBackdrop({ color = 'accent', isMirrored }: FigureBackdropProps): ReactElement {
   const tint = useTheme().colors[color];
   const gradientId = useId();
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View
+      pointerEvents="none"
+      style={[StyleSheet.absoluteFill, isMirrored && { transform: [{ scaleX: -1 }] }]}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 100 100" fill="none">
         <Defs>
           <RadialGradient id={gradientId}>

@@ -1,8 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ExerciseId } from '../../domain/exercises/catalogue';
+import { clampValue } from '../../domain/math';
 import { applyOpacity, type ColorName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -10,9 +12,12 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CoverArtwork } from './CoverArtwork';
 
+const MIN_ARTWORK_SIZE = 112;
 const MAX_ARTWORK_SIZE = 160;
-/** The part of the window's width that the padding and the title need. */
-const RESERVED_WIDTH = 204;
+/** The part of the card's width that the padding and the title need. */
+const RESERVED_WIDTH = 198;
+/** Below this card width, at the default text size, the title is smaller. */
+const REGULAR_MIN_WIDTH = 340;
 
 interface HeroCardProps {
   /** A short label above the title. */
@@ -34,14 +39,18 @@ export function HeroCard({
   children,
 }: HeroCardProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width - RESERVED_WIDTH) / Math.max(1, fontScale);
+  const isRtl = useTranslation().i18n.dir() === 'rtl';
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
+  const isCompact = width / fontScale < REGULAR_MIN_WIDTH;
+  const artworkSize =
+    clampValue(width - RESERVED_WIDTH, MIN_ARTWORK_SIZE, MAX_ARTWORK_SIZE) / Math.max(1, fontScale);
   return (
-    <Card style={styles.card}>
+    <Card onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.card}>
       <LinearGradient
         colors={[applyOpacity(colors[color], 0), applyOpacity(colors[color], 0.07)]}
-        start={{ x: 0.3, y: 0.7 }}
-        end={{ x: 1, y: 0 }}
+        start={{ x: isRtl ? 0.7 : 0.3, y: 0.7 }}
+        end={{ x: isRtl ? 0 : 1, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.header}>
@@ -49,7 +58,12 @@ export function HeroCard({
           <AppText variant="label" weight="semibold" color={color}>
             {overline}
           </AppText>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            weight="bold"
+            maxFontSizeMultiplier={1.7}
+          >
             {title}
           </AppText>
           {details}

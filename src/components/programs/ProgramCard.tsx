@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Program } from '../../domain/training/programs/catalogue';
-import { formatProgramEquipment, formatProgramSchedule } from '../../i18n/formatPlan';
+import { formatProgramEquipment } from '../../i18n/formatPlan';
 import { spacing } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { PressableCard } from '../common/Card';
+import { DetailList } from '../common/DetailList';
 import { CoverArtwork } from './CoverArtwork';
 import { getProgramColorName } from './goalAppearance';
 import { LevelIndicator } from './LevelIndicator';
@@ -27,9 +28,13 @@ interface ProgramCardProps {
 export function ProgramCard({ program, isSelected, onPress, children }: ProgramCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const title = t(`programs:catalogue.${program.id}.title`);
-  const details = [formatProgramSchedule(program), formatProgramEquipment(program)];
+  const details = [
+    t('programs:amounts.weeks', { count: program.weekPhases.length }),
+    t('programs:amounts.daysPerWeek', { count: program.daysPerWeek }),
+    formatProgramEquipment(program),
+  ];
   const hints = [
     ...details,
     t(`programs:levels.${program.level}`),
@@ -46,15 +51,13 @@ export function ProgramCard({ program, isSelected, onPress, children }: ProgramC
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="subheading">{title}</AppText>
-          <AppText variant="label" color="textSecondary">
-            {details.join('\n')}
-          </AppText>
+          <DetailList details={details} />
           <LevelIndicator program={program} />
         </View>
         <View style={styles.artwork}>
           <CoverArtwork
             exerciseId={program.coverExerciseId}
-            size={Math.min(MAX_ARTWORK_SIZE, width - RESERVED_WIDTH)}
+            size={Math.min(MAX_ARTWORK_SIZE, width - RESERVED_WIDTH) / Math.max(1, fontScale)}
             color={getProgramColorName(program)}
           />
         </View>

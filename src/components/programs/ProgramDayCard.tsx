@@ -47,7 +47,7 @@ export function ProgramDayCard({
     <Card style={[styles.card, status === 'next' && styles.nextCard]}>
       <PressableScale
         accessibilityLabel={t('programs:day.label', { number: day.index + 1, name })}
-        accessibilityHint={subtitle}
+        accessibilityHint={status === 'next' ? [t('home:workout.next'), subtitle].join(', ') : subtitle}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
@@ -72,6 +72,11 @@ export function ProgramDayCard({
           )}
         </View>
         <View style={styles.text}>
+          {status === 'next' && (
+            <AppText variant="caption" weight="semibold" color="accent">
+              {t('home:workout.next')}
+            </AppText>
+          )}
           <AppText weight="semibold">{name}</AppText>
           <AppText variant="label" color="textSecondary">
             {subtitle}

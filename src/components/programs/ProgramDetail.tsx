@@ -8,8 +8,9 @@ import type { Program } from '../../domain/training/programs/catalogue';
 import { useCurrentProgram } from '../../hooks/programs/useCurrentProgram';
 import { useTodayWorkout } from '../../hooks/programs/useTodayWorkout';
 import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
-import { spacing } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
+import { Columns } from '../common/Columns';
 import { InfoCard } from '../common/InfoCard';
 import { DifficultyNotice } from './DifficultyNotice';
 import { EnrollButton } from './EnrollButton';
@@ -19,41 +20,74 @@ import { ProgramProgress } from './ProgramProgress';
 import { ProgramSchedule } from './ProgramSchedule';
 import { ProgramStats } from './ProgramStats';
 
+interface ProgramDetailProps {
+  program: Program;
+  /** Puts the day list beside the overview. */
+  hasColumns?: boolean;
+}
+
 /** A program's overview and day list above its main action. It fills a screen or a tablet's detail pane. */
-export function ProgramDetail({ program }: { program: Program }): ReactElement {
+export function ProgramDetail({ program, hasColumns }: ProgramDetailProps): ReactElement {
   const { t } = useTranslation();
   const startWorkout = useStartWorkout();
   const todayWorkout = useTodayWorkout();
   const current = useCurrentProgram();
   const enrolled = current?.program === program ? current : undefined;
   const nextWorkout = enrolled && todayWorkout;
+  const overview = (
+    <>
+      {' '}
+      <ProgramHero program={program}>{enrolled && <ProgramProgress {...enrolled} />}</ProgramHero>
+      {nextWorkout ? (
+        <DifficultyNotice enrollment={enrolled.enrollment} />
+      ) : (
+        <ProgramStats program={program} />
+      )}
+    </>
+  );
+  const schedule = (
+    <ProgramSchedule
+      key={enrolled?.enrollment.currentDay}
+      program={program}
+      enrollment={enrolled?.enrollment}
+    />
+  );
+  const tipAndActions = (
+    <>
+      {' '}
+      <InfoCard
+        icon={Lightbulb}
+        color="warning"
+        title={t('programs:tipTitle')}
+        message={t(`programs:catalogue.${program.id}.tip`)}
+      />
+      {enrolled && (
+        <View style={styles.actions}>
+          {nextWorkout && nextWorkout.day.index > 0 && <EnrollButton program={program} variant="secondary" />}
+          <LeaveProgramButton />
+        </View>
+      )}
+    </>
+  );
   return (
     <View testID="program-detail" style={styles.container}>
       <ScrollView contentContainerStyle={styles.content}>
-        <ProgramHero program={program}>{enrolled && <ProgramProgress {...enrolled} />}</ProgramHero>
-        {nextWorkout ? (
-          <DifficultyNotice enrollment={enrolled.enrollment} />
+        {hasColumns ? (
+          <Columns
+            start={
+              <>
+                {overview}
+                {tipAndActions}
+              </>
+            }
+            end={schedule}
+          />
         ) : (
-          <ProgramStats program={program} />
-        )}
-        <ProgramSchedule
-          key={enrolled?.enrollment.currentDay}
-          program={program}
-          enrollment={enrolled?.enrollment}
-        />
-        <InfoCard
-          icon={Lightbulb}
-          color="warning"
-          title={t('programs:tipTitle')}
-          message={t(`programs:catalogue.${program.id}.tip`)}
-        />
-        {enrolled && (
-          <View style={styles.actions}>
-            {nextWorkout && nextWorkout.day.index > 0 && (
-              <EnrollButton program={program} variant="secondary" />
-            )}
-            <LeaveProgramButton />
-          </View>
+          <>
+            {overview}
+            {schedule}
+            {tipAndActions}
+          </>
         )}
       </ScrollView>
       <View style={styles.footer}>
@@ -75,5 +109,11 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   actions: { gap: spacing.sm },
-  footer: { padding: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+  },
 });

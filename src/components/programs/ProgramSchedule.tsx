@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { createDayPlan, selectProgramSessions } from '../../domain/training/enrollment';
 import type { Enrollment } from '../../domain/training/plan';
 import type { Program } from '../../domain/training/programs/catalogue';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
+import { useDirectionalIcons } from '../../hooks/useDirectionalIcons';
 import { useHistoryStore } from '../../store/historyStore';
 import { spacing } from '../../theme/tokens';
-import { useDirectionalIcons } from '../../hooks/useDirectionalIcons';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ProgramDayCard, type ProgramDayStatus } from './ProgramDayCard';
@@ -26,6 +27,8 @@ export function ProgramSchedule({ program, enrollment }: ProgramScheduleProps): 
   const nextDayIndex = enrollment?.currentDay ?? 0;
   const weekCount = program.weekPhases.length;
   const [weekIndex, setWeekIndex] = useState(program.days.at(nextDayIndex)?.weekIndex ?? weekCount - 1);
+  const weekTitle = t('programs:progress.week', { week: weekIndex + 1, total: weekCount });
+  useChangeAnnouncement(weekTitle);
 
   function getStatus(dayIndex: number): ProgramDayStatus {
     if (!enrollment) return 'preview';
@@ -39,9 +42,9 @@ export function ProgramSchedule({ program, enrollment }: ProgramScheduleProps): 
   return (
     <View style={styles.schedule}>
       <View style={styles.header}>
-        <View accessible accessibilityLiveRegion="polite" style={styles.title}>
+        <View accessible style={styles.title}>
           <AppText role="heading" variant="subheading">
-            {t('programs:progress.week', { week: weekIndex + 1, total: weekCount })}
+            {weekTitle}
           </AppText>
           <AppText variant="label" color="textSecondary">
             {t(`programs:phases.${program.weekPhases[weekIndex]}`)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
 
 import type { MuscleId } from '../../domain/exercises/types';
@@ -15,6 +15,7 @@ import { MUSCLES_BY_REGION } from './bodyRegions';
 const MUSCLE_COLOR = '#EF4444';
 const LISTED_MUSCLE_COUNT = 5;
 const BODY_SCALE = 0.48;
+const MIN_LEGEND_WIDTH = 84;
 
 function getLoadColor(fraction: number): string {
   return applyOpacity(MUSCLE_COLOR, 0.35 + 0.65 * fraction);
@@ -24,6 +25,7 @@ function getLoadColor(fraction: number): string {
 export function MuscleMap({ sets }: { sets: readonly Pick<SetRecord, 'exerciseId'>[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const loads = calculateMuscleLoads(sets);
   const names = loads.map(({ muscleId }) => t(`catalogue:muscles.${muscleId}`));
   const summary =
@@ -46,7 +48,7 @@ export function MuscleMap({ sets }: { sets: readonly Pick<SetRecord, 'exerciseId
         <Body data={regions} side="front" scale={BODY_SCALE} border="none" />
         <Body data={regions} side="back" scale={BODY_SCALE} border="none" />
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
         {loads.length === 0 && (
           <AppText variant="label" color="textSecondary">
             {summary}
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   bodies: { flexDirection: 'row' },
-  legend: { flexGrow: 1, flexBasis: 84, gap: spacing.md },
+  legend: { flexGrow: 1, gap: spacing.md },
   muscle: { gap: spacing.xs },
   bar: { height: 4, borderRadius: radius.full },
 });

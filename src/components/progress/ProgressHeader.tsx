@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle }
 
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useStreak } from '../../hooks/progress/useStreak';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -14,8 +15,8 @@ import { LevelRing } from './LevelRing';
 import { LevelSheet } from './LevelSheet';
 import { StreakSheet } from './StreakSheet';
 
-/** Below this window width, only compact tiles fit side by side. */
-const REGULAR_MIN_WIDTH = 375;
+/** At the default text size. Two tiles of this width fit a 320 pt screen. */
+const MIN_TILE_WIDTH = 128;
 
 interface HeaderTileProps {
   testID: string;
@@ -49,9 +50,10 @@ export function ProgressHeader(): ReactElement {
   const streak = useStreak();
   const [openSheet, setOpenSheet] = useState<'level' | 'streak' | null>(null);
   const isTablet = useIsTablet();
-  const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   const iconSize = isCompact ? 30 : 40;
-  const tileStyle = [styles.tile, isCompact && styles.compactTile, isTablet && styles.tabletTile];
+  const tileStyle = [styles.tile, isCompact && styles.compactTile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
   return (
     <View style={[styles.row, isTablet && styles.tabletRow]}>
       <HeaderTile
@@ -83,6 +85,5 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
   compactTile: { gap: 6, paddingHorizontal: spacing.sm },
   tabletRow: { gap: spacing.lg },
-  tabletTile: { flexBasis: 0 },
   text: { flexShrink: 1 },
 });

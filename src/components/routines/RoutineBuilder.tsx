@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +13,13 @@ import { useRoutineForm } from '../../hooks/routines/useRoutineForm';
 import { formatPlanSize } from '../../i18n/formatPlan';
 import { hideToast } from '../../store/toastStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
 import { Screen } from '../common/Screen';
-import { StatusMessage } from '../common/StatusMessage';
 import { TextField } from '../common/TextField';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { ExercisePicker } from '../exercises/ExercisePicker';
+import { FirstExercisePrompt } from '../exercises/FirstExercisePrompt';
 import { RoutineRow } from './RoutineRow';
 
 export function RoutineBuilder({ original }: { original: Routine | undefined }): ReactElement {
@@ -52,11 +51,7 @@ export function RoutineBuilder({ original }: { original: Routine | undefined }):
       isScrollable={false}
       footer={
         <>
-          {form.rowsErrorMessage !== undefined && (
-            <AppText role="alert" variant="label" color="error" isCentered>
-              {form.rowsErrorMessage}
-            </AppText>
-          )}
+          <ErrorText message={form.rowsErrorMessage} style={styles.error} />
           <Button label={t('routines:builder.save')} onPress={form.submitRoutine} />
         </>
       }
@@ -73,13 +68,13 @@ export function RoutineBuilder({ original }: { original: Routine | undefined }):
           returnKeyType="done"
         />
         {rows.length === 0 ? (
-          <StatusMessage
-            icon={ListPlus}
+          <FirstExercisePrompt
             title={t('routines:builder.empty.title')}
             message={t('routines:builder.empty.message')}
+            onSelect={form.addExercise}
           >
             {addButton}
-          </StatusMessage>
+          </FirstExercisePrompt>
         ) : (
           <>
             <Sortable.Grid
@@ -127,4 +122,5 @@ export function RoutineBuilder({ original }: { original: Routine | undefined }):
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+  error: { textAlign: 'center' },
 });

@@ -25,6 +25,7 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MenuSheet } from '../common/MenuSheet';
 import { NumberCell, NumberCellErrors } from '../common/NumberCell';
+import { WrappingRow } from '../common/WrappingRow';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 
 interface RoutineRowProps {
@@ -75,7 +76,7 @@ export function RoutineRow({ row, index, isLast, isSubmitted, actions }: Routine
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
-      <View style={styles.fields}>
+      <WrappingRow minItemWidth={76}>
         {ROUTINE_ROW_FIELDS.map((field) => (
           <NumberCell
             key={field}
@@ -86,7 +87,7 @@ export function RoutineRow({ row, index, isLast, isSubmitted, actions }: Routine
             onChangeText={(text) => actions.updateRow(row.id, { [field]: text })}
           />
         ))}
-      </View>
+      </WrappingRow>
       <NumberCellErrors messages={ROUTINE_ROW_FIELDS.map(getErrorMessage)} />
       <MenuSheet
         isOpen={isMenuOpen}
@@ -122,5 +123,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginStart: -spacing.md, marginEnd: -spacing.xs },
   handle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1, marginStart: spacing.md },
-  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 });

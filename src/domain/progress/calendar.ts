@@ -2,6 +2,7 @@
 const MS_PER_DAY = 86_400_000;
 
 export const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function convertToEpochDay(date: string): number {
@@ -42,4 +43,12 @@ export function getMonth(date: string): string {
 /** Returns YYYY. */
 export function getYear(date: string): string {
   return date.slice(0, 4);
+}
+
+/** Returns each YYYY-MM of `year`. */
+export function listMonths(year: string): string[] {
+  return Array.from(
+    { length: MONTHS_PER_YEAR },
+    (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`,
+  );
 }

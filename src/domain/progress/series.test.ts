@@ -1,5 +1,5 @@
 import { createSetRecord } from '../../../test/createSession';
-import { createSeries, filterEntriesByRange } from './series';
+import { createSeries, filterEntriesByRange, selectDefaultRange } from './series';
 
 function createEntry(date, set = {}) {
   return { date, sets: [createSetRecord(set)] };
@@ -33,4 +33,15 @@ test('limits a month to the last 30 days', () => {
   const entries = [createEntry('2026-12-08'), createEntry('2026-12-09')];
 
   expect(filterEntriesByRange(entries, 'month', '2027-01-08')).toEqual([entries[1]]);
+});
+
+test.each([
+  [['2027-01-08'], 'quarter'],
+  [['2020-01-01', '2026-12-01', '2027-01-08'], 'quarter'],
+  [['2026-06-01', '2027-01-08', '2027-01-08'], 'year'],
+  [['2020-01-01'], 'all'],
+])('the default range for the dates %j is %s', (dates, expectedRange) => {
+  const entries = dates.map((date) => createEntry(date));
+
+  expect(selectDefaultRange(entries, '2027-01-08')).toBe(expectedRange);
 });

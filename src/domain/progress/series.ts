@@ -44,6 +44,13 @@ export function filterEntriesByRange(
   return entries.filter((entry) => entry.date >= fromDate);
 }
 
+/** Returns the shortest range, from a quarter up, that holds the last two dates of `entries`. */
+export function selectDefaultRange(entries: readonly ExerciseEntry[], today: string): ChartRange {
+  const [requiredDate = today] = [...new Set(entries.map((entry) => entry.date))].slice(-2);
+  if (requiredDate >= addDays(today, -RANGE_DAY_COUNTS.quarter)) return 'quarter';
+  return requiredDate >= addDays(today, -RANGE_DAY_COUNTS.year) ? 'year' : 'all';
+}
+
 /** Returns one point for each date of `entries` that has a value for `metric`. */
 export function createSeries(entries: readonly ExerciseEntry[], metric: ChartMetric): SeriesPoint[] {
   return [...groupItems(entries, (entry) => entry.date)].flatMap(([date, dateEntries]) => {

@@ -65,11 +65,14 @@ export function findUnfinishedDraft(): ManualLogValues | null {
   return isFinished ? null : draft;
 }
 
-/** Returns the unfinished draft or an empty log, with `exerciseId` added unless it is already there. */
-export function createNewLogValues(exerciseId: ExerciseId | undefined): ManualLogValues {
+/** Returns the unfinished draft or an empty log for `localDate`, with `exerciseId` added if it is missing. */
+export function createNewLogValues(
+  exerciseId: ExerciseId | undefined,
+  localDate = getLocalDate(Date.now()),
+): ManualLogValues {
   const values: ManualLogValues = findUnfinishedDraft() ?? {
     sessionId: createId(),
-    localDate: getLocalDate(Date.now()),
+    localDate,
     unit: useProfileStore.getState().units,
     durationMinutes: '',
     exercises: [],

@@ -23,6 +23,8 @@ export interface ManualLogOptions {
   /** The session to edit. Without it the form logs a new one. */
   original?: Session;
   initialExerciseId?: ExerciseId;
+  /** YYYY-MM-DD. The default is today. */
+  initialDate?: string;
 }
 
 interface ManualLog {
@@ -51,11 +53,11 @@ async function storeLog(values: ManualLogValues, original: Session | undefined):
   await clearDraft(values.sessionId);
 }
 
-export function useManualLog({ original, initialExerciseId }: ManualLogOptions): ManualLog {
+export function useManualLog({ original, initialExerciseId, initialDate }: ManualLogOptions): ManualLog {
   const isNew = original === undefined;
   const [isRestored] = useState(() => isNew && findUnfinishedDraft() !== null);
   const [defaultValues] = useState(() =>
-    original ? createValuesFromSession(original) : createNewLogValues(initialExerciseId),
+    original ? createValuesFromSession(original) : createNewLogValues(initialExerciseId, initialDate),
   );
   const form = useForm<ManualLogValues>({ defaultValues });
   const [isSaved, setIsSaved] = useState(false);

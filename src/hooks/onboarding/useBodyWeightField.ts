@@ -11,6 +11,8 @@ import { updateProfile, useProfileStore } from '../../store/profileStore';
 interface BodyWeightField {
   text: string;
   unit: WeightUnit;
+  /** Null while the text is blank or invalid. */
+  weightKg: number | null;
   errorMessage: string | undefined;
   changeText(text: string): void;
   changeUnit(unit: WeightUnit): void;
@@ -24,6 +26,7 @@ export function useBodyWeightField(): BodyWeightField {
   const [input, setInput] = useState(() => formatWeightInput(profile.weightKg, unit));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const limits = convertWeightLimits(BODY_WEIGHT_KG_LIMITS, unit);
+  const weightKg = parseWeightInput(input, unit, BODY_WEIGHT_KG_LIMITS);
   const { error } = parseNumber(input.text, limits);
   const errorMessage = error === 'empty' ? undefined : formatNumberError(error, limits);
 
@@ -36,7 +39,6 @@ export function useBodyWeightField(): BodyWeightField {
   function saveProfile(): boolean {
     setIsSubmitted(true);
     if (errorMessage !== undefined) return false;
-    const weightKg = parseWeightInput(input, unit, BODY_WEIGHT_KG_LIMITS);
     if (weightKg !== profile.weightKg) void updateProfile({ weightKg });
     return true;
   }
@@ -44,6 +46,7 @@ export function useBodyWeightField(): BodyWeightField {
   return {
     text: input.text,
     unit,
+    weightKg,
     errorMessage: isSubmitted ? errorMessage : undefined,
     changeText: (text) => setInput({ ...input, text }),
     changeUnit,

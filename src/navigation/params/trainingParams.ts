@@ -2,8 +2,8 @@ import type { ExerciseId } from '../../domain/exercises/catalogue';
 import type { QuizAnswers } from '../../domain/training/quiz';
 
 export type TrainingParams = {
-  /** Logs a new session that starts with `exerciseId`, or edits the session `sessionId`. */
-  ManualLog: { exerciseId?: ExerciseId; sessionId?: string } | undefined;
+  /** Logs a new session on `localDate` that starts with `exerciseId`, or edits the session `sessionId`. */
+  ManualLog: { exerciseId?: ExerciseId; localDate?: string; sessionId?: string } | undefined;
   WorkoutSummary: { sessionId: string };
   ProgramDetail: { programId: string };
   /** Edits the routine `routineId`, or creates one. */
@@ -11,6 +11,11 @@ export type TrainingParams = {
   Quiz: undefined;
 };
 
-export type OnboardingParams = Record<'Welcome' | 'Disclaimer' | 'Quiz', undefined>;
+export type OnboardingParams = {
+  Welcome: undefined;
+  /** With `hasAccount`, sign-in follows in place of the quiz. */
+  Disclaimer: { hasAccount: boolean };
+  Quiz: undefined;
+};
 
 export type QuizStepName = keyof QuizAnswers | 'bodyWeight' | 'suggestion';

@@ -5,6 +5,7 @@ import { EmptyScreen, renderStack } from '../../../test/renderStack';
 import { setUpServices } from '../../../test/renderWithServices';
 import { saveEnrollment } from '../../../test/saveEnrollment';
 import { pressLabel } from '../../../test/userActions';
+import { createDateRange } from '../../domain/progress/calendar';
 import { saveSession } from '../../store/historyStore';
 import { HomeScreen } from './HomeScreen';
 
@@ -54,6 +55,45 @@ test('offers the next program after the last day', async () => {
   openHome();
 
   expect(screen.getByLabelText('Choose your next program')).toBeOnTheScreen();
+});
+
+test('explains a missed day that a freeze covered', async () => {
+  for (const localDate of createDateRange('2026-12-31', '2027-01-06'))
+    await saveSession(createSession({ localDate }));
+
+  openHome();
+
+  expect(screen.getByText(/You missed Thursday, January 7/)).toBeOnTheScreen();
+});
+
+test('the streak chip opens the streak rules', async () => {
+  openHome();
+
+  await pressLabel('Streak: 0 days');
+
+  expect(screen.getByText(/Every 7 days you earn a freeze/)).toBeOnTheScreen();
+});
+
+describe('on a recovery day', () => {
+  beforeEach(async () => {
+    await saveEnrollment({ currentDay: 1, startedAt: '2027-01-01T00:00:00.000Z' });
+    const program = { programId: 'first-steps', dayIndex: 0, completion: 1 };
+    await saveSession(createSession({ localDate: YESTERDAY, program }));
+  });
+
+  test('says how to keep the streak', () => {
+    openHome();
+
+    expect(screen.getByText('One easy set keeps your streak going.')).toBeOnTheScreen();
+  });
+
+  test('advises rest once today has a session', async () => {
+    await saveSession(createSession({ localDate: TODAY }));
+
+    openHome();
+
+    expect(screen.getByText('Rest is when you get stronger.')).toBeOnTheScreen();
+  });
 });
 
 describe('with a session yesterday and today', () => {

@@ -9,6 +9,7 @@ import { ProgramStatus } from '../../components/home/ProgramStatus';
 import { QuickActions } from '../../components/home/QuickActions';
 import { RecentWorkouts } from '../../components/home/RecentWorkouts';
 import { DifficultyNotice } from '../../components/programs/DifficultyNotice';
+import { FreezeNotice } from '../../components/progress/FreezeNotice';
 import { WeekStrip } from '../../components/progress/WeekStrip';
 import { ResumeWorkoutBanner } from '../../components/workout/ResumeWorkoutBanner';
 import { CoachingNote } from '../../components/workoutSummary/CoachingNote';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
     <Screen isWide={isTablet}>
       <HomeHeader />
       <ResumeWorkoutBanner />
+      <FreezeNotice />
       <Columns
         start={
           <>

@@ -129,6 +129,25 @@ describe('a log of 200 sets', () => {
   });
 });
 
+describe('an empty log', () => {
+  test('adds a recent exercise with one tap', async () => {
+    await saveSession(createSession({ sets: [createSetRecord({ exerciseId: 'crunch', reps: 14 })] }));
+    openLog({});
+
+    await pressLabel('Crunch');
+
+    expect(getFieldValues(/^Reps/)).toEqual(['14']);
+  });
+
+  test('suggests no Pro exercise without Pro', async () => {
+    await saveSession(createSession({ sets: [createSetRecord({ exerciseId: 'burpee' })] }));
+
+    openLog({});
+
+    expect(screen.queryByLabelText('Burpee')).toBeNull();
+  });
+});
+
 describe('weight input', () => {
   async function logWeight(text) {
     openLog();

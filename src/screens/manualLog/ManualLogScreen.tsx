@@ -8,7 +8,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useHistoryStore } from '../../store/historyStore';
 
 export function ManualLogScreen({ route, navigation }: RootScreenProps<'ManualLog'>): ReactElement {
-  const { exerciseId, sessionId } = route.params ?? {};
+  const { exerciseId, localDate, sessionId } = route.params ?? {};
   const original = useHistoryStore(({ sessions }) => sessions.findLast(({ id }) => id === sessionId));
 
   if (sessionId === undefined)
@@ -16,6 +16,7 @@ export function ManualLogScreen({ route, navigation }: RootScreenProps<'ManualLo
       <ProGate isRequired={exerciseId !== undefined && getExercise(exerciseId).proOnly}>
         <ManualLogForm
           initialExerciseId={exerciseId}
+          initialDate={localDate}
           onSaved={(savedId) => navigation.replace('WorkoutSummary', { sessionId: savedId })}
         />
       </ProGate>

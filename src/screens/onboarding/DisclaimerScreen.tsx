@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
 import { InfoCard } from '../../components/common/InfoCard';
-import { Screen } from '../../components/common/Screen';
-import { StepHeading } from '../../components/onboarding/StepHeading';
+import { StepScreen } from '../../components/onboarding/StepScreen';
 import type { OnboardingParams } from '../../navigation/params/trainingParams';
-import { applyRegionalUnit } from '../../store/onboardingStore';
+import { applyRegionalUnit, finishOnboardingWithSignIn } from '../../store/onboardingStore';
 
 const TOPICS = [
   { id: 'doctor', icon: Stethoscope },
@@ -21,20 +20,24 @@ const TOPICS = [
   { id: 'estimates', icon: ScanEye },
 ] as const;
 
-export function DisclaimerScreen({ navigation }: NativeStackScreenProps<OnboardingParams>): ReactElement {
+export function DisclaimerScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<OnboardingParams, 'Disclaimer'>): ReactElement {
   const { t } = useTranslation();
 
-  function startQuiz(): void {
+  function acceptDisclaimer(): void {
     void applyRegionalUnit();
-    navigation.navigate('Quiz');
+    if (route.params.hasAccount) void finishOnboardingWithSignIn();
+    else navigation.navigate('Quiz');
   }
 
   return (
-    <Screen
-      navigationButton="back"
-      footer={<Button label={t('onboarding:disclaimer.accept')} onPress={startQuiz} />}
+    <StepScreen
+      title={t('onboarding:disclaimer.title')}
+      message={t('onboarding:disclaimer.message')}
+      action={<Button label={t('onboarding:disclaimer.accept')} onPress={acceptDisclaimer} />}
     >
-      <StepHeading title={t('onboarding:disclaimer.title')} message={t('onboarding:disclaimer.message')} />
       {TOPICS.map(({ id, icon }, index) => (
         <FadeInView key={id} index={index}>
           <InfoCard
@@ -44,6 +47,6 @@ export function DisclaimerScreen({ navigation }: NativeStackScreenProps<Onboardi
           />
         </FadeInView>
       ))}
-    </Screen>
+    </StepScreen>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ArtworkScreen } from '../../components/artwork/ArtworkScreen';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
 import { Logo } from '../../components/common/Logo';
-import { Screen } from '../../components/common/Screen';
 import { WelcomeFigure } from '../../components/onboarding/WelcomeFigure';
 import type { OnboardingParams } from '../../navigation/params/trainingParams';
 import { spacing } from '../../theme/tokens';
@@ -18,18 +18,34 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingP
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Screen
-      footer={
-        <Button label={t('onboarding:welcome.start')} onPress={() => navigation.navigate('Disclaimer')} />
+    <ArtworkScreen
+      artwork={
+        <>
+          {' '}
+          <View style={[styles.row, styles.brand]}>
+            <Logo size={32} colors={colors} />
+            <AppText variant="heading" weight="bold">
+              {t('common:appName')}
+            </AppText>
+          </View>
+          <WelcomeFigure />
+        </>
+      }
+      actions={
+        <>
+          <Button
+            label={t('onboarding:welcome.start')}
+            onPress={() => navigation.navigate('Disclaimer', { hasAccount: false })}
+          />
+          <Button
+            label={t('onboarding:welcome.signIn')}
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate('Disclaimer', { hasAccount: true })}
+          />
+        </>
       }
     >
-      <View style={[styles.row, styles.brand]}>
-        <Logo size={32} colors={colors} />
-        <AppText variant="heading" weight="bold">
-          {t('common:appName')}
-        </AppText>
-      </View>
-      <WelcomeFigure />
       <FadeInView style={styles.text}>
         <AppText role="heading" variant="largeTitle" isCentered>
           {t('onboarding:welcome.title')}
@@ -44,7 +60,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingP
           {t('onboarding:welcome.privacy')}
         </AppText>
       </FadeInView>
-    </Screen>
+    </ArtworkScreen>
   );
 }
 

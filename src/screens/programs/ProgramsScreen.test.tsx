@@ -5,6 +5,7 @@ import { setUpServices } from '../../../test/renderWithServices';
 import { saveEnrollment } from '../../../test/saveEnrollment';
 import { answerQuiz, pressLabel } from '../../../test/userActions';
 import { useEnrollmentStore } from '../../store/enrollmentStore';
+import { updateProfile } from '../../store/profileStore';
 import { QuizScreen } from '../onboarding/QuizScreen';
 import { ProgramDetailScreen } from './ProgramDetailScreen';
 import { ProgramsScreen } from './ProgramsScreen';
@@ -75,4 +76,13 @@ test('retaking the quiz switches to its suggestion', async () => {
   await pressLabel('Switch program');
 
   expect(getEnrollment()).toMatchObject({ programId: 'dumbbell-foundations', currentDay: 0 });
+});
+
+test('the quiz does not ask for a body weight that is already stored', async () => {
+  await updateProfile({ weightKg: 74 });
+  renderStack(SCREENS, { name: 'Quiz' }, services);
+
+  await answerQuiz(['Build strength', 'Beginner', '3 days a week', 'Dumbbells']);
+
+  expect(screen.getByText('Why it fits you')).toBeOnTheScreen();
 });

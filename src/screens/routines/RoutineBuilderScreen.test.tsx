@@ -62,7 +62,7 @@ describe('editing', () => {
   });
 
   test.each([
-    ['Routine name', 'x'.repeat(41), 'Use up to 40 characters.'],
+    ['Routine name', 'x'.repeat(41), 'Use at most 40 characters.'],
     ['Reps', '1000', 'Enter a number from 1 to 999.'],
   ])('shows a message when %s is over its limit', async (label, text, expectedMessage) => {
     await typeText(label, text);

@@ -1,28 +1,20 @@
 import dayjs from 'dayjs';
-import Snowflake from 'lucide-react-native/icons/snowflake';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { StyleSheet } from 'react-native';
 
-import { DAYS_PER_WEEK, getMonth } from '../../../domain/progress/calendar';
-import { useFirstWeekdayIndex } from '../../../hooks/language/useFirstWeekdayIndex';
-import { useDayStatus } from '../../../hooks/progress/useDayStatus';
+import { getMonth, getYear } from '../../../domain/progress/calendar';
 import type { CalendarSelection } from '../../../hooks/progress/useHistoryList';
-import { useCurrentWeek } from '../../../hooks/useCurrentWeek';
-import { useDirectionalIcons } from '../../../hooks/useDirectionalIcons';
 import { useToday } from '../../../hooks/useToday';
-import { formatDate } from '../../../i18n/format';
-import { formatMonth } from '../../../i18n/formatProgress';
+import { formatMonth, formatYear } from '../../../i18n/formatProgress';
 import { useHistoryStore } from '../../../store/historyStore';
-import { radius, spacing } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import { AppText } from '../../common/AppText';
+import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
-import { IconButton } from '../../common/IconButton';
-import { CalendarDay, CalendarDayContext } from './CalendarDay';
+import { CalendarHeader } from './CalendarHeader';
+import { DayGrid } from './DayGrid';
+import { MonthGrid } from './MonthGrid';
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const EPOCH_MONTH = '1970-01';
 
 interface HistoryCalendarProps {
   selection: CalendarSelection;
@@ -31,102 +23,60 @@ interface HistoryCalendarProps {
   onSelect(selection: CalendarSelection): void;
 }
 
-function WeekdayHeader(): ReactElement {
-  return (
-    <View aria-hidden style={styles.row}>
-      {useCurrentWeek().map((date) => (
-        <AppText key={date} variant="caption" color="textSecondary" isCentered style={styles.cell}>
-          {formatDate(date, { weekday: 'narrow' })}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
+/** Shows the days of a month. Its title switches to the months of a year. */
 export function HistoryCalendar({
   selection,
   isPastUnlimited,
   onSelect,
 }: HistoryCalendarProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { BackIcon, ForwardIcon } = useDirectionalIcons();
+  // Re-renders the formatted title when the language changes.
+  useTranslation();
   const today = useToday();
-  const getDayStatus = useDayStatus();
   const firstDate = useHistoryStore((history) => history.sessions.at(0)?.localDate ?? today);
-  // The library counts from 0 for Sunday.
-  const firstDay = (useFirstWeekdayIndex() + 1) % DAYS_PER_WEEK;
+  const [shownYear, setShownYear] = useState<string | null>(null);
   const { month } = selection;
+  const minMonth = isPastUnlimited ? EPOCH_MONTH : getMonth(firstDate);
+  const maxMonth = getMonth(today);
 
-  function shiftMonth(monthCount: number): void {
-    onSelect({ month: dayjs(month).add(monthCount, 'month').format('YYYY-MM'), date: null });
+  function selectMonth(newMonth: string): void {
+    setShownYear(null);
+    if (newMonth !== month) onSelect({ month: newMonth, date: null });
   }
+
+  if (shownYear !== null)
+    return (
+      <Card style={styles.card}>
+        <CalendarHeader
+          period="year"
+          title={formatYear(shownYear)}
+          hasPrevious={shownYear > getYear(minMonth)}
+          hasNext={shownYear < getYear(maxMonth)}
+          onShift={(yearCount) => setShownYear(String(Number(shownYear) + yearCount))}
+          onPressTitle={() => setShownYear(null)}
+        />
+        <MonthGrid
+          year={shownYear}
+          selectedMonth={month}
+          minMonth={minMonth}
+          maxMonth={maxMonth}
+          onSelect={selectMonth}
+        />
+      </Card>
+    );
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconButton
-          icon={BackIcon}
-          isPlain
-          accessibilityLabel={t('progress:history.previousMonth')}
-          disabled={!isPastUnlimited && month <= getMonth(firstDate)}
-          onPress={() => shiftMonth(-1)}
-        />
-        <AppText role="heading" aria-live="polite" weight="semibold" isCentered style={styles.cell}>
-          {formatMonth(month)}
-        </AppText>
-        <IconButton
-          icon={ForwardIcon}
-          isPlain
-          accessibilityLabel={t('progress:history.nextMonth')}
-          disabled={month >= getMonth(today)}
-          onPress={() => shiftMonth(1)}
-        />
-      </View>
-      <CalendarDayContext
-        value={{
-          today,
-          getDayStatus,
-          selectedDate: selection.date,
-          onSelectDate: (date) => onSelect({ month, date }),
-        }}
-      >
-        <Calendar
-          key={month}
-          current={`${month}-01`}
-          firstDay={firstDay}
-          hideExtraDays
-          customHeader={WeekdayHeader}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-        />
-      </CalendarDayContext>
-      <View aria-hidden style={styles.legend}>
-        <View style={[styles.legendDot, { backgroundColor: colors.accent }]} />
-        <AppText variant="caption" color="textSecondary" style={styles.legendLabel}>
-          {t('progress:history.activeLegend')}
-        </AppText>
-        <Snowflake size={14} color={colors.accent} />
-        <AppText variant="caption" color="textSecondary">
-          {t('progress:history.frozenLegend')}
-        </AppText>
-      </View>
+      <CalendarHeader
+        period="month"
+        title={formatMonth(month)}
+        hasPrevious={month > minMonth}
+        hasNext={month < maxMonth}
+        onShift={(monthCount) => selectMonth(dayjs(month).add(monthCount, 'month').format('YYYY-MM'))}
+        onPressTitle={() => setShownYear(getYear(month))}
+      />
+      <DayGrid selection={selection} onSelectDate={(date) => onSelect({ month, date })} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
-  cell: { flex: 1 },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: spacing.sm,
-  },
-  legendDot: { width: 10, height: 10, borderRadius: radius.full },
-  legendLabel: { marginEnd: spacing.md },
-});
+const styles = StyleSheet.create({ card: { gap: 0, padding: spacing.xs } });

@@ -6,9 +6,9 @@ import type { Session } from '../../../domain/training/session';
 import { convertFromKg } from '../../../domain/training/weight';
 import { useWeightUnit } from '../../../hooks/progress/useWeightUnit';
 import { getScoreColorName } from '../../../theme/scoreColor';
-import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Section } from '../../common/Section';
+import { CoachingNote } from '../../workoutSummary/CoachingNote';
 import { MuscleMap } from '../MuscleMap';
 import { SessionExercises } from '../SessionExercises';
 import { StatGrid } from '../StatGrid';
@@ -33,13 +33,7 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
       <Card>
         <StatGrid stats={stats} />
       </Card>
-      {Boolean(session.note) && (
-        <Section title={t('progress:session.note')}>
-          <Card>
-            <AppText selectable>{session.note}</AppText>
-          </Card>
-        </Section>
-      )}
+      <CoachingNote note={session.note} />
       <Section title={t('progress:session.exercises')}>
         <SessionExercises session={session} />
       </Section>

@@ -12,25 +12,28 @@ import { radius, spacing } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
 import { AppText } from '../../common/AppText';
 import { PressableCard } from '../../common/Card';
+import { DetailList } from '../../common/DetailList';
 import { RingMeter } from '../../common/RingMeter';
 
 interface SessionRowProps {
   session: Session;
-  isSelected: boolean;
+  isSelected?: boolean;
+  /** Shows the month in place of the weekday, for a list without month headings. */
+  isMonthShown?: boolean;
   onPress(): void;
 }
 
-export function SessionRow({ session, isSelected, onPress }: SessionRowProps): ReactElement {
+export function SessionRow({ session, isSelected, isMonthShown, onPress }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = formatSessionTitle(session);
   const score = calculateMeanFormScore(session.sets);
-  const summary = t('progress:session.summary', {
-    sets: t('common:amounts.sets', { count: session.sets.length }),
-    duration: t('common:amounts.minutes', { value: convertToMinutes(session.durationSeconds) }),
-    calories: t('common:amounts.calories', { value: Math.round(session.calories) }),
-  });
-  const labels = [title, formatWeekdayDate(session.localDate), summary];
+  const amounts = [
+    t('common:amounts.sets', { count: session.sets.length }),
+    t('common:amounts.minutes', { value: convertToMinutes(session.durationSeconds) }),
+    t('common:amounts.calories', { value: Math.round(session.calories) }),
+  ];
+  const labels = [title, formatWeekdayDate(session.localDate), ...amounts];
   if (score !== null) labels.push(t('progress:session.formScore', { score }));
   return (
     <PressableCard
@@ -41,20 +44,16 @@ export function SessionRow({ session, isSelected, onPress }: SessionRowProps): R
       style={[styles.row, isSelected && styles.selected]}
     >
       <View style={styles.date}>
-        <AppText variant="caption" color="textSecondary">
-          {formatDate(session.localDate, { weekday: 'short' })}
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {formatDate(session.localDate, isMonthShown ? { month: 'short' } : { weekday: 'short' })}
         </AppText>
-        <AppText variant="subheading" weight="bold" isNumeric>
+        <AppText variant="subheading" weight="bold" isNumeric maxFontSizeMultiplier={1.4}>
           {formatDayNumber(session.localDate)}
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText weight="semibold" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="label" color="textSecondary">
-          {summary}
-        </AppText>
+        <AppText weight="semibold">{title}</AppText>
+        <DetailList details={amounts} />
       </View>
       {score !== null && (
         <RingMeter fraction={score / 100} size={42} color={getScoreColorName(score)}>

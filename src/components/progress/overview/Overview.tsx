@@ -2,7 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExerciseId } from '../../../domain/exercises/catalogue';
-import { CHART_RANGES, filterEntriesByRange, type ChartRange } from '../../../domain/progress/series';
+import {
+  CHART_RANGES,
+  filterEntriesByRange,
+  selectDefaultRange,
+  type ChartRange,
+} from '../../../domain/progress/series';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useToday } from '../../../hooks/useToday';
 import { Card } from '../../common/Card';
@@ -23,8 +28,9 @@ export function Overview(): ReactElement {
   const { exercises } = useProgress();
   const today = useToday();
   const [selectedId, setSelectedId] = useState<ExerciseId>();
-  const [range, setRange] = useState<ChartRange>('quarter');
+  const [selectedRange, setSelectedRange] = useState<ChartRange>();
   const exercise = exercises.find(({ exerciseId }) => exerciseId === selectedId) ?? exercises.at(0);
+  const range = selectedRange ?? selectDefaultRange(exercise?.entries ?? [], today);
   const entries = useMemo(
     () => filterEntriesByRange(exercise?.entries ?? [], range, today),
     [exercise, range, today],
@@ -43,7 +49,7 @@ export function Overview(): ReactElement {
               <SegmentedControl<ChartRange>
                 options={rangeOptions}
                 selectedValue={range}
-                onSelect={setRange}
+                onSelect={setSelectedRange}
               />
             </Card>
             <Section title={t('progress:overview.form')}>

@@ -54,6 +54,7 @@ export function TrainedExercisePicker({ exercise, onSelect }: TrainedExercisePic
               title={t(`catalogue:exercises.${exerciseId}.name`)}
               subtitle={t('progress:workoutCount', { count: entries.length })}
               leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
+              isSelected={exerciseId === exercise.exerciseId}
               trailing={exerciseId === exercise.exerciseId && <Check size={20} color={colors.accent} />}
               onPress={() => selectExercise(exerciseId)}
             />
