@@ -44,7 +44,7 @@ describe('correct form', () => {
 
 describe.each(['front', 'oblique', 'side'])('from the %s view', (view) => {
   test.each(REP_EXERCISES)('$id counts correct reps without a fault', (exercise) => {
-    const result = trackSteps(exercise, [REST, { type: 'reps', repCount: 2 }, REST], { view });
+    const result = trackSet(exercise.id, createRepFrames(exercise.id, 2, { view }));
 
     expect(result).toMatchObject({ repCount: 2, faultIds: [] });
   });

@@ -164,6 +164,17 @@ describe('confidence', () => {
 });
 
 describe('camera', () => {
+  test.each(['biceps-curl', 'shoulder-press', 'lateral-raise', 'front-raise', 'triceps-extension'])(
+    'counts %s with only the upper body in view',
+    (exerciseId) => {
+      const frames = mapLandmarks(createRepFrames(exerciseId, 4), (point, index) =>
+        index >= knee.left ? { ...point, visibility: 0 } : point,
+      );
+
+      expect(trackSet(exerciseId, frames)).toMatchObject({ repCount: 4, cues: [] });
+    },
+  );
+
   test('counts the same when mirrored', () => {
     expect(trackSet('squat', mirrorFrames(createSquats(5))).repCount).toBe(5);
   });
