@@ -10,7 +10,7 @@ import { createSnapshot, restoreSnapshot } from '../src/store/snapshot';
 import { recoverWorkouts, useWorkoutStore } from '../src/store/workoutStore';
 import {
   createAccountFixture,
-  createPhoneServices,
+  createPhoneFakes,
   getAccountSession,
   launchApp,
   runAction,
@@ -38,9 +38,7 @@ describe('version 1 storage', () => {
     const { server } = createAccountFixture();
     server.setReachable(false);
     const entries = Object.entries(storageV1).map(([key, envelope]) => [key, JSON.stringify(envelope)]);
-    await launchApp(
-      createPhoneServices(server, { entries, token: `${storageV1.account.data.userId}:token` }),
-    );
+    await launchApp(createPhoneFakes(server, { entries, token: `${storageV1.account.data.userId}:token` }));
   });
 
   test('has a value for exactly the keys that the app reads', async () => {
