@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import type { Entitlement } from '../../src/domain/pro/entitlement';
 import { calculatePeriodEndMs, PLAN_IDS, type Plan, type PlanId } from '../../src/domain/pro/plans';
+import { formatNumber } from '../../src/i18n/format';
 import type { Billing, BillingResult } from '../../src/services/billing';
 import { ListenerSet } from '../fakes/ListenerSet';
 
@@ -43,7 +44,7 @@ export class FakeBilling implements Billing {
     return PLAN_IDS.map((id) => ({
       id,
       price: PRICES_USD[id],
-      formattedPrice: `$${PRICES_USD[id]}`,
+      formattedPrice: formatNumber(PRICES_USD[id], { style: 'currency', currency: 'USD' }),
       currencyCode: 'USD',
     }));
   }

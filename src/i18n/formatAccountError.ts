@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import { ApiError, NetworkError } from '../api/errors';
 import type { QueuedWrite } from '../api/writes';
 import { MAX_SNAPSHOT_MEGABYTES, SnapshotError } from '../domain/sync/snapshotFile';
+import { isolateName } from './isolateName';
 
 function formatRateLimit(retryAfterSeconds: number): string {
   const minuteCount = Math.ceil(retryAfterSeconds / 60);
@@ -49,7 +50,7 @@ export function formatAccountError(error: unknown): string {
 
 export function formatRejectedWrite(write: QueuedWrite, error: unknown): string {
   return i18next.t(`social:rejected.${write.type}`, {
-    name: 'person' in write ? write.person.displayName : '',
+    name: 'person' in write ? isolateName(write.person.displayName) : '',
     reason: formatAccountError(error),
   });
 }

@@ -7,10 +7,11 @@ import { formatDate } from './format';
 
 const REFERENCE_MONDAY = '2024-01-01';
 
-/** `time` is HH:mm. The result follows the device's 12- or 24-hour setting, as the system's picker does. */
+/** `time` is HH:mm. The result follows the device's 12- or 24-hour setting, or else its locale. */
 export function formatTimeOfDay(time: string): string {
   const [{ uses24hourClock }] = getCalendars();
-  const hourCycle = uses24hourClock ? 'h23' : 'h12';
+  const deviceHourCycle = uses24hourClock ? 'h23' : 'h12';
+  const hourCycle = uses24hourClock === null ? undefined : deviceHourCycle;
   return formatDate(convertTimeToDate(time).getTime(), { hour: 'numeric', minute: '2-digit', hourCycle });
 }
 

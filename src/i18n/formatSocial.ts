@@ -5,6 +5,8 @@ import { createDateRange } from '../domain/progress/calendar';
 import { isChallengeCompleted } from '../domain/social/challenges';
 import { formatDate } from './format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatAmount(value: number, metric: Metric): string {
   return metric === 'reps'
     ? i18next.t('common:amounts.reps', { count: value })
@@ -14,7 +16,7 @@ export function formatAmount(value: number, metric: Metric): string {
 /** Lines can break between the amounts, but not inside one. */
 export function formatTotals(totals: Schemas['Totals']): string {
   const formatTotal = (metric: Metric): string =>
-    formatAmount(totals[metric], metric).replaceAll(' ', '\u00a0');
+    formatAmount(totals[metric], metric).replaceAll(' ', NO_BREAK_SPACE);
   return i18next.t('social:friends.totals', {
     reps: formatTotal('reps'),
     minutes: formatTotal('minutes'),
@@ -35,5 +37,5 @@ export function formatChallengeStatus(challenge: Challenge, today: string): stri
 }
 
 export function formatMonthAndDay(date: string): string {
-  return formatDate(date, { month: 'short', day: 'numeric' });
+  return formatDate(date, { month: 'short', day: 'numeric' }).replaceAll(' ', NO_BREAK_SPACE);
 }

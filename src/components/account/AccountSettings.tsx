@@ -4,9 +4,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccountSession } from '../../hooks/account/useAccountSession';
 import { useAccountProfile } from '../../hooks/queries/profileQueries';
+import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Avatar } from '../social/Avatar';
@@ -27,7 +29,7 @@ function SignedOutRows(): ReactElement {
 }
 
 function SignedInRows(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const session = useAccountSession();
   const profile = useAccountProfile().data;
@@ -47,7 +49,15 @@ function SignedInRows(): ReactElement {
         icon={Ban}
         onPress={() => navigation.navigate('BlockedPeople')}
       />
-      <ListRow title={t('account:signOut.action')} icon={LogOut} onPress={() => setOpenSheet('signOut')} />
+      <ListRow
+        title={t('account:signOut.action')}
+        leading={
+          <View style={i18n.dir() === 'rtl' && styles.mirrored}>
+            <IconTile icon={LogOut} />
+          </View>
+        }
+        onPress={() => setOpenSheet('signOut')}
+      />
       <EraseRow session={session} />
       <RenameSheet isOpen={openSheet === 'rename'} onClose={() => setOpenSheet(null)} />
       <SignOutSheet isOpen={openSheet === 'signOut'} onClose={() => setOpenSheet(null)} />
@@ -65,3 +75,5 @@ export function AccountSettings(): ReactElement {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

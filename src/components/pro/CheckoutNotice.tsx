@@ -15,21 +15,9 @@ const NOTICE_STYLES = {
   unreachable: { icon: WifiOff, color: 'warning' },
 } as const;
 
-interface CheckoutNoticeProps {
-  status: CheckoutRequest['status'];
-  onRetry(): void;
-}
-
 /** Explains a purchase or restore that did not unlock Pro. */
-export function CheckoutNotice({ status, onRetry }: CheckoutNoticeProps): ReactElement | null {
+export function CheckoutNotice({ status }: Pick<CheckoutRequest, 'status'>): ReactElement | null {
   const { t } = useTranslation();
   if (status === 'running' || status === 'granted' || status === 'cancelled') return null;
-  return (
-    <Notice
-      {...NOTICE_STYLES[status]}
-      isAnnounced
-      message={t(`pro:checkout.${status}`)}
-      action={status === 'unreachable' ? { label: t('common:actions.retry'), onPress: onRetry } : undefined}
-    />
-  );
+  return <Notice {...NOTICE_STYLES[status]} isAnnounced message={t(`pro:checkout.${status}`)} />;
 }

@@ -24,6 +24,8 @@ export function Paywall(): ReactElement {
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
   const selectedPlan = plans?.find((plan) => plan.id === selectedPlanId) ?? plans?.at(0);
   const runningRequestType = request?.status === 'running' ? request.type : null;
+  const arePlansUnavailable = plans?.length === 0;
+  const isPurchaseRetry = request?.type === 'purchase' && request.status === 'unreachable';
 
   function purchaseSelectedPlan(): void {
     if (selectedPlan) purchasePlan(selectedPlan.id);
@@ -31,19 +33,18 @@ export function Paywall(): ReactElement {
 
   const actions = (
     <>
-      {request && (
-        <CheckoutNotice
-          status={request.status}
-          onRetry={request.type === 'purchase' ? purchaseSelectedPlan : restorePurchases}
+      {request && <CheckoutNotice status={request.status} />}
+      {arePlansUnavailable ? (
+        <Button variant="pro" label={t('common:actions.retry')} onPress={reloadPlans} />
+      ) : (
+        <Button
+          variant="pro"
+          label={t(isPurchaseRetry ? 'common:actions.retry' : 'pro:paywall.purchase')}
+          disabled={!selectedPlan || runningRequestType !== null}
+          isLoading={runningRequestType === 'purchase'}
+          onPress={purchaseSelectedPlan}
         />
       )}
-      <Button
-        variant="pro"
-        label={t('pro:paywall.purchase')}
-        disabled={!selectedPlan || runningRequestType !== null}
-        isLoading={runningRequestType === 'purchase'}
-        onPress={purchaseSelectedPlan}
-      />
       {selectedPlan && (
         <AppText variant="caption" color="textSecondary" isCentered>
           {t(`pro:plans.${selectedPlan.id}.charge`, { price: selectedPlan.formattedPrice })}
@@ -78,14 +79,8 @@ export function Paywall(): ReactElement {
         <PaywallBenefits />
       </FadeInView>
       <FadeInView index={1}>
-        {plans?.length === 0 ? (
-          <Notice
-            icon={WifiOff}
-            color="warning"
-            isAnnounced
-            message={t('pro:paywall.plansUnavailable')}
-            action={{ label: t('common:actions.retry'), onPress: reloadPlans }}
-          />
+        {arePlansUnavailable ? (
+          <Notice icon={WifiOff} color="warning" isAnnounced message={t('pro:paywall.plansUnavailable')} />
         ) : (
           <PlanList plans={plans} selectedPlanId={selectedPlan?.id} onSelect={setSelectedPlanId} />
         )}

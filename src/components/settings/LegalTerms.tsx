@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenServerPage } from '../../hooks/settings/useOpenServerPage';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -21,6 +22,7 @@ export function LegalTerms({ message }: { message: string }): ReactElement {
             role="link"
             variant="text"
             isCompact
+            style={styles.link}
             label={t(`settings:about.${page}`)}
             onPress={() => openServerPage(page)}
           />
@@ -34,5 +36,6 @@ export function LegalTerms({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  link: { paddingHorizontal: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { Children, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
@@ -11,11 +12,15 @@ interface PickerRowProps extends Pick<ListRowProps, 'title' | 'value' | 'icon'> 
 
 /** A row of a `ListGroup` with a scrolling line of `PickerOption`s below it. */
 export function PickerRow({ selectedIndex, children, ...rowProps }: PickerRowProps): ReactElement {
+  const { i18n } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
 
   /** Even the narrowest phone shows half of the options. */
-  function revealSelection(): void {
-    if (selectedIndex >= Children.count(children) / 2) scrollView.current?.scrollToEnd({ animated: false });
+  function scrollToSelection(): void {
+    if (selectedIndex < Children.count(children) / 2) return;
+    // `scrollToEnd` goes to the right edge in either layout direction.
+    if (i18n.dir() === 'rtl') scrollView.current?.scrollTo({ x: 0, animated: false });
+    else scrollView.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -25,7 +30,7 @@ export function PickerRow({ selectedIndex, children, ...rowProps }: PickerRowPro
         ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={revealSelection}
+        onContentSizeChange={scrollToSelection}
       >
         <View role="radiogroup" accessibilityLabel={rowProps.title} style={styles.options}>
           {children}

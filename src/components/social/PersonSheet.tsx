@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '../../api/types';
 import { useEnqueueWrite } from '../../hooks/queries/queuedWrites';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { isolateName } from '../../i18n/isolateName';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { PersonMenu, type PersonAction } from './PersonMenu';
@@ -24,7 +25,7 @@ export function PersonSheet({ person, isOpen, onClose }: PersonSheetProps): Reac
   const enqueueWrite = useEnqueueWrite();
   const [action, setAction] = useState<PersonAction | null>(null);
   const [reportDraft, setReportDraft] = useState(EMPTY_DRAFT);
-  const name = person.displayName;
+  const name = isolateName(person.displayName);
   const actionTitle = action ? t(`social:${action}.title`, { name }) : undefined;
   useAnnouncement(actionTitle);
 

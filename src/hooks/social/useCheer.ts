@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import type { Person } from '../../api/types';
+import { isolateName } from '../../i18n/isolateName';
 import { useAccountStore } from '../../store/accountStore';
 import { useEnqueueWrite } from '../queries/queuedWrites';
 import { useToday } from '../useToday';
@@ -15,7 +16,7 @@ export function useCheer(person: Person): { isCheeredToday: boolean; sendCheer()
   function sendCheer(): void {
     enqueueWrite(
       { type: 'cheer', id: randomUUID(), person },
-      t('social:cheers.sent', { name: person.displayName }),
+      t('social:cheers.sent', { name: isolateName(person.displayName) }),
     );
     void useAccountStore.saveState({ cheerDatesByUserId: { ...cheerDatesByUserId, [person.id]: today } });
   }

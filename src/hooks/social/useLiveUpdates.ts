@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { EventSocket } from '../../api/EventSocket';
 import type { ServerEvent } from '../../api/types';
 import { PROFILE_QUERY_KEY } from '../../api/writes';
+import { isolateName } from '../../i18n/isolateName';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../store/toastStore';
@@ -25,7 +26,7 @@ const STALE_QUERY_KEYS: Record<ServerEvent['type'], string[][]> = {
 function formatEvent(event: ServerEvent): string | null {
   switch (event.type) {
     case 'cheer_received':
-      return i18next.t('social:cheers.received', { name: event.cheer.sender.displayName });
+      return i18next.t('social:cheers.received', { name: isolateName(event.cheer.sender.displayName) });
     case 'reward_granted':
       // The invite screen shows the invitee's reward itself.
       if (navigationRef.current?.getRootState()?.routes.some(({ name }) => name === 'Invite')) return null;

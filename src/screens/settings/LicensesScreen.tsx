@@ -14,8 +14,10 @@ import { spacing } from '../../theme/tokens';
 type LicensedWork = (typeof licenses.works)[number];
 
 export function LicensesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [selectedWork, setSelectedWork] = useState<LicensedWork | null>(null);
+  // The terms are in English and stay flush left. React Native mirrors `textAlign`.
+  const termsAlignment = i18n.dir() === 'rtl' ? 'right' : 'left';
   return (
     <Screen title={t('settings:licenses.title')} navigationButton="back" isScrollable={false}>
       <FlashList
@@ -37,7 +39,9 @@ export function LicensesScreen(): ReactElement {
           message={selectedWork.copyright || selectedWork.license}
           onClose={() => setSelectedWork(null)}
         >
-          <AppText variant="label">{licenses.terms[selectedWork.termsIndex]}</AppText>
+          <AppText variant="label" style={{ textAlign: termsAlignment }}>
+            {licenses.terms[selectedWork.termsIndex]}
+          </AppText>
           <Button label={t('common:actions.done')} onPress={() => setSelectedWork(null)} />
         </Sheet>
       )}

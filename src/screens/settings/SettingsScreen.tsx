@@ -28,20 +28,20 @@ export function SettingsScreen(): ReactElement {
             <ProfileSettings />
             <CameraSettings />
             <DeviceSettings />
-            <ReminderSettings />
             <AppearanceSettings />
           </>
         }
         end={
           <>
+            <ReminderSettings />
             <SyncSettings />
             <BackupSettings />
             <AccountSettings />
             <AboutSettings />
+            <AppVersion />
           </>
         }
       />
-      <AppVersion />
     </Screen>
   );
 }

@@ -16,11 +16,12 @@ import { OfflineNotice } from '../../components/social/OfflineNotice';
 import { QueryContent } from '../../components/social/QueryContent';
 import { useBlockedPeople } from '../../hooks/queries/friendQueries';
 import { useEnqueueWrite } from '../../hooks/queries/queuedWrites';
+import { isolateName } from '../../i18n/isolateName';
 
 function BlockedPersonRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const enqueueWrite = useEnqueueWrite();
-  const name = person.displayName;
+  const name = isolateName(person.displayName);
   return (
     <ListRow
       title={name}

@@ -13,6 +13,7 @@ import { QueryStatus } from '../../components/social/QueryStatus';
 import { useInviteAcceptance } from '../../hooks/social/useInviteAcceptance';
 import { isUnusableInviteError, useInvitePreview } from '../../hooks/social/useInvitePreview';
 import { formatAccountError } from '../../i18n/formatAccountError';
+import { isolateName } from '../../i18n/isolateName';
 import type { RootScreenProps } from '../../navigation/types';
 import { removeReceivedInvite } from '../../store/receivedInviteStore';
 
@@ -27,7 +28,7 @@ function AcceptedInvite({ acceptance: { friend, grant }, onOpenFriends }: Accept
     <InviteLayout
       inviterName={friend.displayName}
       isAccepted
-      title={t('social:accept.friendAdded', { name: friend.displayName })}
+      title={t('social:accept.friendAdded', { name: isolateName(friend.displayName) })}
       message={t(grant ? 'social:accept.message' : 'social:accept.notRewarded')}
       rewardMessage={grant ? t('social:accept.rewarded', { count: grant.days }) : undefined}
       actions={<Button label={t('social:accept.openFriends')} onPress={onOpenFriends} />}
@@ -57,16 +58,15 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
   const inviteError = unusableError ?? preview.error;
   if (isUnusableInviteError(inviteError))
     return (
-      <Screen
-        navigationButton="close"
-        footer={<Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />}
-      >
+      <Screen navigationButton="close">
         <StatusMessage
           icon={Link2Off}
           color="warning"
           title={t('social:accept.unavailable')}
           message={formatAccountError(inviteError)}
-        />
+        >
+          <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+        </StatusMessage>
       </Screen>
     );
   if (!preview.data)
@@ -92,7 +92,7 @@ function InviteContent({ route, navigation }: RootScreenProps<'Invite'>): ReactE
     <InviteLayout
       inviterName={inviterName}
       isAccepted={false}
-      title={t('social:accept.title', { name: inviterName })}
+      title={t('social:accept.title', { name: isolateName(inviterName) })}
       message={t('social:accept.message')}
       rewardMessage={t('social:accept.reward', { count: rewardDays })}
       actions={actions}
