@@ -27,6 +27,8 @@ test('social tab', async ({ app, page }) => {
   await app.saveScreenshot('social-challenges');
   await page.getByTestId('challenge-card').first().click();
   await app.saveScreenshot('social-challenge-joined');
+  await page.getByTestId('ranking-entry').last().scrollIntoViewIfNeeded();
+  await app.saveScreenshot('social-challenge-standings');
   await openSocial(app);
   await page.getByTestId('challenge-card').last().click();
   await app.saveScreenshot('social-challenge-open');

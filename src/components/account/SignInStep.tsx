@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/tokens';
 import { ArtworkArea } from '../artwork/ArtworkArea';
 import { ArtworkScreen } from '../artwork/ArtworkScreen';
@@ -17,7 +18,14 @@ interface SignInStepProps extends Omit<ComponentProps<typeof ArtworkScreen>, 'ar
 
 /** The layout of each sign-in step. The artwork shrinks to keep the field above the keyboard. */
 export function SignInStep({ heading, message, children, ...screenProps }: SignInStepProps): ReactElement {
+  // Above the field, a message in large text would push the field behind the keyboard.
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
+  const messageText = (
+    <AppText color="textSecondary" isCentered>
+      {message}
+    </AppText>
+  );
   return (
     <ArtworkScreen
       {...screenProps}
@@ -31,11 +39,10 @@ export function SignInStep({ heading, message, children, ...screenProps }: SignI
         <AppText role="heading" variant="title" isCentered>
           {heading}
         </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
+        {!isLargeText && messageText}
       </View>
       {children}
+      {isLargeText && messageText}
     </ArtworkScreen>
   );
 }

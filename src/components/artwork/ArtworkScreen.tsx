@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme/tokens';
 import { Screen } from '../common/Screen';
@@ -27,7 +28,7 @@ export function ArtworkScreen({
   ...headerProps
 }: ArtworkScreenProps): ReactElement {
   const isTablet = useIsTablet();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   if (!isTablet)
     return (
       <Screen {...headerProps} footer={actions}>
@@ -37,7 +38,6 @@ export function ArtworkScreen({
       </Screen>
     );
 
-  const isLandscape = width > height;
   return (
     <Screen {...headerProps} isWide>
       <View style={[styles.panes, isLandscape && styles.row]}>

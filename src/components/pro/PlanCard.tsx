@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MONTHS_PER_PERIOD, type Plan } from '../../domain/pro/plans';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../i18n/format';
 import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
@@ -26,6 +27,7 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }: PlanCardP
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = t(`pro:plans.${plan.id}.name`);
   const description =
     plan.id === 'yearly'
@@ -54,15 +56,17 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }: PlanCardP
       <View style={[styles.radio, isSelected && styles.selectedRadio]}>
         {isSelected && <Check size={14} strokeWidth={3.5} color={colors.textOnAccent} />}
       </View>
-      <View style={styles.text}>
-        <AppText weight="semibold">{name}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {description}
+      <View style={isLargeText ? styles.fill : styles.inlineContent}>
+        <View style={!isLargeText && styles.fill}>
+          <AppText weight="semibold">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        </View>
+        <AppText variant="subheading" weight="bold" isNumeric>
+          {plan.formattedPrice}
         </AppText>
       </View>
-      <AppText variant="subheading" weight="bold" isNumeric style={styles.price}>
-        {plan.formattedPrice}
-      </AppText>
       {savingText !== undefined && (
         <View style={styles.badge}>
           <AppText variant="caption" weight="bold" color="textOnProFill" maxFontSizeMultiplier={1.3}>
@@ -100,8 +104,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.textSecondary,
   },
   selectedRadio: { borderColor: colors.proAccent, backgroundColor: colors.proAccent },
-  text: { flex: 1 },
-  price: { maxWidth: '50%' },
+  fill: { flex: 1 },
+  inlineContent: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: {
     position: 'absolute',
     top: -11,

@@ -47,15 +47,17 @@ export function ProStatusCard(): ReactElement {
     <TintedCard color="proAccent" testID="pro-status">
       <View style={styles.row}>
         <IconTile icon={Crown} color="proAccent" size={48} />
-        <View style={styles.text}>
-          <AppText role="heading" variant="heading" weight="bold">
-            {t('pro:name')}
-          </AppText>
-          <AppText variant="label" color="textSecondary">
-            {t(`pro:status.${source}`)}
-          </AppText>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading" weight="bold">
+              {t('pro:name')}
+            </AppText>
+            <AppText variant="label" color="textSecondary">
+              {t(`pro:status.${source}`)}
+            </AppText>
+          </View>
+          {isPro && <Tag label={t('pro:status.active')} color="proAccent" />}
         </View>
-        {isPro && <Tag label={t('pro:status.active')} color="proAccent" />}
       </View>
       <AppText variant="label" weight="medium">
         {formatStatusMessage(status, t)}
@@ -101,5 +103,14 @@ export function ProStatusCard(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  titles: { maxWidth: '100%' },
   text: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Friend } from '../../api/types';
 import { useCheer } from '../../hooks/social/useCheer';
 import { useOpenPersonMenu } from '../../hooks/social/useOpenPersonMenu';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTotals } from '../../i18n/formatSocial';
 import { spacing } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
@@ -19,6 +20,7 @@ import { Avatar } from './Avatar';
 export function FriendRow({ friend, maxRepCount }: { friend: Friend; maxRepCount: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const openPersonMenu = useOpenPersonMenu();
   const { isCheeredToday, sendCheer } = useCheer(friend);
   const { displayName, weekTotals } = friend;
@@ -33,7 +35,7 @@ export function FriendRow({ friend, maxRepCount }: { friend: Friend; maxRepCount
       >
         <Avatar person={friend} size={44} />
         <View style={styles.text}>
-          <AppText weight="semibold" numberOfLines={1}>
+          <AppText weight="semibold" numberOfLines={isLargeText ? 2 : 1}>
             {displayName}
           </AppText>
           {weekTotals && (

@@ -4,7 +4,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Person } from '../../api/types';
 import { useFriends } from '../../hooks/queries/friendQueries';
@@ -18,6 +18,8 @@ import { ListRow } from '../common/ListRow';
 import { StatTile } from '../common/StatTile';
 import { METRIC_STYLES, METRICS } from './metricStyles';
 
+const MIN_TILE_WIDTH = 76;
+
 export type PersonAction = 'removeFriend' | 'report' | 'block';
 
 interface PersonMenuProps {
@@ -28,6 +30,7 @@ interface PersonMenuProps {
 
 export function PersonMenu({ person, onSelectAction, onCheered }: PersonMenuProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { sendCheer } = useCheer(person);
   const friend = useFriends().data?.find(({ id }) => id === person.id);
   const weekTotals = friend?.weekTotals;
@@ -46,12 +49,13 @@ export function PersonMenu({ person, onSelectAction, onCheered }: PersonMenuProp
           </AppText>
           <View style={styles.totals}>
             {METRICS.map((metric) => (
-              <StatTile
-                key={metric}
-                {...METRIC_STYLES[metric]}
-                value={formatNumber(weekTotals[metric])}
-                label={t(`social:metrics.${metric}`)}
-              />
+              <View key={metric} style={[styles.total, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+                <StatTile
+                  {...METRIC_STYLES[metric]}
+                  value={formatNumber(weekTotals[metric])}
+                  label={t(`social:metrics.${metric}`)}
+                />
+              </View>
             ))}
           </View>
         </>
@@ -77,4 +81,7 @@ export function PersonMenu({ person, onSelectAction, onCheered }: PersonMenuProp
   );
 }
 
-const styles = StyleSheet.create({ totals: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  total: { flexGrow: 1, flexDirection: 'row' },
+});

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { LeaderboardEntry, Metric } from '../../api/types';
 import { useAccountSession } from '../../hooks/account/useAccountSession';
 import { useOpenPersonMenu } from '../../hooks/social/useOpenPersonMenu';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../i18n/format';
 import { formatAmount } from '../../i18n/formatSocial';
 import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
@@ -30,6 +31,7 @@ export function RankingEntry({
   const styles = useStyles();
   const openPersonMenu = useOpenPersonMenu();
   const isOwn = user.id === useAccountSession().userId;
+  const rowTextStyle = useIsLargeText() ? styles.stackedText : styles.inlineText;
   const isRow = layout === 'row';
   const name = isOwn ? t('social:leaderboard.you') : user.displayName;
   const amount = formatAmount(value, metric);
@@ -46,24 +48,26 @@ export function RankingEntry({
         </AppText>
       )}
       <Avatar person={user} size={isRow ? 36 : 56} />
-      <AppText
-        variant={isRow ? 'body' : 'label'}
-        weight="semibold"
-        numberOfLines={isRow ? 1 : 2}
-        isCentered={!isRow}
-        style={isRow ? styles.rowName : styles.podiumName}
-      >
-        {name}
-      </AppText>
-      <AppText
-        variant="label"
-        weight="medium"
-        color={isOwn ? 'accent' : 'textSecondary'}
-        isNumeric
-        isCentered
-      >
-        {amount}
-      </AppText>
+      <View style={isRow ? rowTextStyle : styles.podiumText}>
+        <AppText
+          variant={isRow ? 'body' : 'label'}
+          weight="semibold"
+          numberOfLines={isRow ? 1 : 2}
+          isCentered={!isRow}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <AppText
+          variant="label"
+          weight="medium"
+          color={isOwn ? 'accent' : 'textSecondary'}
+          isNumeric
+          isCentered
+        >
+          {amount}
+        </AppText>
+      </View>
     </>
   );
   return isOwn ? (
@@ -100,6 +104,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   own: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, TINT_OPACITY) },
   rank: { minWidth: 28 },
-  rowName: { flex: 1 },
-  podiumName: { maxWidth: '100%', marginTop: spacing.xs },
+  inlineText: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  stackedText: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.sm },
+  podiumText: { alignSelf: 'stretch', alignItems: 'center', marginTop: spacing.xs },
+  name: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '../../api/types';
 import type { Ranking, RankingQuery } from '../../hooks/queries/rankingQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
@@ -15,6 +16,7 @@ import { RankingEntry } from './RankingEntry';
 /** A leaderboard or a challenge's standings. */
 export function RankingList({ query, metric }: { query: RankingQuery; metric: Metric }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function renderRanking({ entries, unlistedOwnEntry }: Ranking): ReactElement {
     if (entries.length === 0)
@@ -26,7 +28,7 @@ export function RankingList({ query, metric }: { query: RankingQuery; metric: Me
         />
       );
 
-    const hasPodium = entries.length >= PODIUM_SIZE && entries[PODIUM_SIZE - 1].value > 0;
+    const hasPodium = !isLargeText && entries.length >= PODIUM_SIZE && entries[PODIUM_SIZE - 1].value > 0;
     return (
       <View style={styles.list}>
         {hasPodium && (
