@@ -6,9 +6,10 @@ import { createLanguageFakes } from './createLanguageFakes';
 
 const DIRECTION_KEY = 'dev.layoutDirection';
 
-/** On a phone, `textAlign: 'left'` is the start edge of a text, but the physical left of an input. */
-const TEXT_ALIGN_RULE =
-  '[dir="rtl"] :not(input, textarea)[style*="text-align: left"] { text-align: right !important; }';
+/** On a phone, `textAlign` is mirrored for a text, but not for an input. */
+const TEXT_ALIGN_RULE = `
+  [dir="rtl"] :not(input, textarea)[style*="text-align: left"] { text-align: right !important; }
+  [dir="rtl"] :not(input, textarea)[style*="text-align: right"] { text-align: left !important; }`;
 
 /** Android's system fonts. A desktop browser would fall back to whichever font has the glyphs. */
 const SYSTEM_FONT_RULE = `:is(:lang(ar), :lang(hi), :lang(ja))[dir="auto"] {

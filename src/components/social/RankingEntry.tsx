@@ -64,6 +64,7 @@ export function RankingEntry({
           color={isOwn ? 'accent' : 'textSecondary'}
           isNumeric
           isCentered
+          style={styles.amount}
         >
           {amount}
         </AppText>
@@ -113,5 +114,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   stackedText: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.sm },
   podiumText: { alignSelf: 'stretch', alignItems: 'center', marginTop: spacing.xs },
+  amount: { flexShrink: 0, maxWidth: '100%' },
   name: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { formatAccountError } from '../../i18n/formatAccountError';
 import { showToast } from '../../store/toastStore';
 
-export interface AccountAction {
+interface AccountAction {
   isRunning: boolean;
   errorMessage: string | undefined;
   setErrorMessage(message: string | undefined): void;
