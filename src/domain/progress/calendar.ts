@@ -1,5 +1,5 @@
 /** Arithmetic on YYYY-MM-DD dates. It runs in UTC, where no day is shortened by daylight saving time. */
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY } from '../dates';
 
 export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
