@@ -12,6 +12,10 @@ export class FakeSharing implements Sharing {
   async shareImage(uri: string): Promise<void> {
     if (this.rejectsSharing) throw new Error(`Sharing failed, uri=${uri}`);
   }
+
+  deleteSharedFiles(): void {
+    this.sharedFiles.length = 0;
+  }
 }
 
 export interface SharingFakes extends SharingServices {

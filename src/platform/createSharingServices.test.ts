@@ -1,8 +1,11 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { createSharingServices } from './createSharingServices';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const VIEW = {};
@@ -28,4 +31,15 @@ test('passes points on iOS and pixels on Android', async () => {
     VIEW,
     isIos ? { width: 360, height: 640 } : { width: 1080, height: 1920 },
   );
+});
+
+test('deleteSharedFiles removes a shared file', async () => {
+  const { sharing } = createSharingServices();
+  await sharing.shareTextFile({ fileName: 'sets.csv', mimeType: 'text/csv', text: 'squat,10' });
+  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  expect(sharedFile.exists).toBe(true);
+
+  sharing.deleteSharedFiles();
+
+  expect(sharedFile.exists).toBe(false);
 });

@@ -11,6 +11,8 @@ export interface Sharing {
   shareTextFile(file: TextFile): Promise<void>;
   /** `uri` is a PNG from `ViewCapture`. */
   shareImage(uri: string): Promise<void>;
+  /** Deletes the app's own copies of the files that `shareTextFile` shared. */
+  deleteSharedFiles(): void;
 }
 
 interface ViewCapture {

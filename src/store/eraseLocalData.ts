@@ -30,6 +30,7 @@ export async function eraseLocalData(services: Services): Promise<void> {
   await endAccountSession(services);
   try {
     await eraseStores([ERASURE_KEY, CLOUD_SYNC_KEY]);
+    services.sharing.deleteSharedFiles();
   } finally {
     // Repeating a failed erasure at the next launch would also erase the workouts recorded until then.
     void erasureStore.saveState({ isPending: false });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   addSessions,
   createAccountFixture,
+  getToastMessage,
   listSessionIds,
   setOnline,
   signInAs,
@@ -31,6 +32,14 @@ describe('without an account', () => {
 
     expect(listSessionIds()).toEqual([]);
   });
+
+  test('deletes the cached copy of an export', async () => {
+    await services.sharing.shareTextFile({ fileName: 'sets.csv', mimeType: 'text/csv', text: 'squat,10' });
+
+    await pressButton('Erase everything');
+
+    expect(services.sharing.sharedFiles).toEqual([]);
+  });
 });
 
 describe('with an account', () => {
@@ -52,6 +61,15 @@ describe('with an account', () => {
     await pressButton('Unblock Alex');
 
     expect(sam.blockedIds.size).toBe(0);
+  });
+
+  test('reports a local erasure that fails after the account is deleted', async () => {
+    jest.spyOn(services.storage, 'removeItem').mockRejectedValue(new Error('Storage is unavailable'));
+    await pressButton('Delete account');
+
+    await pressButton('Delete account and data');
+
+    expect(getToastMessage()).toBe("That didn't work. Please try again.");
   });
 
   test('says that deleting the account needs a connection', async () => {

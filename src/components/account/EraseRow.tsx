@@ -4,9 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AccountSession } from '../../api/accountSession';
+import { useAccountSessionStore, type AccountSession } from '../../api/accountSession';
 import { deleteAccount } from '../../api/authentication';
 import { useAccountAction } from '../../hooks/account/useAccountAction';
+import { formatAccountError } from '../../i18n/formatAccountError';
 import { useServices } from '../../services/ServicesContext';
 import { eraseLocalData } from '../../store/eraseLocalData';
 import { showToast } from '../../store/toastStore';
@@ -24,7 +25,14 @@ export function EraseRow({ session }: { session?: AccountSession }): ReactElemen
   const textKey = session ? 'delete' : 'erase';
 
   async function eraseData(): Promise<void> {
-    await (session ? deleteAccount(services, session) : eraseLocalData(services));
+    try {
+      await (session ? deleteAccount(services, session) : eraseLocalData(services));
+    } catch (error) {
+      // The end of `session` unmounts this row, and its inline error message with it.
+      if (session && !useAccountSessionStore.getState().session)
+        showToast({ message: formatAccountError(error) });
+      throw error;
+    }
     setIsOpen(false);
     showToast({ message: t(`account:${textKey}.done`) });
   }
