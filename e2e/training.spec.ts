@@ -85,6 +85,20 @@ test.describe('in Arabic', () => {
 
     await expect(page.getByRole('checkbox')).toHaveCount(1);
   });
+
+  test('a drag reorders a routine', async ({ app, page }) => {
+    await app.openApp('/programs');
+    await grantPro(app);
+    await app.pressButton('routines:builder.title');
+    await page.getByLabel(await app.translateKey('routines:builder.name')).fill('Legs');
+    await app.pressButton('catalogue:exercises.squat.name');
+    await pickExercise(app, 'routines:builder.addExercise', 'wall-sit');
+
+    await dragElement(page, page.getByTestId('drag-handle').first(), { x: 0, y: 200 });
+    await app.pressButton('routines:builder.save');
+
+    await expect(page.getByRole('img', { name: 'جلسة الحائط, سكوات' })).toBeVisible();
+  });
 });
 
 test('acceptance: Pro gate, Routine Builder opens the paywall and then the builder', async ({

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
@@ -18,8 +18,6 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
-
 export function Screen({
   isScrollable = true,
   isWide,
@@ -29,10 +27,16 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const isTablet = useIsTablet();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isTablet;
+  const insets = useSafeAreaInsets();
+  // A right-to-left layout swaps left and right padding, so both sides get the larger inset.
+  const marginHorizontal = Math.max(insets.left, insets.right);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenBackground />
-      <SafeAreaView edges={isAboveTabBar ? EDGES_ABOVE_TAB_BAR : undefined} style={styles.fill}>
+      <SafeAreaView
+        edges={isAboveTabBar ? ['top'] : ['top', 'bottom']}
+        style={[styles.fill, { marginHorizontal }]}
+      >
         <View style={[styles.fill, !isWide && styles.column]}>
           {(headerProps.title !== undefined || headerProps.navigationButton) && (
             <ScreenHeader {...headerProps} />
