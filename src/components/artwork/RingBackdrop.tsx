@@ -1,34 +1,27 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { ColorName } from '../../theme/themes';
+import { applyOpacity, type ColorName } from '../../theme/themes';
+import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-const RADIUS_FRACTIONS = [0.52, 0.75, 0.98];
+const DIAMETER_FRACTIONS = [0.52, 0.75, 0.98];
 
-/** Concentric rings behind the artwork of an `ArtworkArea`. */
-export function RingBackdrop({ diameter, color }: { diameter: number; color: ColorName }): ReactElement {
-  const { colors } = useTheme();
-  const center = diameter / 2;
-  return (
-    <View style={styles.backdrop}>
-      <Svg width={diameter} height={diameter}>
-        {RADIUS_FRACTIONS.map((fraction, index) => (
-          <Circle
-            key={fraction}
-            cx={center}
-            cy={center}
-            r={center * fraction}
-            fill={colors[color]}
-            fillOpacity={0.1 / (index + 1) ** 2}
-            stroke={colors[color]}
-            strokeOpacity={0.36 / (index + 1)}
-          />
-        ))}
-      </Svg>
-    </View>
-  );
+/** Concentric rings behind the artwork of an `ArtworkArea`, which centres them. */
+export function RingBackdrop({ diameter, color }: { diameter: number; color: ColorName }): ReactNode {
+  const tint = useTheme().colors[color];
+  return DIAMETER_FRACTIONS.map((fraction, index) => (
+    <View
+      key={fraction}
+      style={{
+        position: 'absolute',
+        width: diameter * fraction,
+        height: diameter * fraction,
+        borderRadius: radius.full,
+        borderWidth: 1,
+        borderColor: applyOpacity(tint, 0.3 / (index + 1)),
+        backgroundColor: applyOpacity(tint, 0.1 / (index + 1) ** 2),
+      }}
+    />
+  ));
 }
-
-const styles = StyleSheet.create({ backdrop: { position: 'absolute' } });

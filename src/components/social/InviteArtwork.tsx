@@ -7,7 +7,6 @@ import { createStylesHook } from '../../theme/useTheme';
 import type { ArtworkSize } from '../artwork/ArtworkArea';
 import { RingBackdrop } from '../artwork/RingBackdrop';
 import { AppText } from '../common/AppText';
-import { FadeInView } from '../common/FadeInView';
 import { ExerciseArtwork } from '../exercises/ExerciseArtwork';
 
 const NAME_HEIGHT = 36;
@@ -37,7 +36,7 @@ export function InviteArtwork({ inviterName, isAccepted, size }: InviteArtworkPr
       <RingBackdrop diameter={diameter} color={isAccepted ? 'success' : 'accent'} />
       <View style={styles.people}>
         {people.map(({ name, isFaded }, index) => (
-          <FadeInView key={index} index={index} style={[styles.person, { width }]}>
+          <View key={index} style={[styles.person, { width }]}>
             <View style={[index === mirroredIndex && styles.mirrored, isFaded && styles.faded]}>
               <ExerciseArtwork
                 exerciseId={isAccepted ? 'jumping-jack' : 'high-knees'}
@@ -50,7 +49,7 @@ export function InviteArtwork({ inviterName, isAccepted, size }: InviteArtworkPr
                 {name}
               </AppText>
             </View>
-          </FadeInView>
+          </View>
         ))}
       </View>
     </>
