@@ -59,7 +59,7 @@ export function InviteArtwork({ inviterName, isAccepted, size }: InviteArtworkPr
 const useStyles = createStylesHook(({ colors }) => ({
   people: { flexDirection: 'row' },
   person: { alignItems: 'center', gap: spacing.xs },
-  mirrored: { transform: [{ scaleX: -1 }] },
+  mirrored: { transform: [{ rotateY: '180deg' }] },
   faded: { opacity: 0.35 },
   name: {
     maxWidth: '100%',
