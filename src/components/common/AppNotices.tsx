@@ -1,15 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToast } from '../../hooks/useToast';
 import { useStorageStatusStore } from '../../store/persistence/storageStatusStore';
-import { hideToast, useToastStore } from '../../store/toastStore';
+import { hideToast } from '../../store/toastStore';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/tokens';
 import { Notice } from './Notice';
 
-const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button at the default text size. */
 const BOTTOM_OFFSET = 88;
 
@@ -18,17 +18,10 @@ export function AppNotices(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const toast = useToastStore((state) => state.toast);
+  const toast = useToast();
   const hasFailedWrite = useStorageStatusStore((status) => status.hasFailedWrite);
   const readProblem = useStorageStatusStore((status) => Object.values(status.readProblemsByKey).at(0));
   const [isReadProblemDismissed, setIsReadProblemDismissed] = useState(false);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   function runToastAction(): void {
     hideToast();
