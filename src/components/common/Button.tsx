@@ -23,6 +23,8 @@ interface ButtonProps extends Partial<PressableScaleProps> {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   isCompact?: boolean;
+  /** Fills its cell of a `WrappingRow`. */
+  isExpanded?: boolean;
   isLoading?: boolean;
 }
 
@@ -31,6 +33,7 @@ export function Button({
   variant = 'primary',
   icon: Icon,
   isCompact,
+  isExpanded,
   isLoading,
   disabled,
   style,
@@ -46,6 +49,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isExpanded && styles.expanded,
         fill && { backgroundColor: colors[fill] },
         fill === 'surfaceElevated' && { borderColor: colors.border, borderWidth: 1 },
         style,
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: radius.card },
+  expanded: { flex: 1 },
   label: { flexShrink: 1 },
 });

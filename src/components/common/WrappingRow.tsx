@@ -4,14 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
 interface WrappingRowProps {
-  /** In points at the default text size. It grows with the text size. */
-  minItemWidth: number;
+  /** In points at the default text size. It grows with the text size. The default suits a button. */
+  minItemWidth?: number;
   /** Elements with `flex: 1`. */
   children: ReactNode;
 }
 
 /** Divides its width equally among `children`, and wraps those that do not fit. */
-export function WrappingRow({ minItemWidth, children }: WrappingRowProps): ReactElement {
+export function WrappingRow({ minItemWidth = 132, children }: WrappingRowProps): ReactElement {
   const flexBasis = minItemWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>

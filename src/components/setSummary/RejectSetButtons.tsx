@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { ButtonRow } from '../workout/ButtonRow';
+import { WrappingRow } from '../common/WrappingRow';
 
 /** Redo and Discard, each with a confirmation. */
 export function RejectSetButtons(): ReactElement {
@@ -14,12 +14,13 @@ export function RejectSetButtons(): ReactElement {
   const [actionType, setActionType] = useState<'redo-set' | 'discard-set' | null>(null);
   return (
     <>
-      <ButtonRow>
+      <WrappingRow>
         <Button
           label={t('cameraSet:summary.redo-set.action')}
           icon={RotateCcw}
           variant="secondary"
           isCompact
+          isExpanded
           onPress={() => setActionType('redo-set')}
         />
         <Button
@@ -27,9 +28,10 @@ export function RejectSetButtons(): ReactElement {
           icon={Trash}
           variant="destructive"
           isCompact
+          isExpanded
           onPress={() => setActionType('discard-set')}
         />
-      </ButtonRow>
+      </WrappingRow>
       {actionType && (
         <ConfirmSheet
           isOpen

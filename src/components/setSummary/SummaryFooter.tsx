@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { Button } from '../common/Button';
-import { ButtonRow } from '../workout/ButtonRow';
+import { WrappingRow } from '../common/WrappingRow';
 import { FinishButton } from '../workout/FinishButton';
 
 interface SummaryFooterProps {
@@ -19,23 +19,25 @@ export function SummaryFooter(props: SummaryFooterProps): ReactElement {
   const { t } = useTranslation();
   if (!hasCount)
     return (
-      <ButtonRow>
+      <WrappingRow>
         <Button
           label={t('cameraSet:summary.discard-set.action')}
           variant="secondary"
+          isExpanded
           onPress={() => dispatchWorkoutAction({ type: 'discard-set' })}
         />
         <Button
           label={t('cameraSet:summary.redo-set.action')}
+          isExpanded
           onPress={() => dispatchWorkoutAction({ type: 'redo-set' })}
         />
-      </ButtonRow>
+      </WrappingRow>
     );
   const continueLabel = t('common:actions.continue');
   // The countdown has no row of its own: a touch cancels it, and must not move what is under the finger.
   return (
-    <ButtonRow>
-      {canFinish && canContinue && <FinishButton />}
+    <WrappingRow>
+      {canFinish && canContinue && <FinishButton isExpanded />}
       <Button
         label={
           remainingSeconds === null
@@ -44,8 +46,9 @@ export function SummaryFooter(props: SummaryFooterProps): ReactElement {
         }
         accessibilityLabel={continueLabel}
         disabled={!canContinue}
+        isExpanded
         onPress={() => dispatchWorkoutAction({ type: 'accept-set' })}
       />
-    </ButtonRow>
+    </WrappingRow>
   );
 }

@@ -13,7 +13,7 @@ import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { ButtonRow } from './ButtonRow';
+import { WrappingRow } from '../common/WrappingRow';
 import { CountField } from './CountField';
 import { SetArtworkCard } from './SetArtworkCard';
 import type { SetStepProps } from './stepProps';
@@ -50,14 +50,15 @@ export function ManualSetStep({ set, ...stepProps }: SetStepProps): ReactElement
       {...stepProps}
       isWide
       footer={
-        <ButtonRow>
+        <WrappingRow>
           <Button
             label={t('workout:useCamera')}
             variant="secondary"
+            isExpanded
             onPress={() => dispatchWorkoutAction({ type: 'select-input', isManual: false })}
           />
-          <Button label={t('workout:manual.save')} onPress={saveSet} />
-        </ButtonRow>
+          <Button label={t('workout:manual.save')} isExpanded onPress={saveSet} />
+        </WrappingRow>
       }
     >
       <View style={[styles.cards, isLandscape && styles.row]}>

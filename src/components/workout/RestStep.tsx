@@ -7,7 +7,7 @@ import { formatSetInstructions } from '../../i18n/formatWorkout';
 import { dispatchWorkoutAction } from '../../store/workoutStore';
 import { BarMeter } from '../common/BarMeter';
 import { Button } from '../common/Button';
-import { ButtonRow } from './ButtonRow';
+import { WrappingRow } from '../common/WrappingRow';
 import { FinishButton } from './FinishButton';
 import { LastSetCard } from './LastSetCard';
 import { NextSetCard } from './NextSetCard';
@@ -39,13 +39,14 @@ export function RestStep({ set, rest, ...stepProps }: SetStepProps & { rest: Res
       }}
       isWide
       footer={
-        <ButtonRow>
-          {isFree && <FinishButton />}
+        <WrappingRow>
+          {isFree && <FinishButton isExpanded />}
           <Button
             label={t('workout:rest.skip')}
+            isExpanded
             onPress={() => dispatchWorkoutAction({ type: 'end-rest' })}
           />
-        </ButtonRow>
+        </WrappingRow>
       }
     >
       {!isFree && (

@@ -14,7 +14,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { RingMeter } from '../common/RingMeter';
 import { Tag } from '../common/Tag';
-import { ButtonRow } from './ButtonRow';
+import { WrappingRow } from '../common/WrappingRow';
 
 const ADJUSTMENT_SECONDS = 15;
 /** The two adjust buttons with their gaps. */
@@ -24,7 +24,12 @@ const CHROME_HEIGHT = 210;
 /** From this text size, the adjust buttons no longer fit beside the ring. */
 const STACKED_FONT_SCALE = 1.15;
 
-function AdjustButton({ action }: { action: 'shorten' | 'extend' }): ReactElement {
+interface AdjustButtonProps {
+  action: 'shorten' | 'extend';
+  isExpanded?: boolean;
+}
+
+function AdjustButton({ action, isExpanded }: AdjustButtonProps): ReactElement {
   const { t } = useTranslation();
   const seconds = action === 'extend' ? ADJUSTMENT_SECONDS : -ADJUSTMENT_SECONDS;
   const duration = t('cameraSet:spokenSeconds', { count: ADJUSTMENT_SECONDS });
@@ -34,6 +39,7 @@ function AdjustButton({ action }: { action: 'shorten' | 'extend' }): ReactElemen
       accessibilityLabel={t(`workout:rest.${action}Label`, { duration })}
       variant="secondary"
       isCompact
+      isExpanded={isExpanded}
       style={styles.adjustButton}
       onPress={() => dispatchWorkoutAction({ type: 'adjust-rest', seconds })}
     />
@@ -80,10 +86,10 @@ export function RestTimer({ rest, pausedAtMs }: RestTimerProps): ReactElement {
         {!isStacked && <AdjustButton action="extend" />}
       </View>
       {isStacked && (
-        <ButtonRow minButtonWidth={56}>
-          <AdjustButton action="shorten" />
-          <AdjustButton action="extend" />
-        </ButtonRow>
+        <WrappingRow minItemWidth={56}>
+          <AdjustButton action="shorten" isExpanded />
+          <AdjustButton action="extend" isExpanded />
+        </WrappingRow>
       )}
     </View>
   );
