@@ -22,7 +22,7 @@ const INITIAL_ITEM_COUNT = 20;
 const WINDOW_SIZE = 5;
 const SCROLL_RETRY_DELAY_MS = 100;
 
-export function LogExerciseList({ header }: { header: ReactElement }): ReactElement {
+export function LogExerciseList({ header }: { header: ReactElement | null }): ReactElement {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<ManualLogValues>();
   const { submitCount } = useFormState({ control });

@@ -9,7 +9,7 @@ import { getScoreColorName } from '../../../theme/scoreColor';
 import { Card } from '../../common/Card';
 import { Section } from '../../common/Section';
 import { CoachingNote } from '../../workoutSummary/CoachingNote';
-import { MuscleMap } from '../MuscleMap';
+import { MuscleSection } from '../MuscleSection';
 import { SessionExercises } from '../SessionExercises';
 import { StatGrid } from '../StatGrid';
 
@@ -37,11 +37,7 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
       <Section title={t('progress:session.exercises')}>
         <SessionExercises session={session} />
       </Section>
-      <Section title={t('progress:session.muscles')}>
-        <Card>
-          <MuscleMap sets={session.sets} />
-        </Card>
-      </Section>
+      <MuscleSection sets={session.sets} />
     </>
   );
 }
