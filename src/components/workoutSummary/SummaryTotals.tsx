@@ -36,12 +36,20 @@ export function SummaryTotals({ session }: { session: Session }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { units, weightKg } = useProfileStore();
   const { reps, holdSeconds, volumeKg } = calculateSetTotals(session.sets);
+  const minutes = convertToMinutes(session.durationSeconds);
+  const setCount = session.sets.length;
+  const calories = Math.round(session.calories);
   const volumeLabel = t('progress:totals.volume', { unit: t(`common:units.${units}`) });
   const totals: Total[] = [
-    { icon: Timer, label: t('progress:totals.minutes'), amount: convertToMinutes(session.durationSeconds) },
-    { icon: Layers, label: t('workoutSummary:sets'), amount: session.sets.length },
-    { icon: Repeat, label: t('common:labels.reps'), amount: reps, color: 'success' },
-    { icon: Flame, label: t('progress:totals.calories'), amount: session.calories, color: 'warning' },
+    { icon: Timer, label: t('workoutSummary:totals.minutes', { count: minutes }), amount: minutes },
+    { icon: Layers, label: t('workoutSummary:totals.sets', { count: setCount }), amount: setCount },
+    { icon: Repeat, label: t('workoutSummary:totals.reps', { count: reps }), amount: reps, color: 'success' },
+    {
+      icon: Flame,
+      label: t('workoutSummary:totals.calories', { count: calories }),
+      amount: calories,
+      color: 'warning',
+    },
     { icon: Weight, label: volumeLabel, amount: convertFromKg(volumeKg, units) },
     { icon: Hourglass, label: t('workoutSummary:holdTime'), amount: holdSeconds, formatAmount: formatClock },
     { icon: Heart, label: t('progress:totals.heartRate'), amount: session.avgHeartRate ?? 0, color: 'error' },
@@ -61,7 +69,7 @@ export function SummaryTotals({ session }: { session: Session }): ReactElement {
           </View>
         ))}
       </View>
-      {weightKg === null && Math.round(session.calories) > 0 && (
+      {weightKg === null && calories > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('workoutSummary:defaultBodyWeight', { weight: formatWeight(DEFAULT_BODY_WEIGHT_KG, units, 0) })}
         </AppText>

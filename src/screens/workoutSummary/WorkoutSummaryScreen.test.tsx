@@ -50,6 +50,13 @@ test('omits a total that rounds to 0', async () => {
   expect(screen.queryByText('0')).toBeNull();
 });
 
+test('labels a total of 1 in the singular', async () => {
+  await openSummary([{ reps: 1 }], { durationSeconds: 70, calories: 1.2 });
+
+  for (const label of ['Minute', 'Set', 'Rep', 'Calorie (est.)'])
+    expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
 test('shows a new record', async () => {
   const earlierSet = createSetRecord({ reps: 8, weightKg: 40 });
   await saveSession(createSession({ localDate: '2027-01-01', sets: [earlierSet] }));
