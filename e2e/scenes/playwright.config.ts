@@ -2,6 +2,7 @@ import baseConfig from '../../playwright.config';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
+const SPLIT_VIEW = { width: 507, height: 820 };
 const TABLET = { width: 1180, height: 820 };
 const PORTRAIT_TABLET = { width: 820, height: 1180 };
 
@@ -26,6 +27,7 @@ export default {
     { name: 'small-phone', use: { viewport: SMALL_PHONE } },
     { name: 'tablet-dark', use: { viewport: TABLET } },
     { name: 'tablet-light', use: { viewport: PORTRAIT_TABLET, themeId: 'daylight' } },
+    { name: 'split-view', use: { viewport: SPLIT_VIEW } },
     // Egypt writes Arabic-Indic digits, and the Emirates Latin ones.
     { name: 'arabic-phone', use: { viewport: PHONE, locale: 'ar-EG', storageState: RIGHT_TO_LEFT } },
     { name: 'arabic-tablet', use: { viewport: TABLET, locale: 'ar-AE', storageState: RIGHT_TO_LEFT } },
