@@ -47,7 +47,7 @@ test('ends with a day that holds nothing that depends on the date', () => {
 test.each([
   [0, /Done for today/],
   [1, /Recovery day/],
-  [2, /\d+ min · \d+ exercises\. Day 2 of/],
+  [2, /\d+\smin\s·\s\d+\sexercises\. Day 2 of/],
 ])('describes the workout %i days after training as %s', (dayIndex, summary) => {
   expect(getWidgets(dayIndex).WorkoutWidget.accessibilityLabel).toMatch(summary);
 });
