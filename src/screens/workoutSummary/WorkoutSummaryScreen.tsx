@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
 import { Columns } from '../../components/common/Columns';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
-import { MuscleMap } from '../../components/progress/MuscleMap';
+import { MuscleSection } from '../../components/progress/MuscleSection';
 import { SessionAchievements } from '../../components/progress/SessionAchievements';
 import { SessionExercises } from '../../components/progress/SessionExercises';
 import { UnsavedVideos } from '../../components/setVideo/UnsavedVideos';
@@ -60,11 +59,7 @@ export function WorkoutSummaryScreen({ route, navigation }: RootScreenProps<'Wor
         }
         end={
           <>
-            <Section title={t('progress:session.muscles')}>
-              <Card>
-                <MuscleMap sets={session.sets} />
-              </Card>
-            </Section>
+            <MuscleSection sets={session.sets} />
             <Section title={t('progress:session.exercises')} action={editAction}>
               <SessionExercises session={session} />
             </Section>
