@@ -30,3 +30,6 @@ export const textVariants = {
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Keeps a view from mirroring. It is a plain object because the preview's `StyleSheet.create` rejects `direction`. */
+export const leftToRightStyle = { direction: 'ltr' } as const;

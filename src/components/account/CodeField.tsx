@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 
 import { CODE_LENGTH } from '../../domain/social/signInFields';
-import { radius, spacing } from '../../theme/tokens';
+import { leftToRightStyle, radius, spacing } from '../../theme/tokens';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { ErrorText } from '../common/ErrorText';
@@ -24,7 +24,8 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <View style={styles.boxes}>
+      {/* Digits read left to right in every language. */}
+      <View style={[styles.boxes, leftToRightStyle]}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -60,8 +61,7 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
 
 const useStyles = createStylesHook(({ colors }) => ({
   field: { gap: spacing.sm },
-  // Digits read left to right in every language.
-  boxes: { flexDirection: 'row', direction: 'ltr', gap: spacing.sm },
+  boxes: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,
     minHeight: 60,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../i18n/format';
 import { applyOpacity, TINT_OPACITY } from '../../theme/themes';
-import { radius, spacing } from '../../theme/tokens';
+import { leftToRightStyle, radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -45,7 +45,8 @@ export function WelcomeFigure(): ReactElement {
         <FigureBackdrop />
         <FigureViewport exerciseId={EXERCISE_ID} store={store} style={styles.fill} />
       </View>
-      <FadeInView index={3} style={styles.counterPosition}>
+      {/* The figure is not mirrored in a right-to-left layout, so the counter is not either. */}
+      <FadeInView index={3} style={[styles.counterPosition, leftToRightStyle]}>
         <Card style={styles.counter}>
           <RingMeter fraction={repCount / TARGET_REP_COUNT} size={76} strokeWidth={5}>
             <AppText variant="title" isNumeric maxFontSizeMultiplier={1}>
@@ -85,8 +86,7 @@ export function WelcomeFigure(): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1, width: '100%', maxWidth: 520, minHeight: 200, alignSelf: 'center' },
   fill: { flex: 1 },
-  // The figure is not mirrored in a right-to-left layout, so the counter is not either.
-  counterPosition: { position: 'absolute', top: '6%', width: '100%', direction: 'ltr' },
+  counterPosition: { position: 'absolute', top: '6%', width: '100%' },
   counter: { alignSelf: 'flex-start', padding: spacing.xs, borderRadius: radius.full },
   counterLabel: { maxWidth: 52, marginTop: -spacing.xs },
   cue: {
