@@ -52,7 +52,7 @@ export function sampleRegion(image: PixelImage, region: Region, tensor: InputTen
   const stepX = nextColumn.x - origin.x;
   const stepY = nextColumn.y - origin.y;
 
-  values.fill(minValue);
+  values.fill(0);
   for (let row = 0; row < size; row++) {
     const rowX = origin.x + row * (nextRow.x - origin.x);
     const rowY = origin.y + row * (nextRow.y - origin.y);
@@ -64,11 +64,14 @@ export function sampleRegion(image: PixelImage, region: Region, tensor: InputTen
     let y = rowY + firstColumn * stepY;
     for (let index = (row * size + firstColumn) * 3; index < endIndex; index += 3) {
       const pixel = pixels[(y | 0) * pixelsPerRow + (x | 0)];
-      values[index] = (pixel & redMask) * redScale + minValue;
-      values[index + 1] = (pixel & 0xff00) * greenScale + minValue;
-      values[index + 2] = (pixel & blueMask) * blueScale + minValue;
+      values[index] = (pixel & redMask) * redScale;
+      values[index + 1] = (pixel & 0xff00) * greenScale;
+      values[index + 2] = (pixel & blueMask) * blueScale;
       x += stepX;
       y += stepY;
     }
   }
+  // Only the detector's input needs an offset, so the loop that runs on every frame leaves it out.
+  if (minValue === 0) return;
+  for (let index = 0; index < size * size * 3; index++) values[index] += minValue;
 }
