@@ -17,11 +17,12 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const unit = useWeightUnit();
   const { reps, volumeKg, formScore } = calculateTotals([session]);
+  const minutes = convertToMinutes(session.durationSeconds);
   const stats = [
-    { label: t('progress:totals.minutes'), value: convertToMinutes(session.durationSeconds) },
+    { label: t('workoutSummary:totals.minutes', { count: minutes }), value: minutes },
     { label: t('progress:totals.calories'), value: session.calories },
     { label: t('common:labels.formScore'), value: formScore, color: getScoreColorName(formScore ?? 0) },
-    { label: t('common:labels.reps'), value: reps > 0 ? reps : null },
+    { label: t('workoutSummary:totals.reps', { count: reps }), value: reps > 0 ? reps : null },
     {
       label: t('progress:totals.volume', { unit: t(`common:units.${unit}`) }),
       value: volumeKg > 0 ? convertFromKg(volumeKg, unit) : null,

@@ -18,6 +18,7 @@ export function WeekCard(): ReactElement {
   const allSessions = useHistoryStore((history) => history.sessions);
   const sessions = filterSessionsByDate(allSessions, dates[0], dates[dates.length - 1]);
   const totals = calculateTotals(sessions);
+  const minutes = convertToMinutes(totals.durationSeconds);
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="subheading">
@@ -25,9 +26,12 @@ export function WeekCard(): ReactElement {
       </AppText>
       <StatGrid
         stats={[
-          { label: t('progress:totals.workouts'), value: totals.sessionCount },
-          { label: t('progress:totals.minutes'), value: convertToMinutes(totals.durationSeconds) },
-          { label: t('common:labels.reps'), value: totals.reps },
+          {
+            label: t('progress:totals.workouts', { count: totals.sessionCount }),
+            value: totals.sessionCount,
+          },
+          { label: t('workoutSummary:totals.minutes', { count: minutes }), value: minutes },
+          { label: t('workoutSummary:totals.reps', { count: totals.reps }), value: totals.reps },
         ]}
       />
       <MuscleMap sets={sessions.flatMap((session) => session.sets)} />

@@ -36,9 +36,10 @@ function CardText({
 export function YearReviewCard({ review }: { review: YearReview }): ReactElement {
   const { t } = useTranslation();
   const { totals, topExercise } = review;
+  const minutes = convertToMinutes(totals.durationSeconds);
   const stats = [
-    { label: t('common:labels.reps'), value: totals.reps },
-    { label: t('progress:totals.minutes'), value: convertToMinutes(totals.durationSeconds) },
+    { label: t('workoutSummary:totals.reps', { count: totals.reps }), value: totals.reps },
+    { label: t('workoutSummary:totals.minutes', { count: minutes }), value: minutes },
     { label: t('progress:streak.best'), value: review.bestStreak },
     { label: t('common:labels.formScore'), value: totals.formScore ?? 0 },
     { label: t('progress:yearReview.records'), value: review.improvedRecordCount },
