@@ -1,5 +1,6 @@
 """Application factory. Run it with `uvicorn --factory formcue.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -43,6 +44,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             event_broker = EventBroker(redis, channel=f"{app_settings.redis_key_prefix}:events")
             rate_limiter = RateLimiter(redis, app_settings)
             app.state.resources = Resources(app_settings, engine, redis, rate_limiter, event_broker)
+            # A full collection otherwise scans every imported module, which stalls all open requests.
+            gc.freeze()
             async with event_broker.run_listener():
                 yield
         await engine.dispose()
